@@ -1,0 +1,26 @@
+import { wordsOf } from './fold';
+
+/**
+ * Every beginning of every word of a record. Firestore has no text search, but it can match one
+ * key a typed word, reading only the hits.
+ */
+export type SearchKeys = Record<string, true>;
+
+const LONGEST_KEY = 12;
+const MOST_TERMS = 6;
+
+export function searchKeysOf(...texts: string[]): SearchKeys {
+  const keys: SearchKeys = {};
+  for (const word of wordsOf(texts.join(' '))) {
+    for (let length = 1; length <= Math.min(word.length, LONGEST_KEY); length++) {
+      keys[word.slice(0, length)] = true;
+    }
+  }
+  return keys;
+}
+
+/** The keys that a record needs, all of them, to match what was typed. */
+export function searchTermsOf(typed: string): string[] {
+  const terms = wordsOf(typed).map(word => word.slice(0, LONGEST_KEY));
+  return [...new Set(terms)].slice(0, MOST_TERMS);
+}

@@ -1,0 +1,5 @@
+import type { AccountError } from '../../domain/account/errors';
+
+export const account = {};
+
+export const accountErrors: Record<AccountError, string> = {};

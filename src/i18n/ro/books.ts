@@ -1,0 +1,5 @@
+import type { BooksError } from '../../domain/books/errors';
+
+export const books = {};
+
+export const booksErrors: Record<BooksError, string> = {};

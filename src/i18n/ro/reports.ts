@@ -1,0 +1,5 @@
+import type { ReportsError } from '../../domain/reports/errors';
+
+export const reports = {};
+
+export const reportsErrors: Record<ReportsError, string> = {};

@@ -1,0 +1,5 @@
+import type { TemplatesError } from '../../domain/templates/errors';
+
+export const templates = {};
+
+export const templatesErrors: Record<TemplatesError, string> = {};

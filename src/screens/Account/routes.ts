@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type AccountRoutes = {};
+
+export const accountScreens: Screens<AccountRoutes> = {};

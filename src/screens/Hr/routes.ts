@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type HrRoutes = {};
+
+export const hrScreens: Screens<HrRoutes> = {};

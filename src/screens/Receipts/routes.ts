@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type ReceiptsRoutes = {};
+
+export const receiptsScreens: Screens<ReceiptsRoutes> = {};
