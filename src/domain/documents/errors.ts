@@ -1,1 +1,8 @@
-export type DocumentsError = never;
+export type DocumentsError =
+  | 'damaged'
+  | 'heic'
+  | 'passwordProtected'
+  | 'tooManyPages'
+  | 'tooManyPixels'
+  | 'tooManyScannedPages'
+  | 'unsupportedType';

@@ -1,0 +1,87 @@
+import { sumOf } from '../../../../../src/domain/money/bani';
+import { type Picture, resize, scaleToArea, type Size } from '../picture';
+import { type Box, boxAround, type Point, widen } from './boxes';
+import { textChances } from './paddle';
+
+const DETECTION_PIXELS = 1_200_000;
+const DETECTION_STEP = 32;
+const MAX_DETECTION_SIDE = 4096;
+
+// PaddleOCR's own settings for this model.
+const MIN_TEXT_CHANCE = 0.3;
+const CORE_GROWTH = 1.6;
+
+const MIN_CORE_PIXELS = 16;
+
+/** Whether a box is long enough to show which way its text runs. */
+function isLong(box: Box): boolean {
+  return box.width > 3 * box.height;
+}
+
+/** A box for each run of text. They all point one way, which may be backwards. */
+export async function findLines(picture: Picture): Promise<Box[]> {
+  const size = detectionSize(picture);
+  const chances = await textChances(await resize(picture, size));
+  const cores = connectedAreas(chances, size.width).map(area =>
+    area.map(at => ({
+      x: (((at % size.width) + 0.5) * picture.width) / size.width,
+      y: ((Math.floor(at / size.width) + 0.5) * picture.height) / size.height,
+    })),
+  );
+  const pageAngle = longAxis(cores.flatMap(aroundCentre));
+  return cores.map(core => lineAround(core, pageAngle)).filter(line => line.height > 1);
+}
+
+function detectionSize(picture: Picture): Size {
+  const scale = Math.min(2, scaleToArea(picture, DETECTION_PIXELS));
+  const fit = (side: number): number =>
+    Math.min(MAX_DETECTION_SIDE, Math.ceil((side * scale) / DETECTION_STEP) * DETECTION_STEP);
+  return { width: fit(picture.width), height: fit(picture.height) };
+}
+
+function connectedAreas(chances: Float32Array, width: number): number[][] {
+  const taken = new Uint8Array(chances.length);
+  const isFree = (at: number): boolean => chances[at] > MIN_TEXT_CHANCE && !taken[at];
+  const areas: number[][] = [];
+  for (let start = 0; start < chances.length; start++) {
+    if (!isFree(start)) {
+      continue;
+    }
+    const area = [start];
+    taken[start] = 1;
+    for (const at of area) {
+      const left = at % width > 0 ? at - 1 : at;
+      const right = (at + 1) % width > 0 ? at + 1 : at;
+      for (const next of [left, right, at - width, at + width].filter(isFree)) {
+        taken[next] = 1;
+        area.push(next);
+      }
+    }
+    areas.push(area);
+  }
+  return areas.filter(area => area.length >= MIN_CORE_PIXELS);
+}
+
+function aroundCentre(points: Point[]): Point[] {
+  const centreX = sumOf(points, ({ x }) => x) / points.length;
+  const centreY = sumOf(points, ({ y }) => y) / points.length;
+  return points.map(({ x, y }) => ({ x: x - centreX, y: y - centreY }));
+}
+
+/** The direction in which points around the origin spread furthest. */
+function longAxis(points: Point[]): number {
+  return (
+    Math.atan2(
+      sumOf(points, ({ x, y }) => 2 * x * y),
+      sumOf(points, ({ x, y }) => x * x - y * y),
+    ) / 2
+  );
+}
+
+/** The model marks only the core of a line, which has to grow to hold whole letters. */
+function lineAround(core: Point[], pageAngle: number): Box {
+  const axis = longAxis(aroundCentre(core));
+  const own = boxAround(core, axis + Math.PI * Math.round((pageAngle - axis) / Math.PI));
+  const box = isLong(own) ? own : boxAround(core, pageAngle);
+  return widen(box, (CORE_GROWTH * box.width * box.height) / (2 * (box.width + box.height)));
+}
