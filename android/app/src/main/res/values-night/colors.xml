@@ -1,0 +1,4 @@
+<resources>
+    <color name="page">#111827</color>
+    <color name="primary">#4DB6AC</color>
+</resources>
