@@ -1,3 +1,4 @@
 import type { Handlers } from '../core/context';
+import { register } from './register';
 
-export const handlers: Handlers<'account'> = {};
+export const handlers: Handlers<'account'> = { register };

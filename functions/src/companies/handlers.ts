@@ -1,3 +1,5 @@
 import type { Handlers } from '../core/context';
+import { create } from './create';
+import { people } from './people';
 
-export const handlers: Handlers<'companies'> = {};
+export const handlers: Handlers<'companies'> = { create, people };

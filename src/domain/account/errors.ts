@@ -1,1 +1,2 @@
-export type AccountError = never;
+export type AccountError =
+  'disabled' | 'emailTaken' | 'tooManyAttempts' | 'weakPassword' | 'wrongPassword';

@@ -1,1 +1,1 @@
-export type CompaniesError = never;
+export type CompaniesError = 'alreadyAdded' | 'dateBeforeLast' | 'unknownSeries';

@@ -1,9 +1,12 @@
 export type CommonError =
   | 'accessDenied'
   | 'accountantOnly'
+  | 'alreadySaved'
   | 'ambiguousNumber'
+  | 'booksLocked'
   | 'busy'
   | 'forbidden'
+  | 'futureDate'
   | 'invalidDate'
   | 'invalidEmail'
   | 'invalidFiscalCode'

@@ -4,9 +4,13 @@ export const commonErrors: Record<CommonError, string> = {
   accessDenied:
     'Răboj may not use the camera or your photos. You can allow it in the phone’s settings.',
   accountantOnly: 'Only the company’s accountant can do this.',
+  alreadySaved:
+    'Your earlier attempt was saved after all, as it stood then. Check it before you save again.',
   ambiguousNumber: 'This number can be read in two ways. Type {{whole}} or {{fraction}}.',
+  booksLocked: 'The books are locked up to and including {{date}}. Choose a later date.',
   busy: 'The server is busy. Try again in a moment.',
   forbidden: 'You do not have access to this.',
+  futureDate: 'The date cannot be in the future.',
   invalidDate: 'This date is not valid.',
   invalidEmail: 'This e-mail address is not valid.',
   invalidFiscalCode: 'This fiscal code is not valid. Check its digits.',

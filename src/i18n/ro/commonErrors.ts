@@ -4,9 +4,13 @@ export const commonErrors: Record<CommonError, string> = {
   accessDenied:
     'Răboj nu are acces la cameră sau la fotografii. Îl poți permite din setările telefonului.',
   accountantOnly: 'Doar contabilul firmei poate face această operațiune.',
+  alreadySaved:
+    'Încercarea anterioară a fost totuși salvată, cu datele de atunci. Verific-o înainte să salvezi din nou.',
   ambiguousNumber: 'Numărul poate fi citit în două feluri. Scrie {{whole}} sau {{fraction}}.',
+  booksLocked: 'Evidența este blocată până la {{date}} inclusiv. Alege o dată ulterioară.',
   busy: 'Serverul este ocupat. Încearcă din nou în câteva clipe.',
   forbidden: 'Nu ai acces la aceste date.',
+  futureDate: 'Data nu poate fi în viitor.',
   invalidDate: 'Data nu este validă.',
   invalidEmail: 'Adresa de e-mail nu este validă.',
   invalidFiscalCode: 'Codul fiscal nu este valid. Verifică cifrele.',

@@ -1,0 +1,30 @@
+import type { Handler } from '../core/context';
+import { db, firms, users } from '../core/firestore';
+
+/** Gives a new user their profile and role. A second call changes nothing. */
+export const register: Handler<'account', 'register'> = (input, { userId, email, now }) =>
+  db.runTransaction(async tx => {
+    const profile = await tx.get(users.doc(userId));
+    if (profile.exists) {
+      return;
+    }
+    const firm = input.role === 'accountant' ? firms.doc() : null;
+    if (firm) {
+      tx.create(firm, {
+        id: firm.id,
+        name: input.firmName,
+        fiscalCode: input.firmFiscalCode,
+        adminUserIds: [userId],
+      });
+    }
+    tx.create(profile.ref, {
+      id: userId,
+      email,
+      displayName: input.displayName,
+      role: input.role,
+      firmId: firm?.id ?? null,
+      language: input.language,
+      mutedKinds: [],
+      createdAt: now,
+    });
+  });

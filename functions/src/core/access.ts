@@ -1,0 +1,21 @@
+import { canOpen, isAccountantOf } from '../../../src/domain/companies/access';
+import type { Company } from '../../../src/domain/companies/company';
+import { AppError } from '../../../src/domain/errors/AppError';
+import { companies, users } from './firestore';
+
+/** Refuses a company that does not exist just as one that is not the user's. */
+export async function openCompany(
+  userId: string,
+  companyId: string,
+): Promise<{ company: Company; isAccountant: boolean }> {
+  const [userDocument, companyDocument] = await Promise.all([
+    users.doc(userId).get(),
+    companies.doc(companyId).get(),
+  ]);
+  const profile = userDocument.data();
+  const company = companyDocument.data();
+  if (!profile || !company || !canOpen(profile, company)) {
+    throw new AppError('common.forbidden');
+  }
+  return { company, isAccountant: isAccountantOf(profile, company) };
+}

@@ -1,0 +1,57 @@
+import { initializeApp } from 'firebase-admin/app';
+import {
+  type CollectionReference,
+  type DocumentData,
+  type DocumentSnapshot,
+  type FirestoreDataConverter,
+  getFirestore,
+  type Query,
+  type QuerySnapshot,
+} from 'firebase-admin/firestore';
+import type { Profile } from '../../../src/domain/account/profile';
+import type { Company } from '../../../src/domain/companies/company';
+import { AppError } from '../../../src/domain/errors/AppError';
+import type { Firm } from '../../../src/domain/firms/firm';
+
+export const db = getFirestore(initializeApp());
+
+/** A record's `id` is its document's name, not one of its fields. */
+function withId<T>(): FirestoreDataConverter<T> {
+  return {
+    toFirestore: (record: DocumentData): DocumentData => {
+      const fields = { ...record };
+      delete fields.id;
+      return fields;
+    },
+    fromFirestore: snapshot => ({ ...snapshot.data(), id: snapshot.id }) as T,
+  } as FirestoreDataConverter<T>;
+}
+
+export function collection<T>(path: string): CollectionReference<T> {
+  return db.collection(path).withConverter(withId<T>());
+}
+
+export function companyCollection<T>(companyId: string, name: string): CollectionReference<T> {
+  return collection<T>(`companies/${companyId}/${name}`);
+}
+
+/** The collections of that name in every company, for the daily jobs. */
+export function acrossCompanies<T>(name: string): Query<T> {
+  return db.collectionGroup(name).withConverter(withId<T>());
+}
+
+export const users = collection<Profile>('users');
+export const firms = collection<Firm>('firms');
+export const companies = collection<Company>('companies');
+
+export function found<T>(snapshot: DocumentSnapshot<T>): T {
+  const record = snapshot.data();
+  if (record === undefined) {
+    throw new AppError('common.notFound');
+  }
+  return record;
+}
+
+export function recordsOf<T>(snapshot: QuerySnapshot<T>): T[] {
+  return snapshot.docs.map(document => document.data());
+}

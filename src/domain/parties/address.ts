@@ -1,0 +1,38 @@
+import { z } from 'zod';
+import { fold } from '../text/fold';
+import { optionalText } from '../text/schemas';
+import { COUNTIES, COUNTY_NAMES } from './counties';
+
+/** May be incomplete until it goes on an invoice. In Bucharest, `city` is the sector. */
+export const addressSchema = z.object({
+  street: optionalText(150),
+  city: optionalText(50),
+  county: z.enum(COUNTIES).nullable(),
+});
+
+export type Address = z.infer<typeof addressSchema>;
+
+export const NO_ADDRESS: Address = { street: '', city: '', county: null };
+
+export const SECTORS = [1, 2, 3, 4, 5, 6].map(number => `Sector ${number}`);
+
+/** Whether it has all that e-Factura asks of an address. */
+export function isCompleteAddress({ street, city, county }: Address): boolean {
+  const hasCity = county === 'B' ? SECTORS.includes(city) : city !== '';
+  return street !== '' && county !== null && hasCity;
+}
+
+export function townOf({ city, county }: Address): string {
+  return county === 'B' ? COUNTY_NAMES.B : city;
+}
+
+export function formatAddress({ street, city, county }: Address): string {
+  const region = county === 'B' ? COUNTY_NAMES.B : county && `jud. ${COUNTY_NAMES[county]}`;
+  return [street, city, region].filter(Boolean).join(', ');
+}
+
+/** The sector that a text such as `București Sectorul 3` names, as `city` holds it. */
+export function findSector(text: string): string | null {
+  const match = /\bsect(?:or(?:ul)?)?\.?\s*([1-6])\b/.exec(fold(text));
+  return match && SECTORS[Number(match[1]) - 1];
+}
