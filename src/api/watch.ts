@@ -1,0 +1,63 @@
+import {
+  doc,
+  type FirestoreError,
+  limit,
+  onSnapshot,
+  query,
+  type QuerySnapshot,
+  type SnapshotMetadata,
+} from 'firebase/firestore';
+import { type Problem, problemOf } from '../domain/errors/AppError';
+import { toAppError } from './errors';
+import type { Firebase } from './firebase';
+import { type ListSource, queryOf, recordOf, type RecordSource } from './sources';
+
+export interface Watcher<T> {
+  /** Only ever what the server confirmed. */
+  onValue(value: T): void;
+  /** The listener is out of step with the server, and keeps trying by itself. */
+  onWaiting(): void;
+  /** The listener has ended. */
+  onFailure(problem: Problem): void;
+}
+
+export type StopWatching = () => void;
+
+const WITH_METADATA = { includeMetadataChanges: true };
+
+export function watchRecord<T>(
+  { db }: Firebase,
+  source: RecordSource<T>,
+  watcher: Watcher<T | null>,
+): StopWatching {
+  return onSnapshot(
+    doc(db, source.path),
+    WITH_METADATA,
+    observer(watcher, snapshot => (snapshot.exists() ? recordOf<T>(snapshot) : null)),
+  );
+}
+
+export function watchList<T>(
+  firebase: Firebase,
+  source: ListSource<T>,
+  count: number,
+  watcher: Watcher<T[]>,
+): StopWatching {
+  return onSnapshot(
+    query(queryOf(firebase, source), limit(count)),
+    WITH_METADATA,
+    observer(watcher, (snapshot: QuerySnapshot) => snapshot.docs.map(recordOf<T>)),
+  );
+}
+
+function observer<Snapshot extends { metadata: SnapshotMetadata }, T>(
+  watcher: Watcher<T>,
+  read: (snapshot: Snapshot) => T,
+): { next(snapshot: Snapshot): void; error(error: FirestoreError): void } {
+  return {
+    // Firestore's own cache may be empty or partial, so it never replaces what the app has.
+    next: snapshot =>
+      snapshot.metadata.fromCache ? watcher.onWaiting() : watcher.onValue(read(snapshot)),
+    error: error => watcher.onFailure(problemOf(toAppError(error))),
+  };
+}

@@ -1,0 +1,20 @@
+import type { Problem } from '../domain/errors/AppError';
+
+interface LiveState {
+  status: 'loading' | 'ready' | 'failed';
+  problem: Problem | null;
+  /** What is shown is a saved copy, because the server is out of reach. */
+  stale: boolean;
+  retry(): void;
+}
+
+export interface LiveValue<T> extends LiveState {
+  /** Null when ready means that the record does not exist. */
+  value: T | null;
+}
+
+export interface LiveList<T> extends LiveState {
+  items: T[];
+  hasMore: boolean;
+  loadMore(): void;
+}

@@ -1,0 +1,17 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { User } from '../domain/account/profile';
+import type { Registration } from '../domain/account/registration';
+
+export interface SessionState {
+  /** Undefined until the phone's storage has been read. */
+  user: User | null | undefined;
+  online: boolean;
+  /** What the sign-up form said, until the server has made the profile from it. */
+  registration: Registration | null;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(): SessionStore {
+  return createStore<SessionState>(() => ({ user: undefined, online: true, registration: null }));
+}
