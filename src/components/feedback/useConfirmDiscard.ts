@@ -1,0 +1,16 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from './useConfirm';
+
+/** Asks whether unsaved edits may be thrown away. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.unsaved.title'),
+      message: t('common.unsaved.message'),
+      confirmLabel: t('common.unsaved.leave'),
+      cancelLabel: t('common.unsaved.stay'),
+      destructive: true,
+    });
+}
