@@ -81,3 +81,5 @@ export const darkPalette: Palette = {
     special: { text: '#C4B5FD', tint: '#352B5E' },
   },
 };
+
+export const logoColors = { ground: '#00796B', leftHalf: '#FFFFFF', rightHalf: '#B2DFDB' };

@@ -20,14 +20,27 @@ interface ActionRowProps {
 }
 
 /** A row of a `divided` card. */
-export function ActionRow({ title, subtitle, icon, tone, leading, trailing, disabled, onPress }: ActionRowProps): ReactElement {
+export function ActionRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  trailing,
+  disabled,
+  onPress,
+}: ActionRowProps): ReactElement {
   const chevron = onPress && <Icon name="chevron-right" size={22} />;
   return (
     <Touchable onPress={onPress} disabled={disabled} style={styles.row}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.words}>
         <Text variant="label">{title}</Text>
-        {!!subtitle && <Text variant="caption" muted>{subtitle}</Text>}
+        {!!subtitle && (
+          <Text variant="caption" muted>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {trailing === undefined ? chevron : trailing}
     </Touchable>
@@ -35,6 +48,13 @@ export function ActionRow({ title, subtitle, icon, tone, leading, trailing, disa
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: 58, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 58,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   words: { flexGrow: 1, flexShrink: 1 },
 });

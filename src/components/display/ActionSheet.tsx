@@ -41,9 +41,20 @@ export function ActionSheet({ visible, title, actions, onClose }: ActionSheetPro
   return (
     <Sheet visible={visible} title={title} onClose={onClose} onDismiss={runWaiting}>
       <Card divided>
-        {actions.filter(action => action !== false).map(action => (
-          <ActionRow key={action.label} title={action.label} subtitle={action.subtitle} icon={action.icon} tone={action.destructive ? 'negative' : 'primary'} trailing={null} disabled={action.disabled} onPress={() => choose(action)} />
-        ))}
+        {actions
+          .filter(action => action !== false)
+          .map(action => (
+            <ActionRow
+              key={action.label}
+              title={action.label}
+              subtitle={action.subtitle}
+              icon={action.icon}
+              tone={action.destructive ? 'negative' : 'primary'}
+              trailing={null}
+              disabled={action.disabled}
+              onPress={() => choose(action)}
+            />
+          ))}
       </Card>
     </Sheet>
   );

@@ -24,9 +24,17 @@ export function Amount({ value, size = 'medium', tone, muted, signed }: AmountPr
   const { figure, unit } = SIZES[size];
   const sign = signed && value > 0 ? '+' : '';
   return (
-    <Text tone={tone} muted={muted} numberOfLines={1} adjustsFontSizeToFit style={[styles.figure, figure]}>
+    <Text
+      tone={tone}
+      muted={muted}
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={[styles.figure, figure]}
+    >
       {sign + formatAmount(value)}
-      <Text tone={tone} muted={muted} style={[figure, styles.unit, unit]}>{' lei'}</Text>
+      <Text tone={tone} muted={muted} style={[figure, styles.unit, unit]}>
+        {' lei'}
+      </Text>
     </Text>
   );
 }

@@ -15,12 +15,21 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   return (
     <View style={[styles.badge, { backgroundColor: palette.tones[tone].tint }]}>
       {icon && <Icon name={icon} size={14} tone={tone} />}
-      <Text variant="caption" tone={tone} style={styles.label}>{label}</Text>
+      <Text variant="caption" tone={tone} style={styles.label}>
+        {label}
+      </Text>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radii.sm },
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+    borderRadius: radii.sm,
+  },
   label: { flexShrink: 1, fontWeight: '500' },
 });

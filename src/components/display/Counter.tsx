@@ -22,8 +22,19 @@ export function Counter({ count, style }: CounterProps): ReactElement | null {
     return null;
   }
   return (
-    <View style={[styles.dot, { backgroundColor: palette.counter, borderColor: palette.onCounter }, style]}>
-      <Text variant="tiny" bold maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={{ color: palette.onCounter }}>
+    <View
+      style={[
+        styles.dot,
+        { backgroundColor: palette.counter, borderColor: palette.onCounter },
+        style,
+      ]}
+    >
+      <Text
+        variant="tiny"
+        bold
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        style={{ color: palette.onCounter }}
+      >
         {Number(count) > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
       </Text>
     </View>
@@ -31,5 +42,16 @@ export function Counter({ count, style }: CounterProps): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  dot: { position: 'absolute', top: 2, right: 2, minWidth: 18, minHeight: 18, paddingHorizontal: spacing.xs, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, borderWidth: 1 },
+  dot: {
+    position: 'absolute',
+    top: 2,
+    right: 2,
+    minWidth: 18,
+    minHeight: 18,
+    paddingHorizontal: spacing.xs,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 1,
+  },
 });

@@ -14,7 +14,9 @@ interface DetailRowProps {
 export function DetailRow({ label, value, strong }: DetailRowProps): ReactElement {
   return (
     <View style={styles.row}>
-      <Text variant={strong ? 'heading' : 'detail'} muted={!strong} style={styles.label}>{label}</Text>
+      <Text variant={strong ? 'heading' : 'detail'} muted={!strong} style={styles.label}>
+        {label}
+      </Text>
       {isValidElement(value) ? (
         value
       ) : (
@@ -27,7 +29,12 @@ export function DetailRow({ label, value, strong }: DetailRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.md,
+  },
   label: { flexShrink: 1, maxWidth: '60%' },
   value: { flex: 1 },
 });

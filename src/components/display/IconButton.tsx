@@ -17,10 +17,23 @@ interface IconButtonProps {
   onPress(): void;
 }
 
-export function IconButton({ icon, label, plain, tone = plain ? 'neutral' : 'primary', count, disabled, onPress }: IconButtonProps): ReactElement {
+export function IconButton({
+  icon,
+  label,
+  plain,
+  tone = plain ? 'neutral' : 'primary',
+  count,
+  disabled,
+  onPress,
+}: IconButtonProps): ReactElement {
   const { palette } = useAppTheme();
   return (
-    <Touchable aria-label={labelWithCount(label, count)} disabled={disabled} onPress={onPress} style={[styles.button, !plain && { backgroundColor: palette.tones[tone].tint }]}>
+    <Touchable
+      aria-label={labelWithCount(label, count)}
+      disabled={disabled}
+      onPress={onPress}
+      style={[styles.button, !plain && { backgroundColor: palette.tones[tone].tint }]}
+    >
       <Icon name={icon} size={22} tone={tone} />
       <Counter count={count} />
     </Touchable>
@@ -28,5 +41,11 @@ export function IconButton({ icon, label, plain, tone = plain ? 'neutral' : 'pri
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
 });

@@ -26,8 +26,14 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
     <View style={[styles.notice, { backgroundColor: palette.tones[tone].tint }]}>
       <Icon name={icon ?? ICONS[tone] ?? 'information-outline'} tone={tone} />
       <View style={styles.words}>
-        {!!title && <Text variant="label" bold tone={tone}>{title}</Text>}
-        <Text variant="detail" tone={tone}>{message}</Text>
+        {!!title && (
+          <Text variant="label" bold tone={tone}>
+            {title}
+          </Text>
+        )}
+        <Text variant="detail" tone={tone}>
+          {message}
+        </Text>
         {action && (
           <View style={styles.action}>
             <Button {...action} variant="text" tone={tone} />

@@ -14,8 +14,18 @@ export function ProgressBar({ fraction, label, tone = 'primary' }: ProgressBarPr
   const { palette } = useAppTheme();
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={[styles.bar, { backgroundColor: palette.divider }]}>
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.tones[tone].text }]} />
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={[styles.bar, { backgroundColor: palette.divider }]}
+    >
+      <View
+        style={[styles.bar, { width: `${percent}%`, backgroundColor: palette.tones[tone].text }]}
+      />
     </View>
   );
 }

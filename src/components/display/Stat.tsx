@@ -29,7 +29,9 @@ export function Stat({ label, icon, tone, amount, value }: StatProps): ReactElem
       <Row>
         {icon && <IconTile icon={icon} tone={tone} />}
         <Column flex={1} gap="none">
-          <Text variant="caption" muted>{label}</Text>
+          <Text variant="caption" muted>
+            {label}
+          </Text>
           {!isWide && figure}
         </Column>
       </Row>

@@ -16,16 +16,41 @@ interface StepperProps {
   onNext(): void;
 }
 
-export function Stepper({ title, subtitle, previousLabel, nextLabel, hasPrevious = true, hasNext = true, onPrevious, onNext }: StepperProps): ReactElement {
+export function Stepper({
+  title,
+  subtitle,
+  previousLabel,
+  nextLabel,
+  hasPrevious = true,
+  hasNext = true,
+  onPrevious,
+  onNext,
+}: StepperProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Row>
-      <IconButton icon="chevron-left" label={previousLabel ?? t('common.previousPeriod')} disabled={!hasPrevious} onPress={onPrevious} />
+      <IconButton
+        icon="chevron-left"
+        label={previousLabel ?? t('common.previousPeriod')}
+        disabled={!hasPrevious}
+        onPress={onPrevious}
+      />
       <Column flex={1} gap="none">
-        <Text variant="heading" align="center" aria-live="polite">{title}</Text>
-        {!!subtitle && <Text variant="caption" muted align="center">{subtitle}</Text>}
+        <Text variant="heading" align="center" aria-live="polite">
+          {title}
+        </Text>
+        {!!subtitle && (
+          <Text variant="caption" muted align="center">
+            {subtitle}
+          </Text>
+        )}
       </Column>
-      <IconButton icon="chevron-right" label={nextLabel ?? t('common.nextPeriod')} disabled={!hasNext} onPress={onNext} />
+      <IconButton
+        icon="chevron-right"
+        label={nextLabel ?? t('common.nextPeriod')}
+        disabled={!hasNext}
+        onPress={onNext}
+      />
     </Row>
   );
 }

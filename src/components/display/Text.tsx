@@ -12,12 +12,23 @@ interface TextProps extends NativeTextProps {
   children: ReactNode;
 }
 
-export function Text({ variant = 'body', muted, tone, bold, align, style, ...rest }: TextProps): ReactElement {
+export function Text({
+  variant = 'body',
+  muted,
+  tone,
+  bold,
+  align,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const { palette } = useAppTheme();
   const plainColor = muted ? palette.muted : palette.text;
   const color = tone ? palette.tones[tone].text : plainColor;
   return (
-    <PaperText {...rest} style={[typography[variant], { color, textAlign: align }, bold && styles.bold, style]} />
+    <PaperText
+      {...rest}
+      style={[typography[variant], { color, textAlign: align }, bold && styles.bold, style]}
+    />
   );
 }
 

@@ -1,5 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type AccessibilityProps, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type AccessibilityProps,
+  type StyleProp,
+  StyleSheet,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { DISABLED_OPACITY } from '../../theme';
 
@@ -12,9 +18,20 @@ interface TouchableProps extends AccessibilityProps {
 }
 
 /** A box that shows it was pressed. Without `onPress` it is a plain view. */
-export function Touchable({ onPress, onLongPress, disabled, style, children, ...accessibility }: TouchableProps): ReactElement {
+export function Touchable({
+  onPress,
+  onLongPress,
+  disabled,
+  style,
+  children,
+  ...accessibility
+}: TouchableProps): ReactElement {
   if (!onPress) {
-    return <View {...accessibility} style={style}>{children}</View>;
+    return (
+      <View {...accessibility} style={style}>
+        {children}
+      </View>
+    );
   }
   return (
     <TouchableRipple

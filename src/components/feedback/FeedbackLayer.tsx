@@ -27,7 +27,9 @@ export function FeedbackLayer({ backgroundColor, children }: FeedbackLayerProps)
 
   return (
     <View style={[styles.fill, { backgroundColor }]}>
-      <View aria-hidden={question !== null} collapsable={false} style={styles.fill}>{children}</View>
+      <View aria-hidden={question !== null} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
       {question && <ConfirmDialog {...question} />}
       {isTopmost && <ToastHost />}
     </View>

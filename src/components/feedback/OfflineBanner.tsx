@@ -17,7 +17,10 @@ export function OfflineBanner(): ReactElement | null {
     return null;
   }
   return (
-    <View aria-live="polite" style={[styles.banner, { backgroundColor: palette.tones.warning.tint }]}>
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: palette.tones.warning.tint }]}
+    >
       <Icon name="cloud-off-outline" size={16} tone="warning" />
       <Text variant="caption" tone="warning" style={styles.text}>
         {t(showsSavedCopy ? 'common.offlineSavedCopy' : 'common.offline')}
@@ -27,6 +30,15 @@ export function OfflineBanner(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  banner: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, marginHorizontal: PAGE_MARGIN, marginBottom: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: 6, borderRadius: radii.sm },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginHorizontal: PAGE_MARGIN,
+    marginBottom: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.sm,
+  },
   text: { flex: 1, fontWeight: '500' },
 });

@@ -35,15 +35,26 @@ export function ToastCard(): ReactElement | null {
     <View role="alert" style={[styles.card, colors, { marginTop: insets.top + BELOW_HEADER }]}>
       <Row gap="none">
         <IconTile icon={toast.icon} tone={toast.tone} />
-        <Text variant="label" style={styles.text}>{toast.text}</Text>
+        <Text variant="label" style={styles.text}>
+          {toast.text}
+        </Text>
         <IconButton plain icon="close" label={t('common.closeMessage')} onPress={close} />
       </Row>
-      {toast.retry && <Button variant="text" icon="refresh" label={t('common.retry')} onPress={retry} />}
+      {toast.retry && (
+        <Button variant="text" icon="refresh" label={t('common.retry')} onPress={retry} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.md, padding: spacing.xs, paddingLeft: spacing.md, borderRadius: radii.lg, borderWidth: 1, boxShadow: shadows.high },
+  card: {
+    marginHorizontal: spacing.md,
+    padding: spacing.xs,
+    paddingLeft: spacing.md,
+    borderRadius: radii.lg,
+    borderWidth: 1,
+    boxShadow: shadows.high,
+  },
   text: { flex: 1, paddingLeft: spacing.md, paddingVertical: spacing.sm },
 });

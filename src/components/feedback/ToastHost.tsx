@@ -19,5 +19,15 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [store, toast]);
 
-  return toast && <FlashMessage ref={flash} position="top" autoHide={false} canRegisterAsDefault={false} MessageComponent={ToastCard} />;
+  return (
+    toast && (
+      <FlashMessage
+        ref={flash}
+        position="top"
+        autoHide={false}
+        canRegisterAsDefault={false}
+        MessageComponent={ToastCard}
+      />
+    )
+  );
 }

@@ -28,7 +28,8 @@ export function useToast(): Toast {
     return {
       success: text => show({ ...KINDS.success, text }),
       info: text => show({ ...KINDS.info, text }),
-      failure: (problem, retry) => show({ ...KINDS.failure, text: describeProblem(t, problem), retry }),
+      failure: (problem, retry) =>
+        show({ ...KINDS.failure, text: describeProblem(t, problem), retry }),
     };
   }, [store, t]);
 }

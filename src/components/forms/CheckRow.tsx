@@ -14,6 +14,10 @@ interface CheckRowProps extends ToggleProps {
 
 export function CheckRow({ role = 'checkbox', ...toggle }: CheckRowProps): ReactElement {
   const { on, off } = MARKS[role];
-  const mark = toggle.value ? <Icon name={on} size={24} tone="primary" /> : <Icon name={off} size={24} />;
+  const mark = toggle.value ? (
+    <Icon name={on} size={24} tone="primary" />
+  ) : (
+    <Icon name={off} size={24} />
+  );
   return <ToggleRow {...toggle} role={role} leading={mark} />;
 }

@@ -8,7 +8,20 @@ interface OwnProps extends Omit<DateInputProps, 'value' | 'error' | 'onChange' |
   clearable?: boolean;
 }
 
-export function DateField<Values extends FieldValues, Output>({ control, name, clearable, ...input }: FieldProps<Values, Output> & OwnProps): ReactElement {
+export function DateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  clearable,
+  ...input
+}: FieldProps<Values, Output> & OwnProps): ReactElement {
   const { value, error, onChange } = useField({ control, name });
-  return <DateInput {...input} value={value ?? null} error={error} onChange={onChange} onClear={clearable ? () => onChange(null) : undefined} />;
+  return (
+    <DateInput
+      {...input}
+      value={value ?? null}
+      error={error}
+      onChange={onChange}
+      onClear={clearable ? () => onChange(null) : undefined}
+    />
+  );
 }

@@ -35,8 +35,21 @@ export function DateInput({ value, min, max, onChange, ...input }: DateInputProp
 
   return (
     <View>
-      <PressableInput {...input} icon="calendar-blank-outline" value={value && formatDay(value)} onPress={() => setPicking(true)} />
-      {picking && <DatePicker value={nearestAllowed(value || today, min, max)} min={min} max={max} onPick={pick} onDismiss={() => setPicking(false)} />}
+      <PressableInput
+        {...input}
+        icon="calendar-blank-outline"
+        value={value && formatDay(value)}
+        onPress={() => setPicking(true)}
+      />
+      {picking && (
+        <DatePicker
+          value={nearestAllowed(value || today, min, max)}
+          min={min}
+          max={max}
+          onPick={pick}
+          onDismiss={() => setPicking(false)}
+        />
+      )}
     </View>
   );
 }

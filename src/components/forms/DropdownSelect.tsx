@@ -8,7 +8,14 @@ import { FieldValue } from './FieldValue';
 import type { SelectInputProps } from './SelectInput';
 
 /** Android's closed picker cannot be styled, so it lies unseen over the field and takes the tap. */
-export function DropdownSelect<Value extends OptionValue>({ options, value, placeholder, disabled, onChange, ...frame }: SelectInputProps<Value>): ReactElement {
+export function DropdownSelect<Value extends OptionValue>({
+  options,
+  value,
+  placeholder,
+  disabled,
+  onChange,
+  ...frame
+}: SelectInputProps<Value>): ReactElement {
   const { t } = useTranslation();
   const chosen = options.find(option => option.value === value);
 
@@ -21,11 +28,29 @@ export function DropdownSelect<Value extends OptionValue>({ options, value, plac
 
   return (
     <FieldFrame {...frame}>
-      <FieldValue text={chosen?.label} placeholder={placeholder} icon="menu-down" muted={disabled} />
-      <Picker mode="dropdown" accessibilityLabel={frame.label} enabled={!disabled} selectedValue={chosen ? String(chosen.value) : ''} onValueChange={choose} style={[StyleSheet.absoluteFill, styles.unseen]}>
-        {!chosen && <Picker.Item value="" label={placeholder ?? t('common.choose')} enabled={false} />}
+      <FieldValue
+        text={chosen?.label}
+        placeholder={placeholder}
+        icon="menu-down"
+        muted={disabled}
+      />
+      <Picker
+        mode="dropdown"
+        accessibilityLabel={frame.label}
+        enabled={!disabled}
+        selectedValue={chosen ? String(chosen.value) : ''}
+        onValueChange={choose}
+        style={[StyleSheet.absoluteFill, styles.unseen]}
+      >
+        {!chosen && (
+          <Picker.Item value="" label={placeholder ?? t('common.choose')} enabled={false} />
+        )}
         {options.map(option => (
-          <Picker.Item key={String(option.value)} value={String(option.value)} label={option.label} />
+          <Picker.Item
+            key={String(option.value)}
+            value={String(option.value)}
+            label={option.label}
+          />
         ))}
       </Picker>
     </FieldFrame>

@@ -23,7 +23,13 @@ interface FieldFrameProps extends Pick<InputProps, 'label' | 'hint' | 'error'> {
 const LABEL_HEIGHT = 24;
 
 /** An outline with the label set into its top edge, and the error or hint under it. */
-export function FieldFrame({ label, hint, error, focused, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  focused,
+  children,
+}: FieldFrameProps): ReactElement {
   const { palette } = useAppTheme();
   const state = { focused, invalid: !!error };
   const note = error || hint;
@@ -33,11 +39,28 @@ export function FieldFrame({ label, hint, error, focused, children }: FieldFrame
       <View style={styles.labelLine}>
         <View style={styles.label}>
           <View style={[styles.notch, { backgroundColor: palette.card }]} />
-          <Text aria-hidden variant="caption" muted tone={fieldTone(state)} numberOfLines={1} maxFontSizeMultiplier={1.5}>{label}</Text>
+          <Text
+            aria-hidden
+            variant="caption"
+            muted
+            tone={fieldTone(state)}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
+            {label}
+          </Text>
         </View>
       </View>
       {!!note && (
-        <Text aria-live="polite" variant="caption" muted tone={error ? 'negative' : undefined} style={styles.note}>{note}</Text>
+        <Text
+          aria-live="polite"
+          variant="caption"
+          muted
+          tone={error ? 'negative' : undefined}
+          style={styles.note}
+        >
+          {note}
+        </Text>
       )}
     </View>
   );
@@ -45,7 +68,15 @@ export function FieldFrame({ label, hint, error, focused, children }: FieldFrame
 
 const styles = StyleSheet.create({
   frame: { paddingTop: spacing.sm },
-  labelLine: { position: 'absolute', top: spacing.sm - LABEL_HEIGHT / 2, left: FIELD_PADDING - spacing.xs, right: spacing.xs, height: LABEL_HEIGHT, flexDirection: 'row', pointerEvents: 'none' },
+  labelLine: {
+    position: 'absolute',
+    top: spacing.sm - LABEL_HEIGHT / 2,
+    left: FIELD_PADDING - spacing.xs,
+    right: spacing.xs,
+    height: LABEL_HEIGHT,
+    flexDirection: 'row',
+    pointerEvents: 'none',
+  },
   label: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
   notch: { position: 'absolute', top: LABEL_HEIGHT / 2 - 1, left: 0, right: 0, height: 4 },
   note: { paddingTop: spacing.xs, paddingLeft: FIELD_PADDING },

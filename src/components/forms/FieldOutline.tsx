@@ -23,7 +23,11 @@ export function fieldTone({ focused, invalid }: FieldState): Tone | undefined {
 }
 
 /** The line is drawn behind the content, so that it thickens on focus without moving anything. */
-export function FieldOutline({ corners = 'sm', children, ...state }: FieldOutlineProps): ReactElement {
+export function FieldOutline({
+  corners = 'sm',
+  children,
+  ...state
+}: FieldOutlineProps): ReactElement {
   const { palette } = useAppTheme();
   const tone = fieldTone(state);
   const line = {

@@ -16,13 +16,28 @@ interface FieldValueProps {
 export function FieldValue({ text, placeholder, icon, muted }: FieldValueProps): ReactElement {
   return (
     <View style={styles.value}>
-      <Text muted={muted || !text} numberOfLines={1} adjustsFontSizeToFit minimumFontScale={0.75} style={styles.text}>{text || placeholder}</Text>
+      <Text
+        muted={muted || !text}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        style={styles.text}
+      >
+        {text || placeholder}
+      </Text>
       {icon && <Icon name={icon} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  value: { flex: 1, flexDirection: 'row', alignItems: 'center', minHeight: FIELD_HEIGHT, paddingLeft: FIELD_PADDING, paddingRight: FIELD_PADDING - spacing.xs },
+  value: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: FIELD_HEIGHT,
+    paddingLeft: FIELD_PADDING,
+    paddingRight: FIELD_PADDING - spacing.xs,
+  },
   text: { flex: 1 },
 });

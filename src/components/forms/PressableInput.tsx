@@ -17,7 +17,15 @@ interface PressableInputProps extends InputProps {
 }
 
 /** Looks like a field, and opens something in which to choose its value. */
-export function PressableInput({ value, placeholder, icon = 'chevron-down', disabled, onPress, onClear, ...frame }: PressableInputProps): ReactElement {
+export function PressableInput({
+  value,
+  placeholder,
+  icon = 'chevron-down',
+  disabled,
+  onPress,
+  onClear,
+  ...frame
+}: PressableInputProps): ReactElement {
   const { t } = useTranslation();
   const clear = value && !disabled ? onClear : undefined;
 
@@ -28,10 +36,24 @@ export function PressableInput({ value, placeholder, icon = 'chevron-down', disa
 
   return (
     <FieldFrame {...frame}>
-      <Touchable aria-label={frame.label} aria-valuetext={value ?? undefined} accessibilityHint={frame.error || frame.hint} disabled={disabled} onPress={open} style={styles.target}>
+      <Touchable
+        aria-label={frame.label}
+        aria-valuetext={value ?? undefined}
+        accessibilityHint={frame.error || frame.hint}
+        disabled={disabled}
+        onPress={open}
+        style={styles.target}
+      >
         <FieldValue text={value} placeholder={placeholder} icon={clear ? undefined : icon} />
       </Touchable>
-      {clear && <IconButton plain icon="close" label={t('common.clearField', { label: frame.label })} onPress={clear} />}
+      {clear && (
+        <IconButton
+          plain
+          icon="close"
+          label={t('common.clearField', { label: frame.label })}
+          onPress={clear}
+        />
+      )}
     </FieldFrame>
   );
 }

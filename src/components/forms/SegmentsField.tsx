@@ -8,12 +8,20 @@ import { type FieldProps, useField } from './useField';
 
 type OwnProps = Omit<SegmentsProps<OptionValue>, 'value' | 'onChange'>;
 
-export function SegmentsField<Values extends FieldValues, Output>({ control, name, ...segments }: FieldProps<Values, Output> & OwnProps): ReactElement {
+export function SegmentsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...segments
+}: FieldProps<Values, Output> & OwnProps): ReactElement {
   const { value, error, onChange } = useField({ control, name });
   return (
     <Column gap="xs">
       <Segments<OptionValue> {...segments} value={value} onChange={onChange} />
-      {!!error && <Text variant="caption" tone="negative">{error}</Text>}
+      {!!error && (
+        <Text variant="caption" tone="negative">
+          {error}
+        </Text>
+      )}
     </Column>
   );
 }

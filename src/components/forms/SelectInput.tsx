@@ -12,6 +12,8 @@ export interface SelectInputProps<Value extends OptionValue> extends InputProps 
   onChange(value: NoInfer<Value>): void;
 }
 
-export function SelectInput<Value extends OptionValue>(props: SelectInputProps<Value>): ReactElement {
+export function SelectInput<Value extends OptionValue>(
+  props: SelectInputProps<Value>,
+): ReactElement {
   return Platform.OS === 'ios' ? <WheelSelect {...props} /> : <DropdownSelect {...props} />;
 }

@@ -6,7 +6,11 @@ import { type FieldProps, useField } from './useField';
 
 type OwnProps = Omit<ToggleProps, 'value' | 'error' | 'onChange'>;
 
-export function SwitchField<Values extends FieldValues, Output>({ control, name, ...row }: FieldProps<Values, Output> & OwnProps): ReactElement {
+export function SwitchField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...row
+}: FieldProps<Values, Output> & OwnProps): ReactElement {
   const { value, error, onChange } = useField({ control, name });
   return <SwitchRow {...row} value={Boolean(value)} error={error} onChange={onChange} />;
 }

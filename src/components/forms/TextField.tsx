@@ -5,7 +5,20 @@ import { type FieldProps, useField } from './useField';
 
 type OwnProps = Omit<TextInputProps, 'value' | 'error' | 'onChange' | 'onBlur' | 'ref'>;
 
-export function TextField<Values extends FieldValues, Output>({ control, name, ...input }: FieldProps<Values, Output> & OwnProps): ReactElement {
+export function TextField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...input
+}: FieldProps<Values, Output> & OwnProps): ReactElement {
   const { value, error, onChange, onBlur, ref } = useField({ control, name });
-  return <TextInput {...input} ref={ref} value={value ?? ''} error={error} onChange={onChange} onBlur={onBlur} />;
+  return (
+    <TextInput
+      {...input}
+      ref={ref}
+      value={value ?? ''}
+      error={error}
+      onChange={onChange}
+      onBlur={onBlur}
+    />
+  );
 }

@@ -24,7 +24,19 @@ export interface TextInputProps extends InputProps {
   ref?: Ref<NativeTextInput>;
 }
 
-export function TextInput({ label, hint, error, disabled, kind = 'text', suffix, trailing, onChange, onBlur, onSubmit, ...input }: TextInputProps): ReactElement {
+export function TextInput({
+  label,
+  hint,
+  error,
+  disabled,
+  kind = 'text',
+  suffix,
+  trailing,
+  onChange,
+  onBlur,
+  onSubmit,
+  ...input
+}: TextInputProps): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   const [revealed, setRevealed] = useState(false);
@@ -46,9 +58,18 @@ export function TextInput({ label, hint, error, disabled, kind = 'text', suffix,
           onBlur?.();
         }}
       />
-      {!!suffix && <Text variant="detail" muted style={styles.suffix}>{suffix}</Text>}
+      {!!suffix && (
+        <Text variant="detail" muted style={styles.suffix}>
+          {suffix}
+        </Text>
+      )}
       {isSecret && (
-        <IconButton plain icon={revealed ? 'eye-off-outline' : 'eye-outline'} label={t(revealed ? 'common.hideTyped' : 'common.showTyped')} onPress={() => setRevealed(!revealed)} />
+        <IconButton
+          plain
+          icon={revealed ? 'eye-off-outline' : 'eye-outline'}
+          label={t(revealed ? 'common.hideTyped' : 'common.showTyped')}
+          onPress={() => setRevealed(!revealed)}
+        />
       )}
       {trailing}
     </FieldFrame>

@@ -18,14 +18,36 @@ interface ToggleRowProps extends ToggleProps {
 }
 
 /** The whole row takes the tap, not only its mark. */
-export function ToggleRow({ role, label, hint, error, value, disabled, leading, trailing, onChange }: ToggleRowProps): ReactElement {
+export function ToggleRow({
+  role,
+  label,
+  hint,
+  error,
+  value,
+  disabled,
+  leading,
+  trailing,
+  onChange,
+}: ToggleRowProps): ReactElement {
   const note = error || hint;
   return (
-    <Touchable role={role} aria-label={label} aria-checked={value} accessibilityHint={note} disabled={disabled} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role={role}
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={note}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={styles.row}
+    >
       {leading}
       <Column flex={1} gap="none">
         <Text>{label}</Text>
-        {!!note && <Text variant="caption" muted tone={error ? 'negative' : undefined}>{note}</Text>}
+        {!!note && (
+          <Text variant="caption" muted tone={error ? 'negative' : undefined}>
+            {note}
+          </Text>
+        )}
       </Column>
       {trailing}
     </Touchable>
@@ -33,5 +55,12 @@ export function ToggleRow({ role, label, hint, error, value, disabled, leading, 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: TOUCH_TARGET, padding: spacing.xs, borderRadius: radii.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: TOUCH_TARGET,
+    padding: spacing.xs,
+    borderRadius: radii.sm,
+  },
 });

@@ -10,7 +10,12 @@ import { PressableInput } from './PressableInput';
 import type { SelectInputProps } from './SelectInput';
 
 /** iOS's picker is a tall wheel, so it opens in a sheet and its choice counts once confirmed. */
-export function WheelSelect<Value extends OptionValue>({ options, value, onChange, ...input }: SelectInputProps<Value>): ReactElement {
+export function WheelSelect<Value extends OptionValue>({
+  options,
+  value,
+  onChange,
+  ...input
+}: SelectInputProps<Value>): ReactElement {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const [visible, setVisible] = useState(false);
@@ -30,8 +35,20 @@ export function WheelSelect<Value extends OptionValue>({ options, value, onChang
   return (
     <View>
       <PressableInput {...input} icon="menu-down" value={chosen?.label} onPress={open} />
-      <Sheet visible={visible} title={input.label} onClose={() => setVisible(false)} footer={<Button label={t('common.done')} disabled={options.length === 0} onPress={finish} />}>
-        <Picker accessibilityLabel={input.label} selectedValue={String(position)} onValueChange={(_, index) => setPosition(index)} itemStyle={{ color: palette.text }}>
+      <Sheet
+        visible={visible}
+        title={input.label}
+        onClose={() => setVisible(false)}
+        footer={
+          <Button label={t('common.done')} disabled={options.length === 0} onPress={finish} />
+        }
+      >
+        <Picker
+          accessibilityLabel={input.label}
+          selectedValue={String(position)}
+          onValueChange={(_, index) => setPosition(index)}
+          itemStyle={{ color: palette.text }}
+        >
           {options.map((option, index) => (
             <Picker.Item key={String(option.value)} value={String(index)} label={option.label} />
           ))}

@@ -1,4 +1,10 @@
-import { type Control, type ControllerRenderProps, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import {
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+  useController,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { readMessage } from '../../domain/errors/validation';
 import { describeProblem } from '../../i18n/describeProblem';
@@ -10,7 +16,9 @@ export interface FieldProps<Values extends FieldValues, Output> {
 }
 
 /** A form's field, with its error in the user's language. */
-export function useField<Values extends FieldValues, Output>(props: FieldProps<Values, Output>): ControllerRenderProps<Values> & { error?: string } {
+export function useField<Values extends FieldValues, Output>(
+  props: FieldProps<Values, Output>,
+): ControllerRenderProps<Values> & { error?: string } {
   const { t } = useTranslation();
   const { field, fieldState } = useController(props);
   const message = fieldState.error?.message;

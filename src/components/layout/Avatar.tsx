@@ -24,19 +24,32 @@ function initialsOf(name: string): string {
   return words.filter(Boolean).slice(0, 2).join('').toUpperCase();
 }
 
-export function Avatar({ name, size = 'medium', tone = 'primary', label = name, onPress }: AvatarProps): ReactElement {
+export function Avatar({
+  name,
+  size = 'medium',
+  tone = 'primary',
+  label = name,
+  onPress,
+}: AvatarProps): ReactElement {
   const backgroundColor = useAppTheme().palette.tones[tone].tint;
   const { side, borderRadius, variant } = SIZES[size];
   const tile = (
-    <View aria-hidden style={[styles.centered, { width: side, height: side, borderRadius, backgroundColor }]}>
-      <Text variant={variant} bold tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{initialsOf(name)}</Text>
+    <View
+      aria-hidden
+      style={[styles.centered, { width: side, height: side, borderRadius, backgroundColor }]}
+    >
+      <Text variant={variant} bold tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+        {initialsOf(name)}
+      </Text>
     </View>
   );
   if (!onPress) {
     return tile;
   }
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.centered, styles.target]}>{tile}</Touchable>
+    <Touchable aria-label={label} onPress={onPress} style={[styles.centered, styles.target]}>
+      {tile}
+    </Touchable>
   );
 }
 

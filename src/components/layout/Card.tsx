@@ -16,15 +16,24 @@ interface CardProps {
 }
 
 function withDividers(children: ReactNode): ReactNode {
-  return Children.toArray(children).filter(isValidElement).map((row, index) => (
-    <Fragment key={row.key}>
-      {index > 0 && <Divider />}
-      {row}
-    </Fragment>
-  ));
+  return Children.toArray(children)
+    .filter(isValidElement)
+    .map((row, index) => (
+      <Fragment key={row.key}>
+        {index > 0 && <Divider />}
+        {row}
+      </Fragment>
+    ));
 }
 
-export function Card({ divided, gap = 'sm', onPress, label, style, children }: CardProps): ReactElement {
+export function Card({
+  divided,
+  gap = 'sm',
+  onPress,
+  label,
+  style,
+  children,
+}: CardProps): ReactElement {
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.card, borderColor: palette.divider };
   const inside = !divided && { padding: spacing.md, gap: spacing[gap] };

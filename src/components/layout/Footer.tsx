@@ -11,9 +11,20 @@ export function Footer({ children }: { children?: ReactNode }): ReactElement {
     return <View style={{ height: insets.bottom }} />;
   }
   const paddingBottom = insets.bottom + spacing.md;
-  return <View style={[styles.footer, { backgroundColor: palette.card, paddingBottom }]}>{children}</View>;
+  return (
+    <View style={[styles.footer, { backgroundColor: palette.card, paddingBottom }]}>
+      {children}
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  footer: { gap: spacing.sm, paddingTop: spacing.md, paddingHorizontal: PAGE_MARGIN, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl, boxShadow: shadows.upward },
+  footer: {
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: PAGE_MARGIN,
+    borderTopLeftRadius: radii.xl,
+    borderTopRightRadius: radii.xl,
+    boxShadow: shadows.upward,
+  },
 });

@@ -21,7 +21,14 @@ interface HeaderBandProps {
 }
 
 /** The top of every screen, which is why it carries the offline banner. */
-export function HeaderBand({ title, subtitle, actions, onBack, onTitlePress, titleHint }: HeaderBandProps): ReactElement {
+export function HeaderBand({
+  title,
+  subtitle,
+  actions,
+  onBack,
+  onTitlePress,
+  titleHint,
+}: HeaderBandProps): ReactElement {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -31,10 +38,21 @@ export function HeaderBand({ title, subtitle, actions, onBack, onTitlePress, tit
         {onBack && <HeaderButton icon="arrow-left" label={t('common.back')} onPress={onBack} />}
         <Touchable onPress={onTitlePress} accessibilityHint={titleHint} style={styles.titles}>
           <Row gap="xs">
-            <Text role="heading" variant="title" numberOfLines={1} style={[styles.title, { color: palette.onBand }]}>{title}</Text>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              style={[styles.title, { color: palette.onBand }]}
+            >
+              {title}
+            </Text>
             {onTitlePress && <Icon name="chevron-down" color={palette.onBand} />}
           </Row>
-          {!!subtitle && <Text variant="caption" numberOfLines={2} style={{ color: palette.onBandMuted }}>{subtitle}</Text>}
+          {!!subtitle && (
+            <Text variant="caption" numberOfLines={2} style={{ color: palette.onBandMuted }}>
+              {subtitle}
+            </Text>
+          )}
         </Touchable>
         {actions}
       </View>
@@ -44,7 +62,14 @@ export function HeaderBand({ title, subtitle, actions, onBack, onTitlePress, tit
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.sm, paddingLeft: PAGE_MARGIN, paddingRight: PAGE_MARGIN - 2 },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.sm,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: PAGE_MARGIN - 2,
+  },
   barWithBack: { paddingLeft: spacing.sm, paddingRight: spacing.sm },
   titles: { flex: 1, minHeight: TOUCH_TARGET, justifyContent: 'center' },
   title: { flexShrink: 1 },

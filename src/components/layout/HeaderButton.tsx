@@ -14,10 +14,21 @@ interface HeaderButtonProps {
   onPress(): void;
 }
 
-export function HeaderButton({ icon, label, count, disabled, onPress }: HeaderButtonProps): ReactElement {
+export function HeaderButton({
+  icon,
+  label,
+  count,
+  disabled,
+  onPress,
+}: HeaderButtonProps): ReactElement {
   const { palette } = useAppTheme();
   return (
-    <Touchable aria-label={labelWithCount(label, count)} disabled={disabled} onPress={onPress} style={styles.button}>
+    <Touchable
+      aria-label={labelWithCount(label, count)}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.button}
+    >
       <Icon name={icon} size={24} color={palette.onBand} />
       <Counter count={count} />
     </Touchable>
@@ -25,5 +36,11 @@ export function HeaderButton({ icon, label, count, disabled, onPress }: HeaderBu
 }
 
 const styles = StyleSheet.create({
-  button: { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center', justifyContent: 'center', borderRadius: radii.md },
+  button: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.md,
+  },
 });

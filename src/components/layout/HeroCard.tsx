@@ -19,6 +19,13 @@ export function HeroCard({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   frame: { marginTop: -spacing.xs },
-  band: { position: 'absolute', top: -OVERSCROLL, left: -PAGE_MARGIN, right: -PAGE_MARGIN, height: OVERSCROLL + OVERLAP, borderRadius: radii.xl },
+  band: {
+    position: 'absolute',
+    top: -OVERSCROLL,
+    left: -PAGE_MARGIN,
+    right: -PAGE_MARGIN,
+    height: OVERSCROLL + OVERLAP,
+    borderRadius: radii.xl,
+  },
   card: { gap: spacing.sm, padding: spacing.lg, borderRadius: radii.xl, boxShadow: shadows.high },
 });

@@ -13,7 +13,14 @@ interface PageProps {
 /** A scrolling body within the page margin. */
 export function Page({ gap = 'md', underFloatingButton, children }: PageProps): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, { gap: spacing[gap] }, underFloatingButton && styles.clearance]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.content,
+        { gap: spacing[gap] },
+        underFloatingButton && styles.clearance,
+      ]}
+    >
       {children}
     </ScrollView>
   );

@@ -14,7 +14,11 @@ export function Row({ weights, wrap, children, ...layout }: RowProps): ReactElem
   return (
     <View style={[styles.row, wrap && styles.wrap, flexStyle({ ...layout, align })]}>
       {weights
-        ? Children.map(children, (child, index) => child && <View style={weights[index] > 0 && { flex: weights[index] }}>{child}</View>)
+        ? Children.map(
+            children,
+            (child, index) =>
+              child && <View style={weights[index] > 0 && { flex: weights[index] }}>{child}</View>,
+          )
         : children}
     </View>
   );

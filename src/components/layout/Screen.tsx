@@ -23,7 +23,9 @@ export function Screen({ scroll = true, footer, children, ...header }: ScreenPro
   return (
     <KeyboardSafe>
       <HeaderBand {...header} onBack={navigation.canGoBack() ? navigation.goBack : undefined} />
-      <Column flex={1} gap="none">{scroll ? <Page>{children}</Page> : children}</Column>
+      <Column flex={1} gap="none">
+        {scroll ? <Page>{children}</Page> : children}
+      </Column>
       <Footer>{footer}</Footer>
     </KeyboardSafe>
   );

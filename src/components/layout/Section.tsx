@@ -17,8 +17,14 @@ export function Section({ title, note, action, children }: SectionProps): ReactE
   return (
     <Column>
       <View style={styles.heading}>
-        <Text role="heading" variant="heading" style={styles.title}>{title}</Text>
-        {!!note && <Text variant="caption" muted align="right" style={styles.note}>{note}</Text>}
+        <Text role="heading" variant="heading" style={styles.title}>
+          {title}
+        </Text>
+        {!!note && (
+          <Text variant="caption" muted align="right" style={styles.note}>
+            {note}
+          </Text>
+        )}
         {action && (
           <View style={styles.action}>
             <Button {...action} variant="text" />

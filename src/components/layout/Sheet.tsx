@@ -26,7 +26,16 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function Sheet({ visible, title, scroll = true, dirty, footer, onClose, onDismiss, children }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  scroll = true,
+  dirty,
+  footer,
+  onClose,
+  onDismiss,
+  children,
+}: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
@@ -44,20 +53,35 @@ export function Sheet({ visible, title, scroll = true, dirty, footer, onClose, o
   }
 
   return (
-    <Modal visible={visible} transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={requestClose} onDismiss={onDismiss}>
+    <Modal
+      visible={visible}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={requestClose}
+      onDismiss={onDismiss}
+    >
       <FeedbackLayer backgroundColor={palette.scrim}>
         <KeyboardSafe>
-          <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={[scroll && styles.fill, { minHeight: insets.top + spacing.xl }]} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            style={[scroll && styles.fill, { minHeight: insets.top + spacing.xl }]}
+          />
           <View style={[styles.panel, !scroll && styles.fill, { backgroundColor: palette.page }]}>
             <View style={styles.heading}>
-              <Text role="heading" variant="title" style={styles.fill}>{title}</Text>
+              <Text role="heading" variant="title" style={styles.fill}>
+                {title}
+              </Text>
               <IconButton plain icon="close" label={t('common.close')} onPress={requestClose} />
             </View>
             {scroll ? <Page>{children}</Page> : <View style={styles.fill}>{children}</View>}
             <Footer>{footer}</Footer>
           </View>
         </KeyboardSafe>
-        </FeedbackLayer>
+      </FeedbackLayer>
     </Modal>
   );
 }
@@ -65,5 +89,11 @@ export function Sheet({ visible, title, scroll = true, dirty, footer, onClose, o
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   panel: { flexShrink: 1, borderTopLeftRadius: radii.xl, borderTopRightRadius: radii.xl },
-  heading: { flexDirection: 'row', alignItems: 'center', paddingTop: spacing.sm, paddingLeft: PAGE_MARGIN, paddingRight: spacing.xs },
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: spacing.xs,
+  },
 });

@@ -5,7 +5,13 @@ import { PAGE_MARGIN, spacing } from '../../theme';
 /** A row that scrolls sideways, through the page margin to the edges of the screen. */
 export function Strip({ children }: { children: ReactNode }): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.strip} contentContainerStyle={styles.content}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.strip}
+      contentContainerStyle={styles.content}
+    >
       {children}
     </ScrollView>
   );

@@ -19,12 +19,25 @@ export function Tab({ label, renderIcon, count, focused, onPress }: TabProps): R
   const { primary } = palette.tones;
   const color = focused ? primary.text : palette.muted;
   return (
-    <Touchable role="tab" aria-label={labelWithCount(label, count)} aria-selected={focused} onPress={onPress} style={styles.tab}>
+    <Touchable
+      role="tab"
+      aria-label={labelWithCount(label, count)}
+      aria-selected={focused}
+      onPress={onPress}
+      style={styles.tab}
+    >
       <View style={[styles.pill, { backgroundColor: focused ? primary.tint : palette.card }]}>
         {renderIcon?.({ focused, color, size: 22 })}
         <Counter count={count} style={styles.counter} />
       </View>
-      <Text variant="tiny" numberOfLines={1} maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={{ color }}>{label}</Text>
+      <Text
+        variant="tiny"
+        numberOfLines={1}
+        maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+        style={{ color }}
+      >
+        {label}
+      </Text>
     </Touchable>
   );
 }
@@ -32,6 +45,12 @@ export function Tab({ label, renderIcon, count, focused, onPress }: TabProps): R
 const styles = StyleSheet.create({
   // Each grows from its own width, so that the longest label fits on a narrow phone.
   tab: { flexGrow: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radii.md },
-  pill: { width: 46, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.lg },
+  pill: {
+    width: 46,
+    height: 30,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.lg,
+  },
   counter: { top: -2, right: 0 },
 });

@@ -5,7 +5,12 @@ import { useAppTheme } from '../../theme';
 import { Tab } from './Tab';
 
 /** It uses hooks, so give the navigator a function that renders it, not the component itself. */
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.card, borderColor: palette.divider };
 
@@ -21,7 +26,16 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
     <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const { title = name, tabBarIcon, tabBarBadge } = descriptors[key].options;
-        return <Tab key={key} label={title} renderIcon={tabBarIcon} count={tabBarBadge} focused={index === state.index} onPress={() => open(index)} />;
+        return (
+          <Tab
+            key={key}
+            label={title}
+            renderIcon={tabBarIcon}
+            count={tabBarBadge}
+            focused={index === state.index}
+            onPress={() => open(index)}
+          />
+        );
       })}
     </View>
   );

@@ -15,10 +15,20 @@ interface ChipsProps<Value extends OptionValue> {
   onChange(value: NoInfer<Value>): void;
 }
 
-export function Chips<Value extends OptionValue>({ options, value, wrap, onChange }: ChipsProps<Value>): ReactElement {
+export function Chips<Value extends OptionValue>({
+  options,
+  value,
+  wrap,
+  onChange,
+}: ChipsProps<Value>): ReactElement {
   const chosen = Array.isArray(value) ? value : [value];
   const chips = options.map(option => (
-    <Chip key={String(option.value)} label={option.label} selected={chosen.includes(option.value)} onPress={() => onChange(option.value)} />
+    <Chip
+      key={String(option.value)}
+      label={option.label}
+      selected={chosen.includes(option.value)}
+      onPress={() => onChange(option.value)}
+    />
   ));
   if (wrap) {
     return <View style={styles.wrapped}>{chips}</View>;

@@ -20,8 +20,14 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
     <View style={styles.state}>
       <IconTile icon={icon} tone={tone} size="large" />
       <Column gap="xs">
-        {!!title && <Text role="heading" variant="heading" align="center">{title}</Text>}
-        <Text muted align="center">{message}</Text>
+        {!!title && (
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+        )}
+        <Text muted align="center">
+          {message}
+        </Text>
       </Column>
       {action && <Button {...action} variant="tonal" />}
     </View>
@@ -29,5 +35,10 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
 }
 
 const styles = StyleSheet.create({
-  state: { alignItems: 'center', gap: spacing.lg, paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+  state: {
+    alignItems: 'center',
+    gap: spacing.lg,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.xxl,
+  },
 });

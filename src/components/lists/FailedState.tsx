@@ -12,6 +12,12 @@ interface FailedStateProps {
 export function FailedState({ problem, onRetry }: FailedStateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <EmptyState icon="alert-circle-outline" tone="negative" title={t('common.loadFailed')} message={describeProblem(t, problem ?? { code: 'common.unexpected' })} action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }} />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="negative"
+      title={t('common.loadFailed')}
+      message={describeProblem(t, problem ?? { code: 'common.unexpected' })}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
   );
 }

@@ -14,13 +14,29 @@ export function FloatingButton({ label, icon = 'plus', onPress }: Action): React
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.floating, borderColor: palette.floatingRing };
   return (
-    <Pressable role="button" aria-label={label} onPress={() => onPress()} style={({ pressed }) => [styles.button, colors, pressed && styles.pressed]}>
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.button, colors, pressed && styles.pressed]}
+    >
       <Icon name={icon} size={28} color={palette.onFloating} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: PAGE_MARGIN, bottom: PAGE_MARGIN, width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, borderWidth: 3, boxShadow: shadows.high },
+  button: {
+    position: 'absolute',
+    right: PAGE_MARGIN,
+    bottom: PAGE_MARGIN,
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    borderWidth: 3,
+    boxShadow: shadows.high,
+  },
   pressed: { transform: [{ scale: 0.92 }] },
 });

@@ -23,19 +23,33 @@ interface ListCardProps {
   children?: ReactNode;
 }
 
-export function ListCard({ title, subtitle, amount, amountTone, badge, leading, trailing, onPress, children }: ListCardProps): ReactElement {
+export function ListCard({
+  title,
+  subtitle,
+  amount,
+  amountTone,
+  badge,
+  leading,
+  trailing,
+  onPress,
+  children,
+}: ListCardProps): ReactElement {
   return (
     <Card onPress={onPress} style={styles.card}>
       <Row gap="md">
         {leading}
         <Column flex={1} gap="xs">
           <Row align="start">
-            <Text variant="strong" numberOfLines={2} style={styles.words}>{title}</Text>
+            <Text variant="strong" numberOfLines={2} style={styles.words}>
+              {title}
+            </Text>
             {amount !== undefined && <Amount value={amount} tone={amountTone} />}
           </Row>
           {(!!subtitle || badge) && (
             <Row>
-              <Text variant="caption" muted style={styles.words}>{subtitle}</Text>
+              <Text variant="caption" muted style={styles.words}>
+                {subtitle}
+              </Text>
               {badge && <Badge {...badge} />}
             </Row>
           )}

@@ -16,7 +16,12 @@ interface LoadedProps<Value> {
   children(value: Value): ReactNode;
 }
 
-export function Loaded<Value>({ live, screenTitle, missing, children }: LoadedProps<Value>): ReactNode {
+export function Loaded<Value>({
+  live,
+  screenTitle,
+  missing,
+  children,
+}: LoadedProps<Value>): ReactNode {
   const { t } = useTranslation();
   useStaleBanner(live.stale);
   if (live.value !== null) {
@@ -25,7 +30,13 @@ export function Loaded<Value>({ live, screenTitle, missing, children }: LoadedPr
   const state = {
     loading: <Skeleton rows={3} />,
     failed: <FailedState problem={live.problem} onRetry={live.retry} />,
-    ready: missing ?? <EmptyState icon="file-question-outline" tone="neutral" message={t('errors.common.notFound')} />,
+    ready: missing ?? (
+      <EmptyState
+        icon="file-question-outline"
+        tone="neutral"
+        message={t('errors.common.notFound')}
+      />
+    ),
   }[live.status];
   return screenTitle ? <Screen title={screenTitle}>{state}</Screen> : state;
 }

@@ -27,7 +27,14 @@ interface PagedListProps<Item> {
   joined?: boolean;
 }
 
-export function PagedList<Item extends { id: string }>({ list, renderItem, empty, header, footer, joined }: PagedListProps<Item>): ReactElement {
+export function PagedList<Item extends { id: string }>({
+  list,
+  renderItem,
+  empty,
+  header,
+  footer,
+  joined,
+}: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   useStaleBanner(list.stale);
   const isEmpty = list.items.length === 0;
@@ -36,7 +43,9 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, empty
     <FlashList
       data={list.items}
       keyExtractor={item => item.id}
-      renderItem={({ item, index }) => <View style={!joined && styles.spaced}>{renderItem(item, index)}</View>}
+      renderItem={({ item, index }) => (
+        <View style={!joined && styles.spaced}>{renderItem(item, index)}</View>
+      )}
       onEndReached={canLoadMore ? list.loadMore : undefined}
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}
@@ -48,7 +57,9 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, empty
           {list.status === 'loading' && <Skeleton rows={isEmpty ? 5 : 1} />}
           {list.status === 'failed' && <FailedState problem={list.problem} onRetry={list.retry} />}
           {list.status === 'ready' && isEmpty && !list.hasMore && <EmptyState {...empty} />}
-          {canLoadMore && <Button variant="text" label={t('common.showMore')} onPress={list.loadMore} />}
+          {canLoadMore && (
+            <Button variant="text" label={t('common.showMore')} onPress={list.loadMore} />
+          )}
           {footer}
         </Column>
       }
@@ -57,6 +68,10 @@ export function PagedList<Item extends { id: string }>({ list, renderItem, empty
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: PAGE_MARGIN, paddingTop: spacing.md, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: {
+    paddingHorizontal: PAGE_MARGIN,
+    paddingTop: spacing.md,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
   spaced: { gap: spacing.sm, paddingBottom: spacing.sm },
 });

@@ -18,7 +18,13 @@ interface SearchBoxProps {
   activeFilters?: number;
 }
 
-export function SearchBox({ value, placeholder, onChange, onFilter, activeFilters }: SearchBoxProps): ReactElement {
+export function SearchBox({
+  value,
+  placeholder,
+  onChange,
+  onFilter,
+  activeFilters,
+}: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
@@ -27,10 +33,35 @@ export function SearchBox({ value, placeholder, onChange, onFilter, activeFilter
         <View style={styles.icon}>
           <Icon name="magnify" size={22} />
         </View>
-        <BareInput role="searchbox" aria-label={placeholder} placeholder={placeholder} value={value} onChangeText={onChange} onFocus={() => setFocused(true)} onBlur={() => setFocused(false)} autoCapitalize="none" autoCorrect={false} enterKeyHint="search" />
-        {value !== '' && <IconButton plain icon="close" label={t('common.clearSearch')} onPress={() => onChange('')} />}
+        <BareInput
+          role="searchbox"
+          aria-label={placeholder}
+          placeholder={placeholder}
+          value={value}
+          onChangeText={onChange}
+          onFocus={() => setFocused(true)}
+          onBlur={() => setFocused(false)}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+        {value !== '' && (
+          <IconButton
+            plain
+            icon="close"
+            label={t('common.clearSearch')}
+            onPress={() => onChange('')}
+          />
+        )}
       </FieldOutline>
-      {onFilter && <IconButton icon="tune-variant" label={t('common.filters')} count={activeFilters} onPress={onFilter} />}
+      {onFilter && (
+        <IconButton
+          icon="tune-variant"
+          label={t('common.filters')}
+          count={activeFilters}
+          onPress={onFilter}
+        />
+      )}
     </Row>
   );
 }

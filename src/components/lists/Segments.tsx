@@ -14,17 +14,40 @@ export interface SegmentsProps<Value extends OptionValue> {
   onChange(value: NoInfer<Value>): void;
 }
 
-export function Segments<Value extends OptionValue>({ options, value, label, onChange }: SegmentsProps<Value>): ReactElement {
+export function Segments<Value extends OptionValue>({
+  options,
+  value,
+  label,
+  onChange,
+}: SegmentsProps<Value>): ReactElement {
   const { palette } = useAppTheme();
   const thumb = { backgroundColor: palette.thumb, boxShadow: shadows.low };
   return (
-    <View role="tablist" aria-label={label} style={[styles.track, { backgroundColor: palette.track }]}>
+    <View
+      role="tablist"
+      aria-label={label}
+      style={[styles.track, { backgroundColor: palette.track }]}
+    >
       {options.map(option => {
         const chosen = option.value === value;
         return (
-          <Touchable key={String(option.value)} role="tab" aria-selected={chosen} onPress={() => onChange(option.value)} style={styles.segment}>
+          <Touchable
+            key={String(option.value)}
+            role="tab"
+            aria-selected={chosen}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}
+          >
             <View style={[styles.face, chosen && thumb]}>
-              <Text variant="label" muted tone={chosen ? 'primary' : undefined} align="center" maxFontSizeMultiplier={TIGHT_FONT_SCALE}>{option.label}</Text>
+              <Text
+                variant="label"
+                muted
+                tone={chosen ? 'primary' : undefined}
+                align="center"
+                maxFontSizeMultiplier={TIGHT_FONT_SCALE}
+              >
+                {option.label}
+              </Text>
             </View>
           </Touchable>
         );
@@ -35,6 +58,17 @@ export function Segments<Value extends OptionValue>({ options, value, label, onC
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: radii.md },
-  segment: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET, padding: spacing.xs, borderRadius: radii.md },
-  face: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.sm },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: TOUCH_TARGET,
+    padding: spacing.xs,
+    borderRadius: radii.md,
+  },
+  face: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.sm,
+  },
 });
