@@ -54,7 +54,12 @@ function toPage(pdf: PDFiumDocument, page: PDFiumPage): Page {
 
 function textOf(page: PDFiumPage): string {
   try {
-    return page.getText().replaceAll('\r\n', '\n');
+    // PDFium writes U+FFFE for a hyphen that ends a line.
+    return page
+      .getText()
+      .replaceAll('\r\n', '\n')
+      .replace(/\ufffe(?=\p{Ll})/gu, '')
+      .replaceAll('\ufffe', '-\n');
   } catch {
     throw new AppError('documents.damaged');
   }

@@ -1,7 +1,9 @@
 import { suggest } from '../../../../src/domain/documents/suggestion/suggest';
 import type { OwnCompany, Suggestion } from '../../../../src/domain/documents/suggestion/types';
+import { wordsOf } from '../../../../src/domain/text/fold';
 import { fileTypeOf } from './fileType';
 import type { Page } from './Page';
+import type { Engines, Recognition } from './recognition/recognise';
 
 export interface DocumentReading {
   text: string;
@@ -11,48 +13,66 @@ export interface DocumentReading {
   suggestion: Suggestion;
 }
 
-interface PageReading {
-  text: string;
-  /** Degrees clockwise that set the page upright. */
-  turn: number;
-  /** Reads the page again, with the engine that is better at figures. */
-  figures?: () => Promise<string>;
-}
-
 /** A purchase has its parties and totals on its first pages; annexes follow. */
-const PAGES_READ_TWICE = 3;
+const PAGES_WITH_FIGURES = 3;
 
 /** Throws an `AppError` for a file that is locked, damaged, past a limit or of another type. */
 export async function readDocument(bytes: Buffer, company: OwnCompany): Promise<DocumentReading> {
   const pages = await open(bytes);
-  const readings: PageReading[] = [];
-  for (const page of pages) {
-    readings.push(await readPage(page, readings.length < PAGES_READ_TWICE));
+  const readings: Recognition[] = [];
+  for (const [i, page] of pages.entries()) {
+    readings.push(
+      page.scanned
+        ? await recognisePage(page, { prose: true, figures: i < PAGES_WITH_FIGURES })
+        : { prose: '', figures: '', turn: 0 },
+    );
   }
-  const text = readings
-    .map(reading => reading.text)
-    .join('\n')
-    .trim();
-  const prose = { text, exact: pages.every(page => !page.scanned) };
-  const suggestion = suggest([prose], company);
-  const thumbnail = await pages[0].thumbnail(readings[0].turn);
-  const result = { text, pageCount: pages.length, thumbnail, suggestion };
+  const textBy = (engine: keyof Engines): string =>
+    pages
+      .flatMap((page, i) => [readings[i][engine], page.ownText])
+      .filter(Boolean)
+      .join('\n');
+  const [figures, prose] = [textBy('figures'), textBy('prose')];
 
-  const mayBePurchase = suggestion.category === 'accounting' || !suggestion.sure;
-  if (!mayBePurchase || !readings.some(reading => reading.figures)) {
-    return result;
-  }
-  const reread = await Promise.all(readings.map(reading => reading.figures?.()));
-  const figures = readings.map((reading, i) => reread[i] ?? reading.text).join('\n');
   return {
-    ...result,
-    // Each engine finds words that the other misses.
-    text: [text, ...reread].join('\n').trim(),
-    suggestion: suggest([{ text: figures, exact: false }, prose], company),
+    text: withMissedLines(prose, figures),
+    pageCount: pages.length,
+    thumbnail: await pages[0].thumbnail(readings[0].turn),
+    suggestion: pages[0].scanned
+      ? suggest(
+          [figures, prose].map(text => ({ text, exact: false })),
+          company,
+        )
+      : await suggestFromOwnText(prose, pages, company),
   };
 }
 
-// The libraries behind these imports take long to load, so a file loads only those that it needs.
+/** A PDF may list its labels apart from their values, so a purchase with gaps is also looked at. */
+async function suggestFromOwnText(
+  text: string,
+  pages: Page[],
+  company: OwnCompany,
+): Promise<Suggestion> {
+  const written = { text, exact: pages.every(page => !page.scanned) };
+  const suggestion = suggest([written], company);
+  if (!suggestion.purchase || !Object.values(suggestion.purchase).includes(null)) {
+    return suggestion;
+  }
+  const seen: string[] = [];
+  for (const page of pages.slice(0, PAGES_WITH_FIGURES)) {
+    seen.push((await recognisePage(page, { prose: false, figures: true })).figures);
+  }
+  return suggest([written, { text: seen.join('\n'), exact: false }], company);
+}
+
+/** Each engine finds words that the other misses. */
+function withMissedLines(text: string, otherText: string): string {
+  const known = new Set(wordsOf(text));
+  const missed = otherText.split('\n').filter(line => wordsOf(line).some(word => !known.has(word)));
+  return [text, ...missed].join('\n').trim();
+}
+
+// The libraries behind these imports are slow to load, so a file loads only those that it needs.
 async function open(bytes: Buffer): Promise<Page[]> {
   if (fileTypeOf(bytes) === 'application/pdf') {
     const { openPdf } = await import('./pdf');
@@ -62,19 +82,7 @@ async function open(bytes: Buffer): Promise<Page[]> {
   return [await openPhoto(bytes)];
 }
 
-async function readPage(page: Page, mayReadTwice: boolean): Promise<PageReading> {
-  const asWritten = { text: page.ownText, turn: 0 };
-  if (!page.scanned) {
-    return asWritten;
-  }
-  const { findText, readFigures, readProse, uprightTurn } = await import('./recognition/scan');
-  const scan = await findText(await page.draw());
-  if (!scan) {
-    return asWritten;
-  }
-  return {
-    text: `${await readProse(scan)}\n${page.ownText}`.trim(),
-    turn: uprightTurn(scan),
-    figures: mayReadTwice ? () => readFigures(scan) : undefined,
-  };
+async function recognisePage(page: Page, engines: Engines): Promise<Recognition> {
+  const { recognise } = await import('./recognition/recognise');
+  return recognise(await page.draw(), engines);
 }

@@ -1,7 +1,76 @@
 import { categoryOf, classify } from './classify';
-import type { OwnCompany, Suggestion, Transcript } from './types';
+import { invoiceNumber, tillNumber } from './documentNumber';
+import { issueDate } from './issueDate';
+import { linesOf, squash } from './labels';
+import { isIssuedBy, supplierCode, supplierName } from './parties';
+import { invoiceTotals, tillTotals } from './totals';
+import type { OwnCompany, SuggestedPurchase, Suggestion, Transcript } from './types';
 
-export function suggest(transcripts: Transcript[], _company: OwnCompany): Suggestion {
+/** Takes one or more readings of the same document, the one to trust most first. */
+export function suggest(transcripts: Transcript[], company: OwnCompany): Suggestion {
   const { type, sure } = classify(transcripts.map(({ text }) => text));
-  return { category: categoryOf(type), type, sure, purchase: null };
+  const suggestion = { category: categoryOf(type), type, sure, purchase: null };
+  if (type === 'tillReceipt') {
+    return {
+      ...suggestion,
+      purchase: merge(transcripts.map(one => readTillReceipt(one, company))),
+    };
+  }
+  if (type !== 'purchaseInvoice') {
+    return suggestion;
+  }
+  if (isIssuedBy(company, linesOf(transcripts[0].text))) {
+    return { ...suggestion, type: 'salesInvoice' };
+  }
+  return { ...suggestion, purchase: merge(transcripts.map(one => readInvoice(one, company))) };
+}
+
+function readInvoice({ text, exact }: Transcript, company: OwnCompany): SuggestedPurchase {
+  const lines = linesOf(text);
+  return {
+    ...readHead(lines, company),
+    number: invoiceNumber(lines),
+    ...invoiceTotals(lines, exact),
+  };
+}
+
+function readTillReceipt({ text, exact }: Transcript, company: OwnCompany): SuggestedPurchase {
+  // A till prints one column, whose wide spaces only look like the gaps between cells.
+  const lines = linesOf(text.replaceAll('\t', ' '));
+  return { ...readHead(lines, company), number: tillNumber(lines), ...tillTotals(lines, exact) };
+}
+
+function readHead(lines: string[], company: OwnCompany): Omit<SuggestedPurchase, 'number'> {
+  return {
+    supplierName: supplierName(lines, company),
+    fiscalCode: supplierCode(lines, company),
+    date: issueDate(lines),
+    vat: null,
+    gross: null,
+  };
+}
+
+function merge(readings: SuggestedPurchase[]): SuggestedPurchase {
+  const firstWith = (field: keyof SuggestedPurchase): SuggestedPurchase | undefined =>
+    readings.find(reading => reading[field] !== null);
+  const { gross = null } = firstWith('gross') ?? {};
+  const names = readings.flatMap(reading => reading.supplierName ?? []);
+  return {
+    // The reading that is best at figures loses spaces and diacritics, which a later one has.
+    supplierName:
+      names
+        .filter(name => squash(name) === squash(names[0]))
+        .sort(bySpelling)
+        .at(0) ?? null,
+    fiscalCode: firstWith('fiscalCode')?.fiscalCode ?? null,
+    number: firstWith('number')?.number ?? null,
+    date: firstWith('date')?.date ?? null,
+    vat: readings.find(reading => reading.gross === gross && reading.vat !== null)?.vat ?? null,
+    gross,
+  };
+}
+
+/** The name with the most spaces and diacritics comes first. */
+function bySpelling(a: string, b: string): number {
+  return b.normalize('NFD').length - a.normalize('NFD').length;
 }

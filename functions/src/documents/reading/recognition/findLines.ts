@@ -3,7 +3,7 @@ import { type Picture, resize, scaleToArea, type Size } from '../picture';
 import { type Box, boxAround, type Point, widen } from './boxes';
 import { textChances } from './paddle';
 
-const DETECTION_PIXELS = 1_200_000;
+const DETECTION_PIXELS = 800_000;
 const DETECTION_STEP = 32;
 const MAX_DETECTION_SIDE = 4096;
 

@@ -25,10 +25,9 @@ const BLANK: Letter = { index: 0, text: '' };
 const MIN_SPACE_CHANCE = 0.05;
 
 const SESSION: InferenceSession.SessionOptions = {
-  // Pictures differ in size, so memory kept for one is wasted on the next.
-  enableCpuMemArena: false,
+  // Pictures differ in size, so memory laid out for one is wasted on the next.
   enableMemPattern: false,
-  // A function has one processor, however many the host shows.
+  // The default is a thread for each of the host's cores, of which a function has few.
   intraOpNumThreads: 1,
   logSeverityLevel: 3,
 };

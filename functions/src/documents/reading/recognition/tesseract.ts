@@ -1,6 +1,5 @@
 import romanian from '@tesseract.js-data/ron';
 import { createWorker, OEM, PSM } from 'tesseract.js';
-import { type Picture, toSharp } from '../picture';
 import { loadOnce } from './loadOnce';
 
 const worker = loadOnce(async () => {
@@ -11,12 +10,17 @@ const worker = loadOnce(async () => {
     // Otherwise a failed job, besides being rejected, ends the process.
     errorHandler: console.error,
   });
-  await started.setParameters({ tessedit_pageseg_mode: PSM.AUTO, user_defined_dpi: '300' });
+  await started.setParameters({
+    tessedit_pageseg_mode: PSM.AUTO,
+    user_defined_dpi: '300',
+    // Removing shadows has already made all print dark on light.
+    tessedit_do_invert: '0',
+    debug_file: '/dev/null',
+  });
   return started;
 });
 
-export async function readBlock(block: Picture): Promise<string> {
-  const png = await toSharp(block).png({ compressionLevel: 0 }).toBuffer();
+export async function readBlock(png: Buffer): Promise<string> {
   const { data } = await (await worker()).recognize(png);
   return data.text.replace(/\n\s*\n/g, '\n').trim();
 }

@@ -1,26 +1,54 @@
 import { sumOf } from '../../../../../src/domain/money/bani';
-import { type Picture, READING_PIXELS, removeShadows, scaleToArea } from '../picture';
+import { type Picture, READING_PIXELS, removeShadows, scaleToArea, toSharp } from '../picture';
 import { type Box, boxAround, cornersOf, cutOut, turnOver, widen } from './boxes';
 import { findLines } from './findLines';
 import { LINE_HEIGHT, readLine } from './paddle';
 import { groupInRows } from './rows';
 import { readBlock } from './tesseract';
 
+/** Which readings are wanted. */
+export interface Engines {
+  /** By Tesseract, which knows Romanian words and diacritics but misreads a till's print. */
+  prose: boolean;
+  /** By PaddleOCR, which gets figures right even on worn paper. A tab parts the cells of a row. */
+  figures: boolean;
+}
+
+export interface Recognition {
+  prose: string;
+  figures: string;
+  /** The quarter turns, in degrees clockwise, that bring the text nearest to upright. */
+  turn: number;
+}
+
 /** A picture whose text has been found but not yet read. */
-export interface Scan {
+interface Scan {
   picture: Picture;
   lines: Box[];
   /** Holds all the lines, the right way up. */
   block: Box;
 }
 
-const SAMPLE_LINES = 4;
-const SAMPLE_WIDTH_IN_HEIGHTS = 8;
+const SAMPLE_LINES = 3;
+const SAMPLE_WIDTH_IN_HEIGHTS = 6;
 const PROSE_LINE_HEIGHT = 42;
 const MIN_LINE_CONFIDENCE = 0.6;
 
-/** Null for a picture with no text. */
-export async function findText(picture: Picture): Promise<Scan | null> {
+export async function recognise(picture: Picture, engines: Engines): Promise<Recognition> {
+  const scan = await findText(picture);
+  if (!scan) {
+    return { prose: '', figures: '', turn: 0 };
+  }
+  // Tesseract has a thread of its own. With its picture ready first, both engines work at once.
+  const block = engines.prose ? await cleanBlock(scan) : null;
+  const [prose, figures] = await Promise.all([
+    block ? readBlock(block) : '',
+    engines.figures ? readRows(scan) : '',
+  ]);
+  return { prose, figures, turn: -90 * Math.round(scan.block.angle / (Math.PI / 2)) };
+}
+
+async function findText(picture: Picture): Promise<Scan | null> {
   const found = await findLines(picture);
   if (found.length === 0) {
     return null;
@@ -32,22 +60,17 @@ export async function findText(picture: Picture): Promise<Scan | null> {
   return { picture, lines, block: widen(block, typical(lines, 'height')) };
 }
 
-/** The clockwise quarter turns, in degrees, that bring the text nearest to upright. */
-export function uprightTurn({ block }: Scan): number {
-  return -90 * Math.round(block.angle / (Math.PI / 2));
-}
-
-/** Tesseract knows Romanian words and their diacritics, but misreads a till's print. */
-export async function readProse({ picture, lines, block }: Scan): Promise<string> {
+/** A PNG of all the text, level, evenly lit and at the size that Tesseract reads best. */
+async function cleanBlock({ picture, lines, block }: Scan): Promise<Buffer> {
   const scale = Math.min(
     PROSE_LINE_HEIGHT / typical(lines, 'height'),
     scaleToArea(block, READING_PIXELS),
   );
-  return readBlock(await removeShadows(cutOut(picture, block, Math.ceil(block.height * scale))));
+  const clean = await removeShadows(cutOut(picture, block, Math.ceil(block.height * scale)));
+  return toSharp(clean).png({ compressionLevel: 0 }).toBuffer();
 }
 
-/** PaddleOCR gets figures right even on worn paper. A tab parts the cells of a row. */
-export async function readFigures({ picture, lines, block }: Scan): Promise<string> {
+async function readRows({ picture, lines, block }: Scan): Promise<string> {
   const rows: string[] = [];
   for (const row of groupInRows(lines, block)) {
     const cells = await Promise.all(row.map(line => readLine(cutOut(picture, line, LINE_HEIGHT))));

@@ -1,0 +1,83 @@
+import type { Bani } from '../../money/bani';
+import { squash } from './labels';
+
+/** The first pattern that fits a label says what its amounts are. */
+const LABELS = [
+  ['payable', /totaldeplata.*sold|sold(total|final|deplata)/],
+  ['balance', /sold|restant|anterio|preceden|neachitat/],
+  ['net', /faratva|subtotal|baza|impozabil|excl(usiv)?(tva|vat)/],
+  ['other', /exceptat|scutit/],
+  ['vat', /(?<!cu|incl|inclusiv)tva(?!inclus)|(^|total)(vat|taxe)/],
+  ['invoiced', /factur(a|ii)curent|(total(de)?(plata)?|valoarea?(totala)?)factur|totallunacurent/],
+  ['change', /^rest(lei|ron|deplata|$)/],
+  ['other', /discount|reducer|economis|puncte/],
+  ['payable', /deplata(lei|ron)?$|total(de)?plata|totalgeneral|deachitat|amountdue/],
+  ['total', /total/],
+  ['card', /^card|cartecredit|platamoderna|platacard/],
+  ['cash', /numerar|cash/],
+] as const;
+
+export type AmountKind = (typeof LABELS)[number][0] | 'unlabelled';
+
+/** A label and the amounts that follow it on its line. */
+export interface Entry {
+  kind: AmountKind;
+  amounts: Bani[];
+}
+
+/** Two decimals after either mark, and not part of a date, a percentage or a longer number. */
+const AMOUNT = /((?<!\d[.,]?)-?(?:\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,9})[.,] ?\d{2}(?![.,/-]?\d|\s*%))/;
+const FOREIGN_CURRENCY = /\b(eur|euro|usd|gbp|chf|huf)\b|[€$£]/i;
+
+export function entriesOf(lines: string[]): Entry[] {
+  return lines.flatMap(line => {
+    const parts = mendDigits(line).split(AMOUNT);
+    const entries: Entry[] = [];
+    for (let i = 0; i < parts.length; i += 2) {
+      const kind = kindOf(squash(parts[i]));
+      if (i === 0 || kind !== 'unlabelled') {
+        entries.push({ kind, amounts: [] });
+      }
+      if (i + 1 < parts.length) {
+        entries[entries.length - 1].amounts.push(Number(parts[i + 1].replace(/[., ]/g, '')));
+      }
+    }
+    return entries;
+  });
+}
+
+/** A label that stands alone takes the bare amounts under it, or else those over it. */
+export function amountsOf(entries: Entry[], kind: AmountKind): Bani[] {
+  return entries.flatMap((entry, i) => {
+    if (entry.kind !== kind) {
+      return [];
+    }
+    const bare = [entries[i + 1], entries[i - 1]].find(near => near?.kind === 'unlabelled');
+    return entry.amounts.length > 0 ? entry.amounts : (bare?.amounts ?? []);
+  });
+}
+
+export function isInForeignCurrency(lines: string[]): boolean {
+  return lines.some(
+    line =>
+      /total|deplata|moneda|valuta(?!r)|currency|pretunitar/.test(squash(line)) &&
+      FOREIGN_CURRENCY.test(line),
+  );
+}
+
+function kindOf(label: string): AmountKind {
+  if (/^(lei|ron)?$/.test(label)) {
+    return 'unlabelled';
+  }
+  return LABELS.find(([, pattern]) => pattern.test(label))?.[0] ?? 'other';
+}
+
+function mendDigits(line: string): string {
+  const mended = line.replace(/\b\d[\dO]*[.,][\dO]{2}\b/g, amount => amount.replaceAll('O', '0'));
+  // In an item's row `2 150,00` is a quantity and a price, but in a total it is one amount.
+  return /total|tva|deplata|sold|valoare/.test(squash(line))
+    ? mended.replace(/(?<![\d.,/-])\d{1,3}([ \u00a0]\d{3})+(?=[.,]\d\d)/g, whole =>
+        whole.replace(/\s/g, ''),
+      )
+    : mended;
+}

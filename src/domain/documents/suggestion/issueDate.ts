@@ -1,0 +1,64 @@
+import { isExists } from 'date-fns/isExists';
+import { type Day, fromLocalDate } from '../../dates/days';
+import { fold } from '../../text/fold';
+import { squash } from './labels';
+
+interface LabelledDay {
+  label: string;
+  day: Day;
+}
+
+const MONTHS = ['ian', 'feb', 'mar', 'apr', 'mai', 'iun', 'iul', 'aug', 'sep', 'oct', 'no', 'dec'];
+
+/** A full year may run into the time or the word after it; a short one may not. */
+const DAY_FIRST = new RegExp(
+  String.raw`(?<!\d)(\d\d?)(?:[.,/-] ?(\d\d?)[.,/-] ?|[ .-]?(${MONTHS.join('|')})[a-z]*[ .-]{0,2})(20\d\d|[12]\d(?![\d.,/-]))`,
+  'g',
+);
+const YEAR_FIRST = /(?<![\d./-])(20\d\d)[./-](\d\d)[./-](\d\d)/g;
+
+const OTHER_DATE =
+  /scaden|termen|panala|perioad|limita|contract|livrar|aviz|comand|citir|expir|valabil|anterio|preceden|curs|platii|[o0]ra$/;
+
+/** Best first. */
+const ISSUE_LABELS = [
+  /emiter|emisa|datafactur/,
+  /dat[ae](ziluna(anul|an)|siora)?$|(factura|seria|nr|numar).*(din|\d)$/,
+];
+
+export function issueDate(lines: string[]): Day | null {
+  const dates = lines
+    .flatMap((line, i) => datesIn(line, lines[i - 1] ?? ''))
+    .filter(({ label }) => !OTHER_DATE.test(label.replace(/data(si)?ora$/, '')));
+  for (const pattern of ISSUE_LABELS) {
+    const labelled = dates.find(({ label }) => pattern.test(label));
+    if (labelled) {
+      return labelled.day;
+    }
+  }
+  return new Set(dates.map(({ day }) => day)).size === 1 ? dates[0].day : null;
+}
+
+/** A date's label is the cell that it follows, or the line above if the date stands alone. */
+function datesIn(line: string, lineAbove: string): LabelledDay[] {
+  const text = fold(line).replace(YEAR_FIRST, '$3.$2.$1');
+  const dates: LabelledDay[] = [];
+  let label = /\d/.test(lineAbove) ? '' : squash(lineAbove);
+  let from = 0;
+  for (const match of text.matchAll(DAY_FIRST)) {
+    const cells = text.slice(from, match.index).split('\t').map(squash).filter(Boolean);
+    label = cells.at(-1) ?? label;
+    from = match.index + match[0].length;
+    const day = toDay(match);
+    if (day) {
+      dates.push({ label, day });
+    }
+  }
+  return dates;
+}
+
+function toDay([, day, monthNumber, monthName, year]: string[]): Day | null {
+  const month = monthName ? MONTHS.indexOf(monthName) : Number(monthNumber) - 1;
+  const parts = [Number(year.padStart(4, '20')), month, Number(day)] as const;
+  return isExists(...parts) ? fromLocalDate(new Date(...parts)) : null;
+}

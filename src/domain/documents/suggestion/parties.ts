@@ -1,0 +1,99 @@
+import {
+  type FiscalCode,
+  isValidFiscalCode,
+  normaliseFiscalCode,
+} from '../../identifiers/fiscalCode';
+import { fold } from '../../text/fold';
+import { squash } from './labels';
+import type { OwnCompany } from './types';
+
+type Role = 'supplier' | 'buyer';
+
+interface Party {
+  name: string;
+  role?: Role;
+}
+
+/** A word that heads a party's details, unlike the one in `Cod client` or `CIF client`. */
+const HEADING =
+  /(?<!(?:cod|cont|cif|cui|id|nr)\.?\s?)\b(furnizor|v[aâă]nz[aă]tor|prestator|emitent|client|cump[aă]r[aă]tor|beneficiar)\b/i;
+const BUYER = /client|cumparator|beneficiar/;
+const LINES_UNDER_A_HEADING = 3;
+
+const FIRM =
+  /[\p{Lu}\d][^\t:|,]*?(?:S\.?\s?R\.?\s?L|\s(?:S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})/gu;
+
+const CODE_LABEL =
+  /\bc\.?[il1]\.?f|\bc\.?u\.?[il1]|\bc\.?f|f[il1]scala?|inregistrare|cod\s?(?:unic|tva)/;
+const CODE = new RegExp(
+  String.raw`(?:(?:${CODE_LABEL.source})[\s.:;]*(?:r\s?[o0q]\s?)?|\br[o0]\s?(?=\d{5}))(\d[\do]{2,10})(?![\da-z]|[.,]\d)`,
+  'g',
+);
+
+export function isIssuedBy(company: OwnCompany, lines: string[]): boolean {
+  const parties = partiesOf(lines);
+  const own = parties.find(party => isNamed(party, company));
+  if (own?.role) {
+    return own.role === 'supplier';
+  }
+  // A letterhead has no heading: the company is the issuer if somebody else is the buyer.
+  const others = parties.filter(party => !isNamed(party, company)).map(party => party.role);
+  return own !== undefined && others.includes('buyer') && !others.includes('supplier');
+}
+
+export function supplierName(lines: string[], company: OwnCompany): string | null {
+  const others = partiesOf(lines).filter(
+    party => !isNamed(party, company) && party.role !== 'buyer',
+  );
+  return (others.find(party => party.role === 'supplier') ?? others.at(0))?.name ?? null;
+}
+
+export function supplierCode(lines: string[], company: OwnCompany): FiscalCode | null {
+  const codes = lines.flatMap(codesIn);
+  const others = codes.filter(code => !isNearly(code, company.fiscalCode));
+  const startsWithAnotherBuyer =
+    others.length === codes.length &&
+    new Set(codes).size > 1 &&
+    partiesOf(lines).at(0)?.role === 'buyer';
+  // Codes further down are a bank's or a carrier's, so they cannot stand in for a misread one.
+  const first = others.at(startsWithAnotherBuyer ? 1 : 0) ?? '';
+  return others.find(code => isNearly(code, first) && isValidFiscalCode(code)) ?? null;
+}
+
+/** Headings side by side are followed by their firms in the same order. */
+function partiesOf(lines: string[]): Party[] {
+  const parties: Party[] = [];
+  let waiting: { role: Role; line: number }[] = [];
+  lines.forEach((text, line) => {
+    waiting = waiting.filter(heading => line - heading.line <= LINES_UNDER_A_HEADING);
+    text.split(HEADING).forEach((part, i) => {
+      if (i % 2 === 1) {
+        waiting.push({ role: BUYER.test(fold(part)) ? 'buyer' : 'supplier', line });
+      }
+      for (const name of part.match(FIRM) ?? []) {
+        parties.push({ name: name.replace(/^(S\.C\.\s?|SC\s)/, ''), role: waiting.shift()?.role });
+      }
+    });
+  });
+  return parties;
+}
+
+function isNamed(party: Party, company: OwnCompany): boolean {
+  const bare = (name: string): string => squash(name).replace(/^sc|(srl|sa|pfa)$/g, '');
+  return isNearly(bare(party.name), bare(company.name));
+}
+
+function codesIn(line: string): FiscalCode[] {
+  const text = fold(line);
+  const endsWithBuyer = new RegExp(`(${BUYER.source})(cif|cui)?$`);
+  return [...text.matchAll(CODE)]
+    .filter(match => !endsWithBuyer.test(squash(text.slice(0, match.index))))
+    .map(match => normaliseFiscalCode(match[1].replaceAll('o', '0')));
+}
+
+/** The same, but for one misread character at most. */
+function isNearly(read: string, wanted: string): boolean {
+  return (
+    read.length === wanted.length && [...read].filter((one, i) => one !== wanted[i]).length <= 1
+  );
+}
