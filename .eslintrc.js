@@ -21,6 +21,7 @@ const nativeOnly = {
     'react-native-image-picker',
     'react-native-localize',
     'react-native-pdf',
+    'react-native-permissions',
     'react-native-share',
     'react-native-webview',
   ],

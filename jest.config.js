@@ -1,12 +1,37 @@
-const node = {
-  testEnvironment: 'node',
-  transform: { '\\.[jt]sx?$': '@swc/jest' },
+const swc = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
+
+const inNode = { testEnvironment: 'node', transform: { '\\.tsx?$': swc } };
+
+const asOnAPhone = {
+  preset: '@react-native/jest-preset',
+  resolver: '<rootDir>/test/support/resolver.js',
+  transform: {
+    '/functions/src/.+\\.ts$': swc,
+    '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+  },
+  transformIgnorePatterns: [
+    'node_modules/(?!@?react-native|@react-navigation|@shopify/flash-list|standard-navigation)',
+  ],
 };
+
+const onEmulators = {
+  globalSetup: '<rootDir>/test/support/startEmulators.ts',
+  globalTeardown: '<rootDir>/test/support/stopEmulators.ts',
+};
+
+const project = (name, ...parts) =>
+  Object.assign({ displayName: name, roots: [`<rootDir>/test/${name}`] }, ...parts);
 
 module.exports = {
   testTimeout: 120_000,
+  maxWorkers: 2,
+  workerIdleMemoryLimit: '2GB',
   projects: [
-    { ...node, displayName: 'unit', roots: ['<rootDir>/test/unit'] },
-    { ...node, displayName: 'phone', roots: ['<rootDir>/test/phone'] },
+    project('unit', inNode),
+    project('phone', inNode),
+    project('rules', inNode, onEmulators),
+    project('functions', inNode, onEmulators),
+    project('screens', asOnAPhone, onEmulators),
+    project('journeys', inNode, onEmulators),
   ],
 };

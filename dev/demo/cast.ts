@@ -1,0 +1,81 @@
+import { companies, found, users } from '../../functions/src/core/firestore';
+import type { Role } from '../../src/domain/account/profile';
+import type { CompanyIdentity } from '../../src/domain/companies/company';
+import type { Day } from '../../src/domain/dates/days';
+import { type Actor, signUp } from '../actors';
+import { inventedFiscalCode } from './invented';
+import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
+
+/** A client company, through its two people. Both act in that company. */
+export interface Client {
+  owner: Actor;
+  accountant: Actor;
+}
+
+export type Trade = 'workshop' | 'shop' | 'studio';
+
+/** An accounting firm's three clients, with a history from `firstDay` up to `today`. */
+export interface Demo extends Record<Trade, Client> {
+  firstDay: Day;
+  today: Day;
+}
+
+const COMPANIES: Record<Trade, CompanyIdentity> = {
+  workshop: {
+    name: 'Atelier Gorun SRL',
+    fiscalCode: inventedFiscalCode(1),
+    regNumber: 'J08/1412/2016',
+    address: { street: 'Str. Lungă nr. 112', city: 'Brașov', county: 'BV' },
+    vatPayer: true,
+  },
+  shop: {
+    name: 'Merinde din Deal SRL',
+    fiscalCode: inventedFiscalCode(2),
+    regNumber: 'J32/804/2019',
+    address: { street: 'Str. Ocnei nr. 9', city: 'Sibiu', county: 'SB' },
+    vatPayer: true,
+  },
+  studio: {
+    name: 'Studio Peniță SRL',
+    fiscalCode: inventedFiscalCode(3),
+    regNumber: 'J40/6021/2022',
+    address: { street: 'Str. Popa Nan nr. 21, ap. 4', city: 'Sector 3', county: 'B' },
+    vatPayer: false,
+  },
+};
+
+function person(login: keyof typeof DEMO_LOGINS, role: Role): Promise<Actor> {
+  const { email, name } = DEMO_LOGINS[login];
+  return signUp(
+    { email, password: DEMO_PASSWORD },
+    {
+      displayName: name,
+      role,
+      firmName: 'Marin Conta SRL',
+      firmFiscalCode: inventedFiscalCode(0),
+      language: 'ro',
+    },
+  );
+}
+
+export async function createCast(firstDay: Day, today: Day): Promise<Demo> {
+  const admin = await person('admin', 'accountant');
+  const colleague = await person('accountant', 'entrepreneur');
+  const { firmId } = found(await users.doc(admin.userId).get());
+  await users.doc(colleague.userId).update({ role: 'accountant', firmId });
+
+  async function client(trade: Trade): Promise<Client> {
+    const { id } = await admin.on(firstDay).call('companies', 'create', COMPANIES[trade]);
+    const owner = await person(trade, 'entrepreneur');
+    await companies.doc(id).update({ ownerUserId: owner.userId, memberUserIds: [owner.userId] });
+    return { owner: owner.in(id), accountant: admin.in(id) };
+  }
+
+  return {
+    firstDay,
+    today,
+    workshop: await client('workshop'),
+    shop: await client('shop'),
+    studio: await client('studio'),
+  };
+}

@@ -1,0 +1,75 @@
+import { firms, users } from '../../../functions/src/core/firestore';
+import {
+  anAccountant,
+  anAccountantAndClient,
+  anEntrepreneur,
+  companyDetails,
+} from '../../support/people';
+
+const profileOf = async user => (await users.doc(user.userId).get()).data();
+
+test('signing up as an accountant founds a firm with that user as its admin', async () => {
+  const accountant = await anAccountant();
+  const firm = await firms.doc((await profileOf(accountant)).firmId).get();
+  expect(firm.data()).toMatchObject({ name: 'Ilie Conta SRL', adminUserIds: [accountant.userId] });
+});
+
+test('registering again does not change a role', async () => {
+  const user = await anEntrepreneur();
+  await user.call('account', 'register', {
+    displayName: 'Ana',
+    role: 'accountant',
+    firmName: 'Alta',
+    firmFiscalCode: null,
+    language: 'ro',
+  });
+  expect(await profileOf(user)).toMatchObject({ role: 'entrepreneur', firmId: null });
+});
+
+test('an entrepreneur owns the company that they add', async () => {
+  const user = await anEntrepreneur();
+  expect(await user.call('companies', 'create', companyDetails())).toMatchObject({
+    firmId: null,
+    ownerUserId: user.userId,
+    memberUserIds: [user.userId],
+  });
+});
+
+test('a company that an accountant adds belongs to their firm', async () => {
+  const user = await anAccountant();
+  expect(await user.call('companies', 'create', companyDetails())).toMatchObject({
+    firmId: (await profileOf(user)).firmId,
+    ownerUserId: null,
+    memberUserIds: [],
+  });
+});
+
+test('a repeated request adds one company', async () => {
+  const user = await anEntrepreneur();
+  const request = { ...companyDetails(), requestId: 'same' };
+  const first = await user.call('companies', 'create', request);
+  expect(await user.call('companies', 'create', request)).toEqual(first);
+});
+
+test('a user cannot add the same fiscal code twice, however it is typed', async () => {
+  const user = await anEntrepreneur();
+  await user.call('companies', 'create', companyDetails({ fiscalCode: '18547290' }));
+  await expect(
+    user.call('companies', 'create', companyDetails({ fiscalCode: 'ro 18 547 290' })),
+  ).rejects.toThrow('companies.alreadyAdded');
+});
+
+test('typing another user’s fiscal code does not lead to their company', async () => {
+  const [owner, stranger] = await Promise.all([anEntrepreneur(), anEntrepreneur()]);
+  const theirs = await owner.call('companies', 'create', companyDetails());
+  const added = await stranger.call('companies', 'create', companyDetails());
+  expect(added.id).not.toBe(theirs.id);
+});
+
+test('a company’s people are its members and its firm’s accountants, without addresses', async () => {
+  const { accountant, client } = await anAccountantAndClient();
+  expect(await client.call('companies', 'people', {})).toEqual([
+    { id: client.userId, displayName: 'Ana Pop', isAccountant: false },
+    { id: accountant.userId, displayName: 'Dan Ilie', isAccountant: true },
+  ]);
+});

@@ -1,0 +1,40 @@
+import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { given, INSIDERS, whoMay } from '../support/rules';
+
+const READ_BY_INSIDERS = [
+  'attendance',
+  'attendanceMonths',
+  'audit',
+  'bookEvents',
+  'customers',
+  'documents',
+  'documentTexts',
+  'employees',
+  'generatedDocuments',
+  'invoices',
+  'items',
+  'ledger',
+  'purchases',
+  'reports',
+  'series',
+];
+const READ_BY_NOBODY = ['anythingElse'];
+
+describe.each([
+  ...READ_BY_INSIDERS.map(name => [name, 'the company’s people', INSIDERS]),
+  ...READ_BY_NOBODY.map(name => [name, 'no phone', []]),
+])('%s', (name, audience, readers) => {
+  const path = `companies/ours/${name}`;
+  beforeEach(() => given({ [`${path}/one`]: { amount: 1 } }));
+
+  test(`can be read by ${audience}`, async () => {
+    expect(await whoMay(db => getDoc(doc(db, path, 'one')))).toEqual(readers);
+    expect(await whoMay(db => getDocs(collection(db, path)))).toEqual(readers);
+  });
+
+  test('can be written by no phone', async () => {
+    expect(await whoMay(db => setDoc(doc(db, path, 'two'), { amount: 2 }))).toEqual([]);
+    expect(await whoMay(db => updateDoc(doc(db, path, 'one'), { amount: 2 }))).toEqual([]);
+    expect(await whoMay(db => deleteDoc(doc(db, path, 'one')))).toEqual([]);
+  });
+});

@@ -1,0 +1,3 @@
+export default async function stopIfStarted() {
+  await globalThis.emulators?.stop();
+}
