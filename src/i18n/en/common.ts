@@ -9,6 +9,7 @@ export const common: Translation<typeof romanian> = {
   back: 'Back',
   cancel: 'Cancel',
   choose: 'Choose',
+  chooseDate: 'Choose a date',
   clearField: 'Clear {{label}}',
   clearFilters: 'Clear filters',
   clearSearch: 'Clear search',

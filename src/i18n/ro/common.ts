@@ -6,6 +6,7 @@ export const common = {
   back: 'Înapoi',
   cancel: 'Renunță',
   choose: 'Alege',
+  chooseDate: 'Alege data',
   clearField: 'Golește câmpul {{label}}',
   clearFilters: 'Șterge filtrele',
   clearSearch: 'Șterge căutarea',
