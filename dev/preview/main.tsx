@@ -9,7 +9,11 @@ import { createBrowserDevice } from './device/createBrowserDevice';
 /** Filled in by the bundler. */
 declare const PORTS: Ports;
 
-const firebase = connectToEmulators({ host: LOOPBACK, ports: PORTS, persistence: browserLocalPersistence });
+const firebase = connectToEmulators({
+  host: LOOPBACK,
+  ports: PORTS,
+  persistence: browserLocalPersistence,
+});
 const device = createBrowserDevice(mediaEndpoint(firebase));
 
 AppRegistry.registerComponent('raboj', () => () => <App firebase={firebase} device={device} />);

@@ -7,7 +7,10 @@ import type { PrintJob } from '../../src/device/Device';
 const MARGIN = `${40 / 72}in`;
 const PICTURE_WIDTH = 1000;
 
-export async function printPdf(browser: Browser, { html, landscape }: Omit<PrintJob, 'fileName'>): Promise<Buffer> {
+export async function printPdf(
+  browser: Browser,
+  { html, landscape }: Omit<PrintJob, 'fileName'>,
+): Promise<Buffer> {
   const page = await browser.newPage({ javaScriptEnabled: false, offline: true });
   try {
     await page.setContent(html);
@@ -21,7 +24,9 @@ export async function printPdf(browser: Browser, { html, landscape }: Omit<Print
 async function drawPage(page: PDFiumPage): Promise<Buffer> {
   const scale = PICTURE_WIDTH / page.getOriginalSize().originalWidth;
   const { data, width, height } = await page.render({ scale });
-  return sharp(data, { raw: { width, height, channels: 4 } }).png().toBuffer();
+  return sharp(data, { raw: { width, height, channels: 4 } })
+    .png()
+    .toBuffer();
 }
 
 /** A PNG of each page, since headless Chromium has no PDF viewer. */

@@ -27,9 +27,14 @@ async function pagesAsJson(request: IncomingMessage): Promise<string> {
   return JSON.stringify(pictures.map(png => `data:image/png;base64,${png.toString('base64')}`));
 }
 
-async function serve(routes: Record<string, Route>, request: IncomingMessage, response: ServerResponse): Promise<void> {
+async function serve(
+  routes: Record<string, Route>,
+  request: IncomingMessage,
+  response: ServerResponse,
+): Promise<void> {
   const route = routes[`${request.method} ${request.url?.split('?')[0]}`];
-  const isForeignPost = request.method === 'POST' && request.headers['sec-fetch-site'] === 'cross-site';
+  const isForeignPost =
+    request.method === 'POST' && request.headers['sec-fetch-site'] === 'cross-site';
   if (!route || isForeignPost) {
     response.writeHead(404).end();
     return;

@@ -22,12 +22,29 @@ export function Calendar({ value, isAllowed, onPick }: CalendarProps): ReactElem
   const firstWeek = Array.from({ length: 7 }, (_, index) => addDays(days[0], index - blanks));
   return (
     <>
-      <Stepper title={formatMonth(month, language)} onPrevious={() => setMonth(addMonths(month, -1))} onNext={() => setMonth(addMonths(month, 1))} />
+      <Stepper
+        title={formatMonth(month, language)}
+        onPrevious={() => setMonth(addMonths(month, -1))}
+        onNext={() => setMonth(addMonths(month, 1))}
+      />
       <div style={GRID_STYLE}>
-        {firstWeek.map(day => <Text key={day} variant="caption" muted align="center">{formatDayAs(day, 'EEEEEE', language)}</Text>)}
-        {firstWeek.slice(0, blanks).map(day => <span key={day} />)}
+        {firstWeek.map(day => (
+          <Text key={day} variant="caption" muted align="center">
+            {formatDayAs(day, 'EEEEEE', language)}
+          </Text>
+        ))}
+        {firstWeek.slice(0, blanks).map(day => (
+          <span key={day} />
+        ))}
         {days.map(day => (
-          <Button key={day} label={formatDayAs(day, 'd', language)} variant={day === value ? 'primary' : 'text'} tone={day === value ? 'primary' : 'neutral'} disabled={!isAllowed(day)} onPress={() => onPick(day)} />
+          <Button
+            key={day}
+            label={formatDayAs(day, 'd', language)}
+            variant={day === value ? 'primary' : 'text'}
+            tone={day === value ? 'primary' : 'neutral'}
+            disabled={!isAllowed(day)}
+            onPress={() => onPick(day)}
+          />
         ))}
       </div>
     </>

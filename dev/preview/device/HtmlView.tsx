@@ -24,5 +24,13 @@ export function HtmlView({ html, onMessage, ref }: HtmlViewProps): ReactElement 
     return () => window.removeEventListener('message', receive);
   }, [onMessage]);
 
-  return <iframe ref={frame} title="Document" sandbox={onMessage ? 'allow-scripts' : ''} srcDoc={onMessage ? BRIDGE + html : html} style={FRAME_STYLE} />;
+  return (
+    <iframe
+      ref={frame}
+      title="Document"
+      sandbox={onMessage ? 'allow-scripts' : ''}
+      srcDoc={onMessage ? BRIDGE + html : html}
+      style={FRAME_STYLE}
+    />
+  );
 }

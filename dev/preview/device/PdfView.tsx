@@ -31,7 +31,9 @@ export function PdfView({ uri, onError }: PdfViewProps): ReactElement {
   return (
     <Page>
       {pages === null && <Skeleton rows={3} />}
-      {pages?.map((picture, index) => <img key={index} src={picture} alt={`${index + 1} / ${pages.length}`} style={PAGE_STYLE} />)}
+      {pages?.map((picture, index) => (
+        <img key={index} src={picture} alt={`${index + 1} / ${pages.length}`} style={PAGE_STYLE} />
+      ))}
     </Page>
   );
 }

@@ -1,5 +1,11 @@
 import axios from 'axios';
-import type { Device, KeyValueStorage, LocalFile, MediaEndpoint, PrintJob } from '../../../src/device/Device';
+import type {
+  Device,
+  KeyValueStorage,
+  LocalFile,
+  MediaEndpoint,
+  PrintJob,
+} from '../../../src/device/Device';
 import { DatePicker } from './DatePicker';
 import { files, localFileOf, readBlob } from './files';
 import { HtmlView } from './HtmlView';

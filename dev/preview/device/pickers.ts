@@ -5,7 +5,12 @@ const IMAGES = 'image/jpeg,image/png';
 const ACCEPTED = { pdfOrImage: `application/pdf,${IMAGES}`, any: '' };
 
 function chooseFiles(accept: string, multiple: boolean): Promise<LocalFile[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', hidden: true, accept, multiple });
+  const input = Object.assign(document.createElement('input'), {
+    type: 'file',
+    hidden: true,
+    accept,
+    multiple,
+  });
   return new Promise(resolve => {
     function finish(): void {
       resolve(Array.from(input.files ?? [], file => localFileOf(file, file.name)));
