@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { type Bani, formatAmount } from '../../domain/money/bani';
 import type { Tone } from '../../theme';
 import { Text } from './Text';
 
 const SIZES = {
-  small: { figure: { fontSize: 14, lineHeight: 19, fontWeight: '500' }, unit: { fontSize: 14 } },
-  medium: { figure: { fontSize: 16, lineHeight: 21, fontWeight: '700' }, unit: { fontSize: 12 } },
-  large: { figure: { fontSize: 24, lineHeight: 30, fontWeight: '800' }, unit: { fontSize: 17 } },
-  hero: { figure: { fontSize: 36, lineHeight: 44, fontWeight: '800' }, unit: { fontSize: 18 } },
-} satisfies Record<string, { figure: TextStyle; unit: TextStyle }>;
+  small: { figure: 14, unit: 14, line: { lineHeight: 19, fontWeight: '500' } },
+  medium: { figure: 16, unit: 12, line: { lineHeight: 21, fontWeight: '700' } },
+  large: { figure: 24, unit: 17, line: { lineHeight: 30, fontWeight: '800' } },
+  hero: { figure: 36, unit: 18, line: { lineHeight: 44, fontWeight: '800' } },
+} as const;
+
+/** The small `lei` is about as wide as this many digits. */
+const UNIT_WIDTH = 2;
 
 interface AmountProps {
   value: Bani;
@@ -18,21 +21,31 @@ interface AmountProps {
   muted?: boolean;
   /** Puts a plus before an amount above zero. A minus always shows. */
   signed?: boolean;
+  /** How many characters there is room for. A longer figure is set smaller. */
+  fitTo?: number;
 }
 
-export function Amount({ value, size = 'medium', tone, muted, signed }: AmountProps): ReactElement {
-  const { figure, unit } = SIZES[size];
-  const sign = signed && value > 0 ? '+' : '';
+export function Amount({
+  value,
+  size = 'medium',
+  tone,
+  muted,
+  signed,
+  fitTo,
+}: AmountProps): ReactElement {
+  const { figure, unit, line } = SIZES[size];
+  const text = (signed && value > 0 ? '+' : '') + formatAmount(value);
+  const scale = fitTo ? Math.min(1, (fitTo + UNIT_WIDTH) / (text.length + UNIT_WIDTH)) : 1;
   return (
     <Text
       tone={tone}
       muted={muted}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={[styles.figure, figure]}
+      style={[styles.figure, line, { fontSize: figure * scale }]}
     >
-      {sign + formatAmount(value)}
-      <Text tone={tone} muted={muted} style={[figure, styles.unit, unit]}>
+      {text}
+      <Text tone={tone} muted={muted} style={[line, styles.unit, { fontSize: unit * scale }]}>
         {' lei'}
       </Text>
     </Text>

@@ -36,7 +36,7 @@ export function Notice({ message, title, tone = 'info', icon, action }: NoticePr
         </Text>
         {action && (
           <View style={styles.action}>
-            <Button {...action} variant="text" tone={tone} />
+            <Button icon="arrow-right" {...action} variant="text" tone={tone} />
           </View>
         )}
       </View>

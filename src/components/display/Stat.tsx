@@ -7,8 +7,8 @@ import { Amount } from './Amount';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
 
-/** From 100.000 lei on, a figure no longer fits beside an icon in half of a small phone. */
-const WIDE_AMOUNT: Bani = 10_000_000;
+/** What fits beside an icon in half of a small phone: `99.999,99`. */
+const CHARACTERS_BESIDE_ICON = 9;
 
 export interface StatProps {
   label: string;
@@ -21,21 +21,17 @@ export interface StatProps {
 
 /** A labelled figure that shares a `Row` equally with its neighbours. */
 export function Stat({ label, icon, tone, amount, value }: StatProps): ReactElement {
-  const plainFigure = isValidElement(value) ? value : <Text variant="heading">{value}</Text>;
-  const figure = amount === undefined ? plainFigure : <Amount value={amount} />;
-  const isWide = Math.abs(amount ?? 0) >= WIDE_AMOUNT;
+  const figure = isValidElement(value) ? value : <Text variant="heading">{value}</Text>;
+  const fitTo = icon && CHARACTERS_BESIDE_ICON;
   return (
-    <Column flex={1} gap="xs" justify="center">
-      <Row>
-        {icon && <IconTile icon={icon} tone={tone} />}
-        <Column flex={1} gap="none">
-          <Text variant="caption" muted>
-            {label}
-          </Text>
-          {!isWide && figure}
-        </Column>
-      </Row>
-      {isWide && figure}
-    </Column>
+    <Row flex={1}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <Column flex={1} gap="none">
+        <Text variant="caption" muted>
+          {label}
+        </Text>
+        {amount === undefined ? figure : <Amount value={amount} fitTo={fitTo} />}
+      </Column>
+    </Row>
   );
 }

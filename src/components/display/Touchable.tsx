@@ -41,7 +41,7 @@ export function Touchable({
       disabled={disabled}
       onPress={() => onPress()}
       onLongPress={onLongPress}
-      style={[style, disabled && styles.disabled]}
+      style={[style, disabled && !accessibility['aria-busy'] && styles.disabled]}
     >
       <>{children}</>
     </TouchableRipple>

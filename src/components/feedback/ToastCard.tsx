@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
-import { radii, shadows, spacing, useAppTheme } from '../../theme';
+import { PAGE_MARGIN, radii, shadows, spacing, useAppTheme } from '../../theme';
 import { Button } from '../display/Button';
+import { Icon } from '../display/Icon';
 import { IconButton } from '../display/IconButton';
-import { IconTile } from '../display/IconTile';
 import { Text } from '../display/Text';
 import { Row } from '../layout/Row';
 import { useFeedbackStore } from './feedbackStore';
 
 /** Leaves the header's back arrow and buttons within reach. */
-const BELOW_HEADER = 56;
+const BELOW_HEADER = 68;
 
 export function ToastCard(): ReactElement | null {
   const { t } = useTranslation();
@@ -29,19 +29,26 @@ export function ToastCard(): ReactElement | null {
     close();
     toast.retry?.();
   };
-  const colors = { backgroundColor: palette.card, borderColor: palette.tones[toast.tone].text };
+  const { text, tint } = palette.tones[toast.tone];
+  const colors = { backgroundColor: tint, borderColor: text };
 
   return (
     <View role="alert" style={[styles.card, colors, { marginTop: insets.top + BELOW_HEADER }]}>
       <Row gap="none">
-        <IconTile icon={toast.icon} tone={toast.tone} />
+        <Icon name={toast.icon} size={24} tone={toast.tone} />
         <Text variant="label" style={styles.text}>
           {toast.text}
         </Text>
         <IconButton plain icon="close" label={t('common.closeMessage')} onPress={close} />
       </Row>
       {toast.retry && (
-        <Button variant="text" icon="refresh" label={t('common.retry')} onPress={retry} />
+        <Button
+          variant="text"
+          tone={toast.tone}
+          icon="refresh"
+          label={t('common.retry')}
+          onPress={retry}
+        />
       )}
     </View>
   );
@@ -49,10 +56,10 @@ export function ToastCard(): ReactElement | null {
 
 const styles = StyleSheet.create({
   card: {
-    marginHorizontal: spacing.md,
+    marginHorizontal: PAGE_MARGIN,
     padding: spacing.xs,
     paddingLeft: spacing.md,
-    borderRadius: radii.lg,
+    borderRadius: radii.md,
     borderWidth: 1,
     boxShadow: shadows.high,
   },

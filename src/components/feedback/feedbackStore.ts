@@ -1,5 +1,6 @@
-import { createContext, useContext } from 'react';
+import { createContext } from 'react';
 import { createStore, type StoreApi } from 'zustand';
+import { useRequired } from '../../context/useRequired';
 import type { IconName, Tone } from '../../theme';
 
 export interface ToastMessage {
@@ -38,9 +39,5 @@ export function createFeedbackStore(): StoreApi<Feedback> {
 export const FeedbackContext = createContext<StoreApi<Feedback> | null>(null);
 
 export function useFeedbackStore(): StoreApi<Feedback> {
-  const store = useContext(FeedbackContext);
-  if (!store) {
-    throw new Error('Toasts and questions need a UiProvider above them.');
-  }
-  return store;
+  return useRequired(FeedbackContext, 'a UiProvider');
 }

@@ -6,7 +6,7 @@ import { describeProblem } from '../../i18n/describeProblem';
 import { type ToastMessage, useFeedbackStore } from './feedbackStore';
 
 const KINDS = {
-  success: { tone: 'positive', icon: 'check', durationMs: 3000 },
+  success: { tone: 'positive', icon: 'check-circle-outline', durationMs: 3000 },
   info: { tone: 'info', icon: 'information-outline', durationMs: 6000 },
   failure: { tone: 'negative', icon: 'alert-circle-outline', durationMs: 10_000 },
 } as const;

@@ -5,6 +5,9 @@ import { Icon } from '../display/Icon';
 import { Text } from '../display/Text';
 import { FIELD_HEIGHT, FIELD_PADDING } from './FieldOutline';
 
+/** A date or a code shrinks to fit, since it must be read whole. A long name is cut instead. */
+const LONGEST_FITTED = 10;
+
 interface FieldValueProps {
   text?: string | null;
   placeholder?: string;
@@ -16,28 +19,35 @@ interface FieldValueProps {
 export function FieldValue({ text, placeholder, icon, muted }: FieldValueProps): ReactElement {
   return (
     <View style={styles.value}>
-      <Text
-        muted={muted || !text}
-        numberOfLines={1}
-        adjustsFontSizeToFit
-        minimumFontScale={0.75}
-        style={styles.text}
-      >
-        {text || placeholder}
-      </Text>
-      {icon && <Icon name={icon} />}
+      <View style={[styles.part, styles.text]}>
+        <Text
+          muted={muted || !text}
+          numberOfLines={1}
+          adjustsFontSizeToFit={!!text && text.length <= LONGEST_FITTED}
+        >
+          {text || placeholder}
+        </Text>
+      </View>
+      {icon && (
+        <View style={styles.part}>
+          <Icon name={icon} />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Where both do not fit, the icon wraps out of sight and leaves its room to the value.
   value: {
     flex: 1,
     flexDirection: 'row',
-    alignItems: 'center',
-    minHeight: FIELD_HEIGHT,
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+    height: FIELD_HEIGHT,
     paddingLeft: FIELD_PADDING,
     paddingRight: FIELD_PADDING - spacing.xs,
   },
-  text: { flex: 1 },
+  part: { height: FIELD_HEIGHT, justifyContent: 'center' },
+  text: { flexGrow: 1, maxWidth: '100%' },
 });

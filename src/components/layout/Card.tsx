@@ -36,7 +36,7 @@ export function Card({
 }: CardProps): ReactElement {
   const { palette } = useAppTheme();
   const colors = { backgroundColor: palette.card, borderColor: palette.divider };
-  const inside = !divided && { padding: spacing.md, gap: spacing[gap] };
+  const inside = !divided && [styles.padded, { gap: spacing[gap] }];
   return (
     <Touchable aria-label={label} onPress={onPress} style={[styles.card, colors, inside, style]}>
       {divided ? withDividers(children) : children}
@@ -46,4 +46,5 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: { borderRadius: radii.lg, borderWidth: 1, overflow: 'hidden' },
+  padded: { padding: spacing.md },
 });
