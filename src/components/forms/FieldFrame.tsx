@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     pointerEvents: 'none',
   },
   label: { flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  notch: { position: 'absolute', top: LABEL_HEIGHT / 2 - 1, left: 0, right: 0, height: 4 },
+  notch: { position: 'absolute', top: LABEL_HEIGHT / 2 - 0.5, left: 0, right: 0, height: 4 },
   note: { paddingTop: spacing.xs, paddingLeft: FIELD_PADDING },
 });
