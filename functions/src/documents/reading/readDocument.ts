@@ -1,5 +1,9 @@
 import { suggest } from '../../../../src/domain/documents/suggestion/suggest';
-import type { OwnCompany, Suggestion } from '../../../../src/domain/documents/suggestion/types';
+import type {
+  OwnCompany,
+  Suggestion,
+  Transcript,
+} from '../../../../src/domain/documents/suggestion/types';
 import { wordsOf } from '../../../../src/domain/text/fold';
 import { fileTypeOf } from './fileType';
 import type { Page } from './Page';
@@ -27,23 +31,20 @@ export async function readDocument(bytes: Buffer, company: OwnCompany): Promise<
         : { prose: '', figures: '', turn: 0 },
     );
   }
-  const textBy = (engine: keyof Engines): string =>
-    pages
-      .flatMap((page, i) => [readings[i][engine], page.ownText])
-      .filter(Boolean)
-      .join('\n');
-  const [figures, prose] = [textBy('figures'), textBy('prose')];
+  const transcriptBy = (source: keyof Engines): Transcript => ({
+    source,
+    text: pages.map((page, i) => `${readings[i][source]}\n${page.ownText}`.trim()).join('\n'),
+  });
+  const figures = transcriptBy('figures');
+  const prose = transcriptBy('prose');
 
   return {
-    text: withMissedLines(prose, figures),
+    text: withMissedLines(prose.text, figures.text),
     pageCount: pages.length,
     thumbnail: await pages[0].thumbnail(readings[0].turn),
-    suggestion: pages[0].scanned
-      ? suggest(
-          [figures, prose].map(text => ({ text, exact: false })),
-          company,
-        )
-      : await suggestFromOwnText(prose, pages, company),
+    suggestion: pages.some(page => page.scanned)
+      ? suggest([figures, prose], company)
+      : await suggestFromOwnText(prose.text, pages, company),
   };
 }
 
@@ -53,7 +54,7 @@ async function suggestFromOwnText(
   pages: Page[],
   company: OwnCompany,
 ): Promise<Suggestion> {
-  const written = { text, exact: pages.every(page => !page.scanned) };
+  const written: Transcript = { text, source: 'file' };
   const suggestion = suggest([written], company);
   if (!suggestion.purchase || !Object.values(suggestion.purchase).includes(null)) {
     return suggestion;
@@ -62,7 +63,7 @@ async function suggestFromOwnText(
   for (const page of pages.slice(0, PAGES_WITH_FIGURES)) {
     seen.push((await recognisePage(page, { prose: false, figures: true })).figures);
   }
-  return suggest([written, { text: seen.join('\n'), exact: false }], company);
+  return suggest([written, { text: seen.join('\n'), source: 'figures' }], company);
 }
 
 /** Each engine finds words that the other misses. */

@@ -13,7 +13,7 @@ const LABELS = [
   ['other', /discount|reducer|economis|puncte/],
   ['payable', /deplata(lei|ron)?$|total(de)?plata|totalgeneral|deachitat|amountdue/],
   ['total', /total/],
-  ['card', /^card|cartecredit|platamoderna|platacard/],
+  ['card', /^card|cartecredit|platamoderna|plata(cu)?card|^voucher|^tichet/],
   ['cash', /numerar|cash/],
 ] as const;
 
@@ -30,38 +30,53 @@ const AMOUNT = /((?<!\d[.,]?)-?(?:\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,9})[.,] ?\d{2}(
 const FOREIGN_CURRENCY = /\b(eur|euro|usd|gbp|chf|huf)\b|[€$£]/i;
 
 export function entriesOf(lines: string[]): Entry[] {
-  return lines.flatMap(line => {
-    const parts = mendDigits(line).split(AMOUNT);
-    const entries: Entry[] = [];
-    for (let i = 0; i < parts.length; i += 2) {
-      const kind = kindOf(squash(parts[i]));
-      if (i === 0 || kind !== 'unlabelled') {
-        entries.push({ kind, amounts: [] });
+  return lines
+    .filter(line => !FOREIGN_CURRENCY.test(line))
+    .flatMap(line => {
+      const parts = mendDigits(line).split(AMOUNT);
+      const entries: Entry[] = [];
+      for (let i = 0; i < parts.length; i += 2) {
+        const kind = kindOf(squash(parts[i]));
+        if (i === 0 || kind !== 'unlabelled') {
+          entries.push({ kind, amounts: [] });
+        }
+        if (i + 1 < parts.length) {
+          entries[entries.length - 1].amounts.push(Number(parts[i + 1].replace(/[., ]/g, '')));
+        }
       }
-      if (i + 1 < parts.length) {
-        entries[entries.length - 1].amounts.push(Number(parts[i + 1].replace(/[., ]/g, '')));
-      }
-    }
-    return entries;
-  });
+      return entries;
+    });
 }
 
-/** A label that stands alone takes the bare amounts under it, or else those over it. */
+/** A label that stands alone takes the bare amounts under it or over it. */
 export function amountsOf(entries: Entry[], kind: AmountKind): Bani[] {
+  const isBare = (i: number): boolean => entries[i]?.kind === 'unlabelled';
+  const isAlone = (i: number): boolean =>
+    entries[i]?.amounts.length === 0 && entries[i].kind !== 'other' && !isBare(i);
   return entries.flatMap((entry, i) => {
     if (entry.kind !== kind) {
       return [];
     }
-    const bare = [entries[i + 1], entries[i - 1]].find(near => near?.kind === 'unlabelled');
-    return entry.amounts.length > 0 ? entry.amounts : (bare?.amounts ?? []);
+    // In a list of labels, nothing shows which of them the next amount belongs to.
+    const borrows = isAlone(i) && !isAlone(i - 1) && !isAlone(i + 1);
+    return borrows
+      ? [i + 1, i - 1]
+          .filter(isBare)
+          .slice(0, 1)
+          .flatMap(near => entries[near].amounts)
+      : entry.amounts;
   });
 }
 
+/** A total in lei settles it, whatever conversion is printed beside it. */
 export function isInForeignCurrency(lines: string[]): boolean {
-  return lines.some(
-    line =>
-      /total|deplata|moneda|valuta(?!r)|currency|pretunitar/.test(squash(line)) &&
-      FOREIGN_CURRENCY.test(line),
+  const about = (label: RegExp): string[] => lines.filter(line => label.test(squash(line)));
+  const isForeign = (line: string): boolean => FOREIGN_CURRENCY.test(line);
+  const hasTotalInLei = about(/(total|plata|factura|curenta)\d*(lei|ron)/).some(
+    line => !isForeign(line),
+  );
+  return (
+    !hasTotalInLei && about(/total|deplata|moneda|valuta(?!r)|currency|pretunitar/).some(isForeign)
   );
 }
 

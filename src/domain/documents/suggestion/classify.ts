@@ -21,10 +21,15 @@ export function classify(texts: string[]): { type: DocumentType; sure: boolean }
   const readings = texts.map(text =>
     linesOf(text.slice(0, OPENING_LETTERS)).map(line => line.split('\t').map(squash)),
   );
-  const [best, second] = CLUES.map(clues => ({
+  const ranked = CLUES.map(clues => ({
     type: clues.type,
     points: Math.max(...readings.map(rows => titlePoints(rows, clues) + phrasePoints(rows, clues))),
   })).sort((a, b) => b.points - a.points);
+  // A cash receipt is often printed under the invoice that it pays.
+  const isInvoice = ranked.some(
+    ({ type, points }) => type === 'purchaseInvoice' && points > TITLE_POINTS.atTheTop + 1,
+  );
+  const [best, second] = ranked.filter(({ type }) => !(isInvoice && type === 'cashReceipt'));
 
   return {
     type: best.points >= POINTS_TO_GUESS ? best.type : 'other',

@@ -4,7 +4,7 @@ const NUMBER_WORD = String.raw`(?:nr|no|numar(?:ul)?)(?![a-z])`;
 const GAP = String.raw`[\s.:#]*`;
 
 /** Digits after an optional series, but not a date or an amount. */
-const NUMBER = String.raw`((?!din|data|nr|no\b|luna)(?:[a-z]{1,6}[ -]?)?\d+(?:-\d+)?)(?![\d.,-]*[.,]\d|\d|/\d\d/)`;
+const NUMBER = String.raw`((?!din|data|nr|no\b|luna)(?:[a-z]{1,6}(?:\d\d[ -]|[ -])?)?\d+(?:-\d+|/20\d\d)?)(?![\d.,-]*[.,]\d|\d|/\d\d/)`;
 
 /** Best first. */
 const INVOICE_NUMBERS = [

@@ -17,6 +17,9 @@ const DAY_FIRST = new RegExp(
 );
 const YEAR_FIRST = /(?<![\d./-])(20\d\d)[./-](\d\d)[./-](\d\d)/g;
 
+/** The till's serial number, the date, the time, the day's report and the receipt's number. */
+const TILL_RECEIPT_ID = /(?<!\d)\d{10}(20\d\d)(\d\d)(\d\d)\d{14}(?!\d)/;
+
 const OTHER_DATE =
   /scaden|termen|panala|perioad|limita|contract|livrar|aviz|comand|citir|expir|valabil|anterio|preceden|curs|platii|[o0]ra$/;
 
@@ -39,6 +42,14 @@ export function issueDate(lines: string[]): Day | null {
   return new Set(dates.map(({ day }) => day)).size === 1 ? dates[0].day : null;
 }
 
+/** A receipt's identifier repeats its date, so either stands in for the other, and both must agree. */
+export function tillDate(lines: string[]): Day | null {
+  const printed = issueDate(lines);
+  const id = TILL_RECEIPT_ID.exec(lines.join('\n').replaceAll(' ', ''));
+  const inId = id && toDay(id[1], Number(id[2]), id[3]);
+  return printed && inId && printed !== inId ? null : (printed ?? inId);
+}
+
 /** A date's label is the cell that it follows, or the line above if the date stands alone. */
 function datesIn(line: string, lineAbove: string): LabelledDay[] {
   const text = fold(line).replace(YEAR_FIRST, '$3.$2.$1');
@@ -49,7 +60,8 @@ function datesIn(line: string, lineAbove: string): LabelledDay[] {
     const cells = text.slice(from, match.index).split('\t').map(squash).filter(Boolean);
     label = cells.at(-1) ?? label;
     from = match.index + match[0].length;
-    const day = toDay(match);
+    const [, dayOfMonth, month, monthName, year] = match;
+    const day = toDay(year, monthName ? MONTHS.indexOf(monthName) + 1 : Number(month), dayOfMonth);
     if (day) {
       dates.push({ label, day });
     }
@@ -57,8 +69,7 @@ function datesIn(line: string, lineAbove: string): LabelledDay[] {
   return dates;
 }
 
-function toDay([, day, monthNumber, monthName, year]: string[]): Day | null {
-  const month = monthName ? MONTHS.indexOf(monthName) : Number(monthNumber) - 1;
-  const parts = [Number(year.padStart(4, '20')), month, Number(day)] as const;
+function toDay(year: string, month: number, day: string): Day | null {
+  const parts = [Number(year.padStart(4, '20')), month - 1, Number(day)] as const;
   return isExists(...parts) ? fromLocalDate(new Date(...parts)) : null;
 }

@@ -18,13 +18,14 @@ interface Party {
 const HEADING =
   /(?<!(?:cod|cont|cif|cui|id|nr)\.?\s?)\b(furnizor|v[aâă]nz[aă]tor|prestator|emitent|client|cump[aă]r[aă]tor|beneficiar)\b/i;
 const BUYER = /client|cumparator|beneficiar/;
+const BUYER_HEADING = new RegExp(`^(${BUYER.source}) ?(:|$)`);
 const LINES_UNDER_A_HEADING = 3;
 
 const FIRM =
   /[\p{Lu}\d][^\t:|,]*?(?:S\.?\s?R\.?\s?L|\s(?:S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})/gu;
 
 const CODE_LABEL =
-  /\bc\.?[il1]\.?f|\bc\.?u\.?[il1]|\bc\.?f|f[il1]scala?|inregistrare|cod\s?(?:unic|tva)/;
+  /\bc\.?[il1]\.?f|\bc\.?u\.?[il1]|\bc\.?f|(?:c[o0]d|are)\s?f[il1]scala?|unic\s?de\s?inregistrare|cod\s?(?:unic|tva)/;
 const CODE = new RegExp(
   String.raw`(?:(?:${CODE_LABEL.source})[\s.:;]*(?:r\s?[o0q]\s?)?|\br[o0]\s?(?=\d{5}))(\d[\do]{2,10})(?![\da-z]|[.,]\d)`,
   'g',
@@ -36,9 +37,17 @@ export function isIssuedBy(company: OwnCompany, lines: string[]): boolean {
   if (own?.role) {
     return own.role === 'supplier';
   }
-  // A letterhead has no heading: the company is the issuer if somebody else is the buyer.
-  const others = parties.filter(party => !isNamed(party, company)).map(party => party.role);
-  return own !== undefined && others.includes('buyer') && !others.includes('supplier');
+  // Under a letterhead or a former name, the issuer is whoever stands alone above the buyer.
+  const buyerAt = lines.findIndex(line => BUYER_HEADING.test(fold(line)));
+  const above = lines.slice(0, Math.max(0, buyerAt));
+  const codes = above.flatMap(codesIn);
+  const names = partiesOf(above);
+  const hasOtherSupplier = parties.slice(names.length).some(party => party.role === 'supplier');
+  const isOwn =
+    codes.length > 0
+      ? codes.every(code => code === company.fiscalCode)
+      : names.some(party => isNamed(party, company));
+  return names.length === 1 && isOwn && !hasOtherSupplier && (!own || isNamed(names[0], company));
 }
 
 export function supplierName(lines: string[], company: OwnCompany): string | null {

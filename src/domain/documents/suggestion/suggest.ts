@@ -1,6 +1,6 @@
 import { categoryOf, classify } from './classify';
 import { invoiceNumber, tillNumber } from './documentNumber';
-import { issueDate } from './issueDate';
+import { issueDate, tillDate } from './issueDate';
 import { linesOf, squash } from './labels';
 import { isIssuedBy, supplierCode, supplierName } from './parties';
 import { invoiceTotals, tillTotals } from './totals';
@@ -25,26 +25,38 @@ export function suggest(transcripts: Transcript[], company: OwnCompany): Suggest
   return { ...suggestion, purchase: merge(transcripts.map(one => readInvoice(one, company))) };
 }
 
-function readInvoice({ text, exact }: Transcript, company: OwnCompany): SuggestedPurchase {
+function readInvoice({ text, source }: Transcript, company: OwnCompany): SuggestedPurchase {
   const lines = linesOf(text);
   return {
-    ...readHead(lines, company),
+    ...supplierOnly(lines, company),
     number: invoiceNumber(lines),
-    ...invoiceTotals(lines, exact),
+    date: issueDate(lines),
+    ...invoiceTotals(lines, source === 'file'),
   };
 }
 
-function readTillReceipt({ text, exact }: Transcript, company: OwnCompany): SuggestedPurchase {
+function readTillReceipt({ text, source }: Transcript, company: OwnCompany): SuggestedPurchase {
   // A till prints one column, whose wide spaces only look like the gaps between cells.
   const lines = linesOf(text.replaceAll('\t', ' '));
-  return { ...readHead(lines, company), number: tillNumber(lines), ...tillTotals(lines, exact) };
+  const supplier = supplierOnly(lines, company);
+  // The prose engine misreads a till's digits alike wherever they repeat, which would pass for proof.
+  if (source === 'prose') {
+    return supplier;
+  }
+  return {
+    ...supplier,
+    number: tillNumber(lines),
+    date: tillDate(lines),
+    ...tillTotals(lines, source === 'file'),
+  };
 }
 
-function readHead(lines: string[], company: OwnCompany): Omit<SuggestedPurchase, 'number'> {
+function supplierOnly(lines: string[], company: OwnCompany): SuggestedPurchase {
   return {
     supplierName: supplierName(lines, company),
     fiscalCode: supplierCode(lines, company),
-    date: issueDate(lines),
+    number: null,
+    date: null,
     vat: null,
     gross: null,
   };

@@ -8,6 +8,7 @@ export interface Totals {
   vat: Bani | null;
 }
 
+const NEAR_MISS: Bani = 30;
 const NO_VAT = /neplatito(a)?r(e)?(de)?tva|scutit(a)?(de)?tva|taxareinversa/;
 
 export function invoiceTotals(lines: string[], exact: boolean): Totals | null {
@@ -23,13 +24,18 @@ export function invoiceTotals(lines: string[], exact: boolean): Totals | null {
   for (const gross of candidates.filter(amount => amount > 0)) {
     const vat = vatBesideNet(gross, entries) ?? provenVat(gross, entries);
     if (vat !== null) {
-      return { gross, vat };
+      const sums = amountsOf(entries, 'net').map(net => net + vat);
+      return exact || !isContradicted(gross, sums) ? { gross, vat } : null;
     }
   }
 
-  const gross = invoiced || (balances.length === 0 ? due : 0);
+  const hasOtherTotal = amountsOf(entries, 'total').some(
+    total => provenVat(total, entries) !== null,
+  );
+  const gross = invoiced || (balances.length > 0 || hasOtherTotal ? 0 : due);
   const printed = entries.flatMap(entry => entry.amounts);
-  if (gross <= 0 || (!exact && count(printed, gross) < 2)) {
+  const hasWitness = count(printed, gross) > 1 || balances.includes(due - gross);
+  if (gross <= 0 || !(exact || hasWitness)) {
     return null;
   }
   return { gross, vat: carriesNoVat(lines, entries) ? 0 : repeatedVat(gross, entries, exact) };
@@ -42,18 +48,27 @@ export function tillTotals(lines: string[], exact: boolean): Totals | null {
     largest(entries, 'card') + largest(entries, 'cash') - Math.abs(largest(entries, 'change'));
   // A till's subtotal includes VAT, so it is one more witness to the total.
   const witnesses = [...totals, paid, ...amountsOf(entries, 'net')].filter(amount => amount > 0);
-  const candidates = [...witnesses].sort((a, b) => count(witnesses, b) - count(witnesses, a));
-  for (const gross of candidates) {
-    const vat = provenVat(gross, entries);
-    // Later candidates cannot overrule a total that has a second witness.
-    if (vat !== null || (totals.includes(gross) && count(witnesses, gross) > 1)) {
-      return {
-        gross,
-        vat: vat ?? (carriesNoVat(lines, entries) ? 0 : repeatedVat(gross, entries, exact)),
-      };
-    }
+  const bestAttested = [...witnesses].sort((a, b) => count(witnesses, b) - count(witnesses, a));
+  // On curled paper the total can slip onto a line of its own.
+  const slipped = entries
+    .filter(({ kind }, i) => kind === 'unlabelled' && entries[i + 1]?.kind === 'total')
+    .flatMap(entry => entry.amounts);
+  const gross = [...bestAttested, ...slipped].find(
+    amount =>
+      provenVat(amount, entries) !== null ||
+      (totals.includes(amount) && count(witnesses, amount) > 1),
+  );
+  const others = witnesses.filter((_, i) => i !== witnesses.indexOf(gross ?? 0));
+  if (gross === undefined || isContradicted(gross, others)) {
+    return null;
   }
-  return null;
+  const vat = carriesNoVat(lines, entries) ? 0 : repeatedVat(gross, entries, exact);
+  return { gross, vat: provenVat(gross, entries) ?? vat };
+}
+
+/** A VAT rate cannot show that a last digit is misread, but a witness that differs by little can. */
+function isContradicted(gross: Bani, witnesses: Bani[]): boolean {
+  return !witnesses.includes(gross) && witnesses.some(other => Math.abs(other - gross) < NEAR_MISS);
 }
 
 function carriesNoVat(lines: string[], entries: Entry[]): boolean {

@@ -76,6 +76,6 @@ export interface OwnCompany {
 /** One reading of a whole document. */
 export interface Transcript {
   text: string;
-  /** True for a file's own text, in which no digit can have been misread. */
-  exact: boolean;
+  /** The file's own text, in which nothing is misread, or what the engine that read it is good at. */
+  source: 'file' | 'figures' | 'prose';
 }

@@ -44,12 +44,19 @@ export function vatBesideNet(gross: Bani, entries: Entry[]): Bani | null {
 
 /**
  * A bottle deposit or a penalty carries no VAT and spoils the arithmetic. The VAT then counts if
- * the paper gives it twice, whole or by rate, or if it cannot have been misread.
+ * the paper gives it twice, whole or by rate, or gives its base, or if it cannot have been misread.
  */
 export function repeatedVat(gross: Bani, entries: Entry[], exact: boolean): Bani | null {
-  const [largest = null, ...others] = statedVats(gross, entries);
+  const stated = statedVats(gross, entries);
+  if (stated.length === 0) {
+    return null;
+  }
+  const [largest, ...others] = stated;
+  const hasBase =
+    new Set(stated).size === 1 &&
+    amountsOf(entries, 'net').some(net => missOfRate(largest, net + largest) <= ROUNDING);
   const isRepeated = others.length === 0 ? exact : largest === sum([...new Set(others)]);
-  return isRepeated ? largest : null;
+  return isRepeated || hasBase ? largest : null;
 }
 
 /** Largest first. */

@@ -1,8 +1,15 @@
 import { sumOf } from '../../../../../src/domain/money/bani';
-import { type Picture, READING_PIXELS, removeShadows, scaleToArea, toSharp } from '../picture';
+import {
+  type Picture,
+  READING_PIXELS,
+  removeShadows,
+  resize,
+  scaleToArea,
+  toSharp,
+} from '../picture';
 import { type Box, boxAround, cornersOf, cutOut, turnOver, widen } from './boxes';
 import { findLines } from './findLines';
-import { LINE_HEIGHT, readLine } from './paddle';
+import { LINE_HEIGHT, type LineReading, readLine } from './paddle';
 import { groupInRows } from './rows';
 import { readBlock } from './tesseract';
 
@@ -31,8 +38,13 @@ interface Scan {
 
 const SAMPLE_LINES = 3;
 const SAMPLE_WIDTH_IN_HEIGHTS = 6;
-const PROSE_LINE_HEIGHT = 42;
-const MIN_LINE_CONFIDENCE = 0.6;
+const PROSE_LINE_HEIGHT = 38;
+const CONFIDENCE_TO_KEEP = 0.6;
+const CONFIDENCE_TO_READ_ONCE = 0.93;
+const SECOND_READING_STRETCH = 1.6;
+
+/** Longer lines are small print, which is slow to read for figures and holds none. */
+const MAX_CELL_WIDTH_IN_HEIGHTS = 35;
 
 export async function recognise(picture: Picture, engines: Engines): Promise<Recognition> {
   const scan = await findText(picture);
@@ -72,12 +84,25 @@ async function cleanBlock({ picture, lines, block }: Scan): Promise<Buffer> {
 
 async function readRows({ picture, lines, block }: Scan): Promise<string> {
   const rows: string[] = [];
-  for (const row of groupInRows(lines, block)) {
-    const cells = await Promise.all(row.map(line => readLine(cutOut(picture, line, LINE_HEIGHT))));
-    const legible = cells.filter(cell => cell.confidence >= MIN_LINE_CONFIDENCE);
+  const short = lines.filter(line => line.width <= MAX_CELL_WIDTH_IN_HEIGHTS * line.height);
+  for (const row of groupInRows(short, block)) {
+    const cells = await Promise.all(row.map(cell => readCell(picture, cell)));
+    const legible = cells.filter(cell => cell.confidence >= CONFIDENCE_TO_KEEP);
     rows.push(legible.map(cell => cell.text).join('\t'));
   }
   return rows.filter(Boolean).join('\n');
+}
+
+/** The model drops letters from narrow print, and finds them once the line is stretched. */
+async function readCell(picture: Picture, cell: Box): Promise<LineReading> {
+  const line = cutOut(picture, cell, LINE_HEIGHT);
+  const first = await readLine(line);
+  if (first.confidence >= CONFIDENCE_TO_READ_ONCE) {
+    return first;
+  }
+  const width = Math.ceil(line.width * SECOND_READING_STRETCH);
+  const second = await readLine(await resize(line, { width, height: LINE_HEIGHT }));
+  return second.confidence > first.confidence ? second : first;
 }
 
 async function legibility(picture: Picture, lines: Box[]): Promise<number> {

@@ -1,5 +1,5 @@
 import { sumOf } from '../../../../../src/domain/money/bani';
-import { type Box, rotate } from './boxes';
+import { type Box, boxAround, cornersOf, rotate } from './boxes';
 
 /** Lines side by side make a row, as a label and its amount do. Both come in reading order. */
 export function groupInRows(lines: Box[], block: Box): Box[][] {
@@ -21,7 +21,22 @@ export function groupInRows(lines: Box[], block: Box): Box[][] {
       rows.push([next]);
     }
   }
-  return rows.map(row => row.sort((a, b) => a.x - b.x).map(({ line }) => line));
+  return rows.map(row => joinTouching(row.sort((a, b) => a.x - b.x).map(({ line }) => line)));
+}
+
+/** Faint print is found in pieces, and an amount cut at its comma would be lost. */
+function joinTouching(row: Box[]): Box[] {
+  const cells: Box[] = [];
+  for (const next of row) {
+    const last = cells.at(-1);
+    if (last && Math.hypot(next.x - last.x, next.y - last.y) < (last.width + next.width) / 2) {
+      const { angle } = last.width > next.width ? last : next;
+      cells[cells.length - 1] = boxAround([last, next].flatMap(cornersOf), angle);
+    } else {
+      cells.push(next);
+    }
+  }
+  return cells;
 }
 
 /** On curled or tilted paper the slope changes down the page. Long lines nearby show it best. */
