@@ -1,0 +1,143 @@
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { useState } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Modal, Platform } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import {
+  ActionSheet,
+  Button,
+  SelectInput,
+  Sheet,
+  TextField,
+  UiProvider,
+  useToast,
+} from '../../../src/components';
+import { amountSchema, typedAmount } from '../../../src/domain/money/schemas';
+import { useSchemaForm } from '../../../src/hooks/useSchemaForm';
+import { createI18n } from '../../../src/i18n/createI18n';
+
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const RATES = [21, 11, 0].map(value => ({ value, label: `${value}%` }));
+
+function show(element) {
+  render(
+    <I18nextProvider i18n={createI18n('en')}>
+      <SafeAreaInsetsContext value={INSETS}>
+        <UiProvider>{element}</UiProvider>
+      </SafeAreaInsetsContext>
+    </I18nextProvider>,
+  );
+}
+
+const press = name => userEvent.press(screen.getByRole('button', { name }));
+
+function FailingSheet({ dirty, retry }) {
+  const toast = useToast();
+  const [visible, setVisible] = useState(false);
+  return (
+    <>
+      <Button label="Open" onPress={() => setVisible(true)} />
+      <Sheet visible={visible} title="Receipt" dirty={dirty} onClose={() => setVisible(false)}>
+        <Button label="Save" onPress={() => toast.failure({ code: 'common.busy' }, retry)} />
+      </Sheet>
+    </>
+  );
+}
+
+function AmountForm() {
+  const form = useSchemaForm(z.object({ amount: typedAmount(amountSchema) }), { amount: '' });
+  return (
+    <>
+      <TextField control={form.control} name="amount" label="Amount" kind="decimal" />
+      <Button label="Save" onPress={form.handleSubmit(jest.fn())} />
+    </>
+  );
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('a failure shown over a sheet can still be retried after the sheet closes', async () => {
+  const retry = jest.fn();
+  show(<FailingSheet retry={retry} />);
+  await press('Open');
+  await press('Save');
+  await press('Close');
+
+  await press('Retry');
+
+  expect(retry).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['Keep editing', 1],
+  ['Discard changes', 0],
+])('closing a sheet with unsaved edits and answering "%s" leaves %d open', async (answer, open) => {
+  show(<FailingSheet dirty />);
+  await press('Open');
+  await press('Close');
+
+  await press(answer);
+
+  expect(screen.queryAllByText('Receipt')).toHaveLength(open);
+});
+
+test('a busy button ignores a press', async () => {
+  const onPress = jest.fn();
+  show(<Button busy label="Issue" onPress={onPress} />);
+
+  await press('Issue');
+
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test('a refused field says why and keeps what was typed', async () => {
+  show(<AmountForm />);
+  await userEvent.type(screen.getByLabelText('Amount'), '1.250');
+
+  await press('Save');
+
+  expect(await screen.findByText(/1250 or 1,25/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('1.250');
+});
+
+test("on iOS a menu's action waits until the menu has left the screen", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const onPress = jest.fn();
+  show(
+    <ActionSheet
+      visible
+      title="Add"
+      actions={[{ label: 'Camera', onPress }]}
+      onClose={jest.fn()}
+    />,
+  );
+
+  await press('Camera');
+  expect(onPress).not.toHaveBeenCalled();
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
+  expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test("on iOS the wheel's choice counts once it is confirmed", async () => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const onChange = jest.fn();
+  show(<SelectInput label="VAT" options={RATES} value={21} onChange={onChange} />);
+  await press('VAT');
+  fireEvent(screen.getAllByLabelText('VAT').at(-1), 'valueChange', '1', 1);
+
+  await press('Done');
+
+  expect(onChange.mock.calls).toEqual([[11]]);
+});
+
+test("on Android the dropdown gives back the option's own value, even zero", () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const onChange = jest.fn();
+  show(<SelectInput label="VAT" options={RATES} value={21} onChange={onChange} />);
+
+  fireEvent(screen.getByLabelText('VAT'), 'valueChange', '0', 2);
+
+  expect(onChange.mock.calls).toEqual([[0]]);
+});
