@@ -1,10 +1,12 @@
 const swc = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
-const inNode = { testEnvironment: 'node', transform: { '\\.tsx?$': swc } };
+const inNode = { testEnvironment: 'node', transform: { '\\.[jt]sx?$': swc } };
 
 const asOnAPhone = {
   preset: '@react-native/jest-preset',
   resolver: '<rootDir>/test/support/resolver.js',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+  setupFilesAfterEnv: ['<rootDir>/test/support/screenSetup.ts'],
   transform: {
     '/functions/src/.+\\.ts$': swc,
     '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js',
@@ -20,7 +22,7 @@ const onEmulators = {
 };
 
 const project = (name, ...parts) =>
-  Object.assign({ displayName: name, roots: [`<rootDir>/test/${name}`] }, ...parts);
+  Object.assign({ displayName: name, testMatch: [`<rootDir>/test/${name}/**/*.test.{ts,tsx}`] }, ...parts);
 
 module.exports = {
   testTimeout: 120_000,

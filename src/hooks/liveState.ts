@@ -5,6 +5,8 @@ interface LiveState {
   problem: Problem | null;
   /** What is shown is a saved copy, because the server is out of reach. */
   stale: boolean;
+  /** What is shown came from the server, not from the phone's storage. */
+  confirmed?: boolean;
   retry(): void;
 }
 

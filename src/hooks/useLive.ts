@@ -19,6 +19,8 @@ interface Known<T> {
   key?: string;
   value?: T;
   problem?: Problem;
+  wasCopySought?: boolean;
+  confirmed?: boolean;
 }
 
 /** Shows the saved copy at once, then follows the server. `subscription` must be memoised. */
@@ -40,13 +42,16 @@ export function useLive<T>(subscription: Subscription<T> | null): LiveValue<T> {
     if (saved) {
       cache
         .read<T>(key)
-        .then(copy => wantsSavedCopy && learn(before => ({ value: copy, ...before })));
+        .then(
+          copy =>
+            wantsSavedCopy && learn(before => ({ value: copy, ...before, wasCopySought: true })),
+        );
     }
 
     const stop = keepWatching(
       watch,
       value => {
-        learn(() => ({ value }));
+        learn(() => ({ value, confirmed: true }));
         if (saved) {
           cache.write(key, savedPart ? savedPart(value) : value);
         }
@@ -56,7 +61,7 @@ export function useLive<T>(subscription: Subscription<T> | null): LiveValue<T> {
           return learn(before => ({ ...before, problem }));
         }
         wantsSavedCopy = false;
-        learn(() => ({ problem }));
+        learn(() => ({ problem, wasCopySought: true }));
         cache.forgetCompanies(companyId => companyId === companyIdIn(key));
       },
     );
@@ -69,10 +74,16 @@ export function useLive<T>(subscription: Subscription<T> | null): LiveValue<T> {
   if (!subscription) {
     return { value: null, status: 'ready', problem: null, stale: false, retry };
   }
-  const { value, problem: reported = null } = known.key === subscription.key ? known : {};
+  const {
+    value,
+    confirmed,
+    problem: reported = null,
+    wasCopySought = !subscription.saved,
+  } = known.key === subscription.key ? known : {};
   const problem: Problem | null = online ? reported : { code: 'common.offline' };
   if (value === undefined) {
-    return { value: null, status: problem ? 'failed' : 'loading', problem, stale: false, retry };
+    const status = problem && wasCopySought ? 'failed' : 'loading';
+    return { value: null, status, problem, stale: false, retry };
   }
-  return { value, status: 'ready', problem, stale: problem !== null, retry };
+  return { value, status: 'ready', problem, stale: problem !== null, confirmed, retry };
 }

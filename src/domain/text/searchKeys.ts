@@ -24,3 +24,9 @@ export function searchTermsOf(typed: string): string[] {
   const terms = wordsOf(typed).map(word => word.slice(0, LONGEST_KEY));
   return [...new Set(terms)].slice(0, MOST_TERMS);
 }
+
+/** The same match, for a list that is already on the phone. */
+export function matchesSearch(typed: string, ...texts: string[]): boolean {
+  const words = wordsOf(texts.join(' '));
+  return wordsOf(typed).every(term => words.some(word => word.startsWith(term)));
+}

@@ -2,7 +2,38 @@ import type { AccountError } from '../../domain/account/errors';
 import type { account as romanian } from '../ro/account';
 import type { Translation } from '../Translation';
 
-export const account: Translation<typeof romanian> = {};
+export const account: Translation<typeof romanian> = {
+  tagline: 'The books, kept together',
+  welcome: 'Welcome',
+  email: 'E-mail',
+  password: 'Password',
+  passwordHint: 'At least 8 characters',
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  forgotPassword: 'I forgot my password',
+  newHere: 'New here?',
+  startSignUp: 'Create an account',
+  newAccount: 'New account',
+  signUp: 'Create the account',
+  almostThere: 'One more step',
+  yourName: 'Your name',
+  firmName: 'The firm’s name',
+  firmFiscalCode: 'The firm’s fiscal code (optional)',
+  roles: {
+    entrepreneur: 'Entrepreneur',
+    accountant: 'Accountant firm',
+  },
+  roleHints: {
+    entrepreneur: 'Issue invoices, send documents and see how your company is doing.',
+    accountant: 'Keep the books of many companies, and invite colleagues and clients.',
+  },
+  reset: {
+    title: 'Password reset',
+    intro: 'We will e-mail you a link for choosing a new password.',
+    send: 'Send the link',
+    sent: 'If {{email}} has an account, the link is on its way. Check your spam folder too.',
+  },
+};
 
 export const accountErrors: Record<AccountError, string> = {
   disabled: 'This account has been disabled.',

@@ -1,6 +1,37 @@
 import type { AccountError } from '../../domain/account/errors';
 
-export const account = {};
+export const account = {
+  tagline: 'Contabilitatea, ținută împreună',
+  welcome: 'Bine ai venit',
+  email: 'E-mail',
+  password: 'Parolă',
+  passwordHint: 'Cel puțin 8 caractere',
+  signIn: 'Intră în cont',
+  signOut: 'Ieși din cont',
+  forgotPassword: 'Am uitat parola',
+  newHere: 'Ești pentru prima dată aici?',
+  startSignUp: 'Creează un cont',
+  newAccount: 'Cont nou',
+  signUp: 'Creează contul',
+  almostThere: 'Încă un pas',
+  yourName: 'Numele tău',
+  firmName: 'Numele cabinetului',
+  firmFiscalCode: 'Codul fiscal al cabinetului (opțional)',
+  roles: {
+    entrepreneur: 'Antreprenor',
+    accountant: 'Cabinet contabil',
+  },
+  roleHints: {
+    entrepreneur: 'Emiți facturi, trimiți documente și vezi cum merge firma ta.',
+    accountant: 'Ții evidența mai multor firme și îți inviți colegii și clienții.',
+  },
+  reset: {
+    title: 'Resetarea parolei',
+    intro: 'Îți trimitem pe e-mail un link cu care alegi o parolă nouă.',
+    send: 'Trimite linkul',
+    sent: 'Dacă există un cont pentru {{email}}, linkul este pe drum. Caută-l și în Spam.',
+  },
+};
 
 export const accountErrors: Record<AccountError, string> = {
   disabled: 'Acest cont a fost dezactivat.',

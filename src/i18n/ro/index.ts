@@ -5,11 +5,16 @@ import { commonErrors } from './commonErrors';
 import { companies, companiesErrors } from './companies';
 import { customers, customersErrors } from './customers';
 import { documents, documentsErrors } from './documents';
+import { feed, feedErrors } from './feed';
+import { firms, firmsErrors } from './firms';
 import { hr, hrErrors } from './hr';
 import { invoices, invoicesErrors } from './invoices';
+import { notifications, notificationsErrors } from './notifications';
 import { receipts, receiptsErrors } from './receipts';
 import { register, registerErrors } from './register';
 import { reports, reportsErrors } from './reports';
+import { settings, settingsErrors } from './settings';
+import { shell } from './shell';
 import { templates, templatesErrors } from './templates';
 
 export const ro = {
@@ -19,11 +24,16 @@ export const ro = {
   companies,
   customers,
   documents,
+  feed,
+  firms,
   hr,
   invoices,
+  notifications,
   receipts,
   register,
   reports,
+  settings,
+  shell,
   templates,
   errors: {
     common: commonErrors,
@@ -32,11 +42,15 @@ export const ro = {
     companies: companiesErrors,
     customers: customersErrors,
     documents: documentsErrors,
+    feed: feedErrors,
+    firms: firmsErrors,
     hr: hrErrors,
     invoices: invoicesErrors,
+    notifications: notificationsErrors,
     receipts: receiptsErrors,
     register: registerErrors,
     reports: reportsErrors,
+    settings: settingsErrors,
     templates: templatesErrors,
   },
 };

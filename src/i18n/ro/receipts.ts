@@ -1,5 +1,9 @@
 import type { ReceiptsError } from '../../domain/receipts/errors';
 
-export const receipts = {};
+export const receipts = {
+  audit: {
+    record: 'A înregistrat o încasare',
+  },
+};
 
 export const receiptsErrors: Record<ReceiptsError, string> = {};

@@ -1,0 +1,5 @@
+import type { SettingsError } from '../../domain/settings/errors';
+
+export const settings = {};
+
+export const settingsErrors: Record<SettingsError, string> = {};

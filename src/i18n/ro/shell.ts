@@ -1,0 +1,11 @@
+export const shell = {
+  dashboard: 'Panou',
+  feed: 'Flux',
+  documents: 'Documente',
+  invoicing: 'Facturare',
+  hr: 'Personal',
+  templates: 'Șabloane',
+  switchCompany: 'Schimbă firma',
+  vatPayer: 'plătitor de TVA',
+  notVatPayer: 'neplătitor de TVA',
+};

@@ -1,0 +1,86 @@
+import {
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { type ReactElement, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Icon, KeyboardSafe, TabBar } from '../components';
+import { useUserScope } from '../context/UserContext';
+import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
+import { FeedScreen } from '../screens/Feed/FeedScreen';
+import { HrScreen } from '../screens/Hr/HrScreen';
+import { InvoicingScreen } from '../screens/Invoices/InvoicingScreen';
+import { DashboardScreen } from '../screens/Reports/DashboardScreen';
+import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
+import type { IconName } from '../theme';
+import { CompanyHeader } from './CompanyHeader';
+import type { TabRoutes } from './types';
+import { useOpenRecord } from './useOpenRecord';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const renderTabBar = (props: BottomTabBarProps): ReactElement => <TabBar {...props} />;
+
+function tab(title: string, focusedIcon: IconName, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarIcon: ({ focused, ...look }) => <Icon name={focused ? focusedIcon : icon} {...look} />,
+  };
+}
+
+/** Shows the record that the company was opened for, such as a notification's subject. */
+function useRequestedRecord(): void {
+  const { choice } = useUserScope();
+  const opening = useStore(choice, state => state.opening);
+  const openRecord = useOpenRecord();
+  useEffect(() => {
+    if (opening) {
+      choice.setState({ opening: null });
+      openRecord(opening);
+    }
+  }, [opening, choice, openRecord]);
+}
+
+export function CompanyTabs(): ReactElement {
+  const { t } = useTranslation();
+  useRequestedRecord();
+  return (
+    <KeyboardSafe>
+      <CompanyHeader />
+      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+        <Tabs.Screen
+          name="Dashboard"
+          getComponent={() => DashboardScreen}
+          options={tab(t('shell.dashboard'), 'view-dashboard', 'view-dashboard-outline')}
+        />
+        <Tabs.Screen
+          name="Feed"
+          getComponent={() => FeedScreen}
+          options={tab(t('shell.feed'), 'forum', 'forum-outline')}
+        />
+        <Tabs.Screen
+          name="Documents"
+          getComponent={() => DocumentsScreen}
+          options={tab(t('shell.documents'), 'folder', 'folder-outline')}
+        />
+        <Tabs.Screen
+          name="Invoicing"
+          getComponent={() => InvoicingScreen}
+          options={tab(t('shell.invoicing'), 'receipt-text', 'receipt-text-outline')}
+        />
+        <Tabs.Screen
+          name="Hr"
+          getComponent={() => HrScreen}
+          options={tab(t('shell.hr'), 'account-group', 'account-group-outline')}
+        />
+        <Tabs.Screen
+          name="Templates"
+          getComponent={() => TemplatesScreen}
+          options={tab(t('shell.templates'), 'file-document-edit', 'file-document-edit-outline')}
+        />
+      </Tabs.Navigator>
+    </KeyboardSafe>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
+import { useServices } from '../context/ServicesContext';
+import { UserProvider } from '../context/UserContext';
+import { clearAllCaches } from '../services/cache';
+import { AuthNavigator } from './AuthNavigator';
+import { CompanyGate } from './CompanyGate';
+import { ProfileGate } from './ProfileGate';
+import { Splash } from './Splash';
+
+export function Root(): ReactElement {
+  const { device, session } = useServices();
+  const user = useStore(session, state => state.user);
+
+  // Here, because by now the last user's screens are gone and can save nothing more.
+  useEffect(() => {
+    if (user === null) {
+      clearAllCaches(device);
+    }
+  }, [user, device]);
+
+  if (user === undefined) {
+    return <Splash />;
+  }
+  if (user === null) {
+    return <AuthNavigator />;
+  }
+  return (
+    <UserProvider key={user.id} userId={user.id}>
+      <ProfileGate userId={user.id}>
+        <CompanyGate />
+      </ProfileGate>
+    </UserProvider>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactElement, useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Card, SegmentsField, Text, TextField } from '../../components';
+import { ROLES } from '../../domain/account/profile';
+import type { Registration } from '../../domain/account/registration';
+
+export const BLANK_REGISTRATION: Registration = {
+  displayName: '',
+  role: 'entrepreneur',
+  firmName: '',
+  firmFiscalCode: '',
+};
+
+export function RegistrationFields(): ReactElement {
+  const { t } = useTranslation();
+  const { control, setValue } = useFormContext<Registration>();
+  const role = useWatch({ control, name: 'role' });
+
+  // A mistyped code in a field that is no longer shown would block the form unseen.
+  useEffect(() => {
+    if (role !== 'accountant') {
+      setValue('firmFiscalCode', '');
+    }
+  }, [role, setValue]);
+
+  return (
+    <Card>
+      <SegmentsField
+        control={control}
+        name="role"
+        options={ROLES.map(value => ({ value, label: t(`account.roles.${value}`) }))}
+      />
+      <Text variant="detail" muted>
+        {t(`account.roleHints.${role}`)}
+      </Text>
+      <TextField control={control} name="displayName" kind="name" label={t('account.yourName')} />
+      {role === 'accountant' && (
+        <>
+          <TextField control={control} name="firmName" kind="name" label={t('account.firmName')} />
+          <TextField
+            control={control}
+            name="firmFiscalCode"
+            kind="code"
+            label={t('account.firmFiscalCode')}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type FeedRoutes = {};
+
+export const feedScreens: Screens<FeedRoutes> = {};

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type NotificationsRoutes = {};
+
+export const notificationsScreens: Screens<NotificationsRoutes> = {};
