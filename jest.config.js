@@ -22,7 +22,10 @@ const onEmulators = {
 };
 
 const project = (name, ...parts) =>
-  Object.assign({ displayName: name, testMatch: [`<rootDir>/test/${name}/**/*.test.{ts,tsx}`] }, ...parts);
+  Object.assign(
+    { displayName: name, roots: [`<rootDir>/test/${name}`] },
+    ...parts,
+  );
 
 module.exports = {
   testTimeout: 120_000,

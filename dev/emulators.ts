@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import {
   createWriteStream,
@@ -12,6 +12,7 @@ import {
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
+import { buildFunctions } from './functionsBundle';
 import { LOOPBACK, type Ports, PROJECT_ID } from './ports';
 import { requireFreePorts, requirePrerequisites, SetupError } from './preflight';
 
@@ -24,9 +25,8 @@ export interface Emulators {
 
 const SERVERS = ['auth', 'firestore', 'functions', 'eventarc', 'tasks', 'hub', 'logging'] as const;
 
-export function buildFunctions(): void {
-  execFileSync('npm', ['run', '-s', 'build', '--workspace', 'functions'], { stdio: 'inherit' });
-}
+/** Keeps Google's libraries from asking a cloud metadata server for credentials. */
+const NO_CLOUD_LOOKUP = { METADATA_SERVER_DETECTION: 'none' };
 
 /** The CLI takes ports only from its configuration, which has to sit in the project's root. */
 function writeConfig(ports: Ports): string {
@@ -103,9 +103,6 @@ export async function startEmulators(ports: Ports, dataFolder?: string): Promise
     },
   };
 }
-
-/** Keeps Google's libraries from asking a cloud metadata server for credentials. */
-const NO_CLOUD_LOOKUP = { METADATA_SERVER_DETECTION: 'none' };
 
 /** Call it before the server's code is loaded into this process. */
 export function pointAdminSdkAt(ports: Ports): void {

@@ -1,9 +1,23 @@
 import { dayInBucharest } from '../../src/domain/dates/bucharest';
 import { addMonths, firstDayOf, monthOf } from '../../src/domain/dates/months';
+import { addBooks } from './books';
 import { createCast } from './cast';
+import { addCustomers } from './customers';
+import { addDocuments } from './documents';
+import { addFeed } from './feed';
+import { addHr } from './hr';
+import { addInvoices } from './invoices';
+import { addReceipts } from './receipts';
+import { addTemplates } from './templates';
+
+/** In the order that they depend on each other. */
+const STEPS = [addCustomers, addInvoices, addReceipts, addBooks, addHr, addTemplates, addDocuments, addFeed];
 
 /** Plays a year of the demo firm's work through the server's own handlers. */
 export async function loadDemo(): Promise<void> {
   const today = dayInBucharest(Date.now());
-  await createCast(firstDayOf(addMonths(monthOf(today), -12)), today);
+  const demo = await createCast(firstDayOf(addMonths(monthOf(today), -12)), today);
+  for (const step of STEPS) {
+    await step(demo);
+  }
 }

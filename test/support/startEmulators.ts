@@ -1,4 +1,5 @@
-import { buildFunctions, pointAdminSdkAt, startEmulators } from '../../dev/emulators';
+import { pointAdminSdkAt, startEmulators } from '../../dev/emulators';
+import { buildFunctions } from '../../dev/functionsBundle';
 import { portsFor } from '../../dev/ports';
 import { isBusy } from '../../dev/preflight';
 

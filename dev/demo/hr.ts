@@ -1,0 +1,3 @@
+import type { Demo } from './cast';
+
+export async function addHr(_demo: Demo): Promise<void> {}

@@ -1,0 +1,3 @@
+import type { Demo } from './cast';
+
+export async function addReceipts(_demo: Demo): Promise<void> {}
