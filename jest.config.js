@@ -22,10 +22,7 @@ const onEmulators = {
 };
 
 const project = (name, ...parts) =>
-  Object.assign(
-    { displayName: name, roots: [`<rootDir>/test/${name}`] },
-    ...parts,
-  );
+  Object.assign({ displayName: name, roots: [`<rootDir>/test/${name}`] }, ...parts);
 
 module.exports = {
   testTimeout: 120_000,

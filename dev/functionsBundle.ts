@@ -8,7 +8,9 @@ export function buildFunctions(): void {
 
 /** Rebuilds on each edit; the emulator reloads the bundle by itself. */
 export function watchFunctions(): { stop(): void } {
-  const watcher = spawn('npm', [...BUILD, '--', '--watch'], { stdio: ['pipe', 'ignore', 'inherit'] });
+  const watcher = spawn('npm', [...BUILD, '--', '--watch'], {
+    stdio: ['pipe', 'ignore', 'inherit'],
+  });
   // esbuild stops watching when its input closes.
   return { stop: () => watcher.stdin.end() };
 }

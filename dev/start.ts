@@ -26,7 +26,9 @@ async function loadDemo(): Promise<true> {
 }
 
 function printWelcome({ logFile }: Emulators): void {
-  const logins = Object.values(DEMO_LOGINS).map(({ email, about }) => `  ${email.padEnd(20)}${about}`);
+  const logins = Object.values(DEMO_LOGINS).map(
+    ({ email, about }) => `  ${email.padEnd(20)}${about}`,
+  );
   console.log(`
 Răboj is at http://${LOOPBACK}:${ports.preview}
 

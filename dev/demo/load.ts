@@ -11,7 +11,16 @@ import { addReceipts } from './receipts';
 import { addTemplates } from './templates';
 
 /** In the order that they depend on each other. */
-const STEPS = [addCustomers, addInvoices, addReceipts, addBooks, addHr, addTemplates, addDocuments, addFeed];
+const STEPS = [
+  addCustomers,
+  addInvoices,
+  addReceipts,
+  addBooks,
+  addHr,
+  addTemplates,
+  addDocuments,
+  addFeed,
+];
 
 /** Plays a year of the demo firm's work through the server's own handlers. */
 export async function loadDemo(): Promise<void> {

@@ -10,7 +10,10 @@ export interface Paper {
 }
 
 /** Makes a paper into a PDF, and shows it with a button to share it. */
-export function usePrint(): { busy: boolean; run(make: () => Paper | Promise<Paper>): Promise<void> } {
+export function usePrint(): {
+  busy: boolean;
+  run(make: () => Paper | Promise<Paper>): Promise<void>;
+} {
   const device = useDevice();
   const navigation = useAppNavigation();
   const task = useTask();

@@ -7,6 +7,7 @@ import { type FirmsRoutes, firmsScreens } from '../screens/Firms/routes';
 import { type HrRoutes, hrScreens } from '../screens/Hr/routes';
 import { type InvoicesRoutes, invoicesScreens } from '../screens/Invoices/routes';
 import { type NotificationsRoutes, notificationsScreens } from '../screens/Notifications/routes';
+import { type PapersRoutes, papersScreens } from '../screens/Papers/routes';
 import { type ReceiptsRoutes, receiptsScreens } from '../screens/Receipts/routes';
 import { type RegisterRoutes, registerScreens } from '../screens/Register/routes';
 import { type ReportsRoutes, reportsScreens } from '../screens/Reports/routes';
@@ -23,6 +24,7 @@ export type AreaRoutes = BooksRoutes &
   HrRoutes &
   InvoicesRoutes &
   NotificationsRoutes &
+  PapersRoutes &
   ReceiptsRoutes &
   RegisterRoutes &
   ReportsRoutes &
@@ -40,6 +42,7 @@ export const areaScreens: Screens<AreaRoutes> = {
   ...hrScreens,
   ...invoicesScreens,
   ...notificationsScreens,
+  ...papersScreens,
   ...receiptsScreens,
   ...registerScreens,
   ...reportsScreens,

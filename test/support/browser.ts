@@ -34,7 +34,11 @@ export async function aPageOf({ email, password }) {
 /** The topmost visible element with that text or accessible name. */
 export function shown(page, name) {
   const exact = { exact: true };
-  return page.getByText(name, exact).or(page.getByLabel(name, exact)).filter({ visible: true }).last();
+  return page
+    .getByText(name, exact)
+    .or(page.getByLabel(name, exact))
+    .filter({ visible: true })
+    .last();
 }
 
 export function tap(page, name) {

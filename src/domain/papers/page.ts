@@ -29,8 +29,13 @@ export function pageOf({ title, body, style = '' }: Page): string {
   return html`<!doctype html>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <meta http-equiv="Content-Security-Policy" content="default-src 'none'; style-src 'unsafe-inline'" />
+    <meta
+      http-equiv="Content-Security-Policy"
+      content="default-src 'none'; style-src 'unsafe-inline'"
+    />
     <title>${title}</title>
-    <style>${{ markup: BASE_STYLE + style }}</style>
+    <style>
+      ${{ markup: BASE_STYLE + style }}
+    </style>
     ${body}`.markup;
 }

@@ -14,8 +14,18 @@ export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
   const share = (): Promise<void> => task.run(() => shareFile(file));
 
   return (
-    <Screen title={title} scroll={false} footer={<Button icon="share-variant" label={t('common.share')} busy={task.busy} onPress={share} />}>
-      {hasFailed ? <FailedState problem={null} onRetry={() => setFailed(false)} /> : <PdfView uri={file.uri} onError={() => setFailed(true)} />}
+    <Screen
+      title={title}
+      scroll={false}
+      footer={
+        <Button icon="share-variant" label={t('common.share')} busy={task.busy} onPress={share} />
+      }
+    >
+      {hasFailed ? (
+        <FailedState problem={null} onRetry={() => setFailed(false)} />
+      ) : (
+        <PdfView uri={file.uri} onError={() => setFailed(true)} />
+      )}
     </Screen>
   );
 }
