@@ -65,7 +65,7 @@ service cloud.firestore {
         allow read: if collection in [
           'attendance', 'attendanceMonths', 'audit', 'bookEvents', 'customers', 'documents',
           'documentTexts', 'employees', 'generatedDocuments', 'invoices', 'items', 'ledger',
-          'purchases', 'reports', 'series'
+          'purchases', 'reports', 'series', 'statementLines'
         ] && isInside();
       }
     }

@@ -17,6 +17,7 @@ const READ_BY_INSIDERS = [
   'purchases',
   'reports',
   'series',
+  'statementLines',
 ];
 const READ_BY_NOBODY = ['anythingElse'];
 
