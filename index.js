@@ -1,3 +1,4 @@
+import { createElement } from 'react';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name } from './app.json';
@@ -11,11 +12,11 @@ import { createPhoneDevice } from './src/device/createPhoneDevice';
 function createRoot() {
   const missing = missingSettings(firebaseSettings);
   if (missing.length > 0) {
-    return () => <NotConfiguredScreen missing={missing} />;
+    return () => createElement(NotConfiguredScreen, { missing });
   }
   const firebase = createFirebase(firebaseSettings, signInPersistence);
   const device = createPhoneDevice(mediaEndpoint(firebase));
-  return () => <App firebase={firebase} device={device} />;
+  return () => createElement(App, { firebase, device });
 }
 
 const Root = createRoot();
