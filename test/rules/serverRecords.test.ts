@@ -12,6 +12,7 @@ const READ_BY_INSIDERS = [
   'employees',
   'generatedDocuments',
   'invoices',
+  'issuedDrafts',
   'items',
   'ledger',
   'purchases',
