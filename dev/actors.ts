@@ -3,6 +3,7 @@ import type { Caller } from '../functions/src/core/context';
 import { serve } from '../functions/src/core/serve';
 import type { Credentials } from '../src/domain/account/registration';
 import type { Action, Area, Details, Output, Request } from '../src/domain/calls/types';
+import { dayInBucharest } from '../src/domain/dates/bucharest';
 import type { Day, Instant } from '../src/domain/dates/days';
 import { newId } from '../src/domain/identifiers/ids';
 
@@ -26,6 +27,12 @@ export interface Actor extends Caller, Credentials {
   on(day: Day): Actor;
 }
 
+function morningOf(day: Day): Instant {
+  const morning = Date.parse(`${day}T08:00:00Z`);
+  // Today's morning may be yet to come.
+  return day === dayInBucharest(Date.now()) ? Math.min(morning, Date.now()) : morning;
+}
+
 function actor(user: Caller & Credentials, companyId: string, now: () => Instant): Actor {
   const caller = { userId: user.userId, email: user.email };
   const at = (instant: Instant): Actor => actor(user, companyId, () => instant);
@@ -39,7 +46,7 @@ function actor(user: Caller & Credentials, companyId: string, now: () => Instant
     },
     in: otherId => actor(user, otherId, now),
     at,
-    on: day => at(Date.parse(`${day}T08:00:00Z`)),
+    on: day => at(morningOf(day)),
   };
 }
 

@@ -3,11 +3,13 @@ import type { Company } from '../../../src/domain/companies/company';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { companies, users } from './firestore';
 
+export interface OpenedCompany {
+  company: Company;
+  isAccountant: boolean;
+}
+
 /** Refuses a company that does not exist just as one that is not the user's. */
-export async function openCompany(
-  userId: string,
-  companyId: string,
-): Promise<{ company: Company; isAccountant: boolean }> {
+export async function openCompany(userId: string, companyId: string): Promise<OpenedCompany> {
   const [userDocument, companyDocument] = await Promise.all([
     users.doc(userId).get(),
     companies.doc(companyId).get(),

@@ -1,7 +1,7 @@
 import type { AccessOf, Action, Area, Input, Output } from '../../../src/domain/calls/types';
-import type { Company } from '../../../src/domain/companies/company';
 import type { Day, Instant } from '../../../src/domain/dates/days';
 import type { AuditAction } from '../../../src/domain/records/audit';
+import type { OpenedCompany } from './access';
 
 export interface Caller {
   userId: string;
@@ -14,9 +14,7 @@ export interface Context extends Caller {
 }
 
 /** The context of a call whose caller was checked against `company`. */
-export interface CompanyContext extends Context {
-  company: Company;
-  isAccountant: boolean;
+export interface CompanyContext extends Context, OpenedCompany {
   action: AuditAction;
 }
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { type CallGroup, companyQuery } from '../../../src/domain/calls/definition';
+import { type Access, type CallGroup, companyQuery } from '../../../src/domain/calls/definition';
 import { calls } from '../../../src/domain/calls/list';
 import type { Area } from '../../../src/domain/calls/types';
 import { dayInBucharest } from '../../../src/domain/dates/bucharest';
@@ -7,12 +7,12 @@ import type { Instant } from '../../../src/domain/dates/days';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { loadHandlers } from '../handlers';
-import { openCompany } from './access';
+import { openCompany, type OpenedCompany } from './access';
 import type { Caller } from './context';
 
 type AnyHandlers = Record<string, (input: unknown, context: object) => Promise<unknown>>;
 
-/** The way in for every call: parses its input, checks who is calling and runs its handler. */
+/** The way in for every call: checks who is calling, parses the input and runs its handler. */
 export async function serve(
   area: Area,
   request: unknown,
@@ -23,18 +23,24 @@ export async function serve(
   const envelope = z.object({ action: z.enum(Object.keys(group)), input: z.unknown() });
   const { action, input: sent } = parseOrRefuse(envelope, request);
   const { access, input: schema } = group[action];
+  const opened = access === 'user' ? {} : await admit(caller, sent, access);
   const input = parseOrRefuse(schema, sent);
 
   const { handlers } = await loadHandlers[area]();
-  const handle = (handlers as unknown as AnyHandlers)[action];
-  const context = { ...caller, now, today: dayInBucharest(now) };
-  if (access === 'user') {
-    return handle(input, context);
-  }
+  const context = {
+    ...caller,
+    ...opened,
+    now,
+    today: dayInBucharest(now),
+    action: `${area}.${action}`,
+  };
+  return (handlers as unknown as AnyHandlers)[action](input, context);
+}
 
-  const opened = await openCompany(caller.userId, companyQuery.parse(input).companyId);
+async function admit({ userId }: Caller, sent: unknown, access: Access): Promise<OpenedCompany> {
+  const opened = await openCompany(userId, parseOrRefuse(companyQuery, sent).companyId);
   if (access === 'accountant' && !opened.isAccountant) {
     throw new AppError('common.accountantOnly');
   }
-  return handle(input, { ...context, ...opened, action: `${area}.${action}` });
+  return opened;
 }
