@@ -1,1 +1,15 @@
-export type HrError = never;
+export type HrError =
+  | 'alreadyEmployed'
+  | 'beforeHire'
+  | 'endsBeforeStart'
+  | 'hasClosedMonths'
+  | 'invalidCnp'
+  | 'leaveTooLong'
+  | 'monthClosed'
+  | 'monthIncomplete'
+  | 'monthNotClosed'
+  | 'monthNotStarted'
+  | 'nobodyEmployed'
+  | 'notEmployed'
+  | 'wholeNumberBetween'
+  | 'wouldChangeClosedMonth';

@@ -1,0 +1,94 @@
+import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
+import type { Month } from '../../../src/domain/dates/months';
+import { type Attendance, attendanceOf } from '../../../src/domain/hr/attendance';
+import {
+  type Employee,
+  type EmployeeWithFile,
+  spanOfMonths,
+} from '../../../src/domain/hr/employee';
+import { db, found, recordsOf } from '../core/firestore';
+import { pagesOf } from '../core/pages';
+import {
+  attendanceMonthsOf,
+  employedDuring,
+  employeesOf,
+  personnelFilesOf,
+  sheetOf,
+} from './collections';
+
+export type EmployeeMonth = EmployeeWithFile & Attendance;
+
+function read<T>(document: DocumentReference<T>, tx?: Transaction): Promise<DocumentSnapshot<T>> {
+  return tx ? tx.get(document) : document.get();
+}
+
+/** `getAll` refuses an empty list, and forgets the records' type. */
+async function readAll<T>(documents: DocumentReference<T>[]): Promise<DocumentSnapshot<T>[]> {
+  const snapshots =
+    documents.length > 0 ? await db.getAll(...(documents as DocumentReference[])) : [];
+  return snapshots as DocumentSnapshot<T>[];
+}
+
+export async function readEmployee(
+  companyId: string,
+  employeeId: string,
+  tx?: Transaction,
+): Promise<EmployeeWithFile> {
+  const [employee, file] = await Promise.all([
+    read(employeesOf(companyId).doc(employeeId), tx),
+    read(personnelFilesOf(companyId).doc(employeeId), tx),
+  ]);
+  return { employee: found(employee), file: found(file) };
+}
+
+export async function isMonthClosed(
+  companyId: string,
+  month: Month,
+  tx?: Transaction,
+): Promise<boolean> {
+  return (await read(attendanceMonthsOf(companyId).doc(month), tx)).data()?.closed ?? false;
+}
+
+export async function hasStaffIn(companyId: string, month: Month): Promise<boolean> {
+  return !(await employedDuring(companyId, spanOfMonths(month)).limit(1).get()).empty;
+}
+
+/** Whether a month in which someone was employed is still open. Two reads at most. */
+export async function isAttendanceDue(companyId: string, month: Month): Promise<boolean> {
+  return !(await isMonthClosed(companyId, month)) && hasStaffIn(companyId, month);
+}
+
+export async function withFiles(
+  companyId: string,
+  employees: Employee[],
+): Promise<EmployeeWithFile[]> {
+  const files = await readAll(employees.map(({ id }) => personnelFilesOf(companyId).doc(id)));
+  return employees.map((employee, index) => ({ employee, file: found(files[index]) }));
+}
+
+/** Someone entered after a month was closed has no sheet in it, and is left out. */
+export async function withAttendance(
+  companyId: string,
+  month: Month,
+  employees: Employee[],
+): Promise<EmployeeMonth[]> {
+  const [isClosed, staff, sheets] = await Promise.all([
+    isMonthClosed(companyId, month),
+    withFiles(companyId, employees),
+    readAll(employees.map(({ id }) => sheetOf(companyId, month, id))),
+  ]);
+  return staff.flatMap(({ employee, file }, index) => {
+    const sheet = sheets[index].data();
+    return isClosed && !sheet ? [] : { ...attendanceOf(employee, month, sheet?.cells), file };
+  });
+}
+
+/** A month's employees by name, with their files and attendance, a page at a time. */
+export async function* employeeMonthPages(
+  companyId: string,
+  month: Month,
+): AsyncGenerator<EmployeeMonth[]> {
+  for await (const page of pagesOf(employedDuring(companyId, spanOfMonths(month)))) {
+    yield withAttendance(companyId, month, recordsOf(page));
+  }
+}

@@ -1,0 +1,51 @@
+import { addDays, type Day } from '../dates/days';
+import { addWorkingDays } from '../dates/workingDays';
+import type { Leave, Span } from './employee';
+
+export function isWithin({ from, to }: Span, day: Day): boolean {
+  return from <= day && day <= to;
+}
+
+export function leaveOn(leaves: readonly Leave[], day: Day): Leave | null {
+  return leaves.find(leave => isWithin(leave, day)) ?? null;
+}
+
+/** What is cut ends on a working day, so that no stray weekend of leave stays behind. */
+export function withoutSpan(leaves: readonly Leave[], span: Span): Leave[] {
+  return leaves.flatMap(leave => {
+    if (leave.to < span.from || span.to < leave.from) {
+      return leave;
+    }
+    const head = { ...leave, to: addWorkingDays(span.from, -1) };
+    const tail = { ...leave, from: addWorkingDays(span.to, 1) };
+    return [head, tail].filter(({ from, to }) => from <= to);
+  });
+}
+
+function continues(first: Leave, second: Leave): boolean {
+  return first.status === second.status && second.from <= addWorkingDays(first.to, 1);
+}
+
+/** It replaces what it overlaps, and joins a like leave when no working day lies between them. */
+export function withLeave(leaves: readonly Leave[], added: Leave): Leave[] {
+  const others = withoutSpan(leaves, added);
+  const earlier = others.filter(({ to }) => to < added.from);
+  const later = others.filter(({ from }) => from > added.to);
+  const previous = earlier[earlier.length - 1];
+  const [next] = later;
+  const joined = { ...added };
+  if (previous && continues(previous, added)) {
+    joined.from = previous.from;
+    earlier.pop();
+  }
+  if (next && continues(added, next)) {
+    joined.to = next.to;
+    later.shift();
+  }
+  return [...earlier, joined, ...later];
+}
+
+/** What remains of a leave when its holder is back at work on that day. */
+export function cutShort(leave: Leave, backOn: Day): Leave | null {
+  return leave.from < backOn ? { ...leave, to: addDays(backOn, -1) } : null;
+}

@@ -1,0 +1,104 @@
+import type { Day } from '../dates/days';
+import { AppError } from '../errors/AppError';
+import { fold } from '../text/fold';
+import { searchKeysOf } from '../text/searchKeys';
+import {
+  type Employee,
+  type EmployeeWithFile,
+  isEmployedOn,
+  type Leave,
+  type Terms,
+} from './employee';
+import { withLeave, withoutSpan } from './leaves';
+import type { EmployeeDetails, EmployeeEdit, LeaveChange, NewEmployee } from './schemas';
+import { standingOn } from './status';
+import { startingOn, withChange } from './terms';
+
+const NO_END: Day = '9999-12-31';
+
+interface Facts {
+  id: string;
+  details: EmployeeDetails;
+  terms: Terms[];
+  leaves: Leave[];
+  firstYear: number;
+}
+
+function recordsFrom(
+  { id, details, terms, leaves, firstYear }: Facts,
+  today: Day,
+): EmployeeWithFile {
+  const { name, jobTitle, hireDate, lastDay, ...personal } = details;
+  const employment = { hireDate, lastDay, leaves };
+  const employee: Employee = {
+    id,
+    name,
+    jobTitle,
+    ...employment,
+    ...standingOn(employment, today),
+    sortKey: `${fold(name)} ${id}`,
+    searchKeys: searchKeysOf(name, jobTitle),
+    employedThrough: lastDay ?? NO_END,
+  };
+  return { employee, file: { id, ...personal, terms, firstYear } };
+}
+
+function changedLeaves(
+  leaves: Leave[],
+  { before, after }: LeaveChange,
+  details: EmployeeDetails,
+): Leave[] {
+  if (after && !isEmployedOn(details, after.from)) {
+    throw new AppError('hr.notEmployed', { name: details.name });
+  }
+  const rest = before ? withoutSpan(leaves, before) : leaves;
+  return after ? withLeave(rest, after) : rest;
+}
+
+export function detailsOf({ employee, file }: EmployeeWithFile): EmployeeDetails {
+  const { name, jobTitle, hireDate, lastDay } = employee;
+  const { nationalId, idCard, address, iban, contractNumber, carriedVacationDays } = file;
+  const personal = { nationalId, idCard, address, iban, contractNumber, carriedVacationDays };
+  return { name, jobTitle, hireDate, lastDay, ...personal };
+}
+
+/** The two records that are stored for a new employee. */
+export function newEmployeeRecords(
+  id: string,
+  { details, terms, leave }: NewEmployee,
+  today: Day,
+): EmployeeWithFile {
+  return recordsFrom(
+    {
+      id,
+      details,
+      terms: [{ ...terms, from: details.hireDate }],
+      leaves: changedLeaves([], { before: null, after: leave }, details),
+      firstYear: Number(today.slice(0, 4)),
+    },
+    today,
+  );
+}
+
+export function editedRecords(
+  stored: EmployeeWithFile,
+  edit: EmployeeEdit,
+  today: Day,
+): EmployeeWithFile {
+  const { employee, file } = stored;
+  const details = edit.details ?? detailsOf(stored);
+  if (edit.terms && edit.terms.from < details.hireDate) {
+    throw new AppError('hr.beforeHire');
+  }
+  const history = startingOn(file.terms, details.hireDate);
+  return recordsFrom(
+    {
+      id: employee.id,
+      details,
+      terms: edit.terms ? withChange(history, edit.terms) : history,
+      leaves: edit.leave ? changedLeaves(employee.leaves, edit.leave, details) : employee.leaves,
+      firstYear: file.firstYear,
+    },
+    today,
+  );
+}

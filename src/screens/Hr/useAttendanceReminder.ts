@@ -1,0 +1,41 @@
+import { useTranslation } from 'react-i18next';
+import { attendanceMonthSource, monthStaffSource } from '../../api/hr';
+import { useCompany } from '../../context/CompanyContext';
+import { formatMonth } from '../../domain/dates/format';
+import { addMonths, monthOf } from '../../domain/dates/months';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useToday } from '../../hooks/useToday';
+import { useOpenRecord } from '../../navigation/useOpenRecord';
+import type { IconName, Tone } from '../../theme';
+
+interface Reminder {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  subtitle: string;
+  onPress(): void;
+}
+
+/** The dashboard's row, for as long as last month has employees and is not closed. */
+export function useAttendanceReminder(): Reminder | null {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openRecord = useOpenRecord();
+  const { id } = useCompany();
+  const month = addMonths(monthOf(useToday()), -1);
+  const record = useLiveRecord(attendanceMonthSource(id, month));
+  const isOpen = record.status === 'ready' && !record.value?.closed;
+  const staff = useLiveList(isOpen ? { ...monthStaffSource(id, month), pageSize: 1 } : null);
+  if (staff.items.length === 0) {
+    return null;
+  }
+  return {
+    icon: 'calendar-clock-outline',
+    tone: 'warning',
+    title: t('hr.attendance.reminder'),
+    subtitle: t('hr.attendance.stillOpen', { month: formatMonth(month, language) }),
+    onPress: () => openRecord({ type: 'attendance', id: month }),
+  };
+}
