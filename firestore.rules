@@ -76,7 +76,7 @@ service cloud.firestore {
         allow read: if collection in [
           'attendance', 'attendanceMonths', 'audit', 'bookEvents', 'customers', 'documents',
           'documentTexts', 'employees', 'generatedDocuments', 'invoices', 'issuedDrafts', 'items',
-          'ledger', 'purchases', 'reports', 'series', 'statementLines'
+          'ledger', 'personnelFiles', 'purchases', 'reports', 'series', 'statementLines'
         ] && isInside();
       }
 

@@ -15,6 +15,7 @@ const READ_BY_INSIDERS = [
   'issuedDrafts',
   'items',
   'ledger',
+  'personnelFiles',
   'purchases',
   'reports',
   'series',
