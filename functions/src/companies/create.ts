@@ -2,9 +2,10 @@ import { type Company, DEFAULT_PAYMENT_TERM_DAYS } from '../../../src/domain/com
 import { firstSeriesOf } from '../../../src/domain/companies/series';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
-import { companies, db, found, recordsOf, users } from '../core/firestore';
+import { companies, db, found, users } from '../core/firestore';
 import { auditOf } from '../core/once';
 import { seriesOf } from './series';
+import { findTwin } from './twin';
 
 /** An accountant adds a client to their firm; anyone else adds a company of their own. */
 export const create: Handler<'companies', 'create'> = (
@@ -13,12 +14,7 @@ export const create: Handler<'companies', 'create'> = (
 ) =>
   db.runTransaction(async tx => {
     const { firmId } = found(await tx.get(users.doc(userId)));
-    const theirs = firmId
-      ? companies.where('firmId', '==', firmId)
-      : companies.where('memberUserIds', 'array-contains', userId);
-    const [twin] = recordsOf(
-      await tx.get(theirs.where('fiscalCode', '==', identity.fiscalCode).limit(1)),
-    );
+    const twin = await findTwin(tx, { firmId, userId }, identity.fiscalCode);
     if (twin) {
       const isRepeat = (await tx.get(auditOf(twin.id).doc(requestId))).exists;
       if (!isRepeat) {

@@ -1,5 +1,7 @@
 import type { Handlers } from '../core/context';
 import { create } from './create';
+import { removeSeries, saveSeries } from './editSeries';
 import { people } from './people';
+import { update } from './update';
 
-export const handlers: Handlers<'companies'> = { create, people };
+export const handlers: Handlers<'companies'> = { create, people, update, saveSeries, removeSeries };

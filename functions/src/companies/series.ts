@@ -3,7 +3,7 @@ import type { Series, SeriesKind } from '../../../src/domain/companies/series';
 import type { Day } from '../../../src/domain/dates/days';
 import { formatDay } from '../../../src/domain/dates/format';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { companyCollection } from '../core/firestore';
+import { companyCollection, recordsOf } from '../core/firestore';
 import type { Change } from '../core/once';
 
 export function seriesOf(companyId: string): CollectionReference<Series> {
@@ -35,4 +35,8 @@ export function takeNumber({ tx, company }: Change, series: Series, date: Day): 
     lastDate: date,
   });
   return series.nextNumber;
+}
+
+export async function readAllSeries({ tx, company }: Change): Promise<Series[]> {
+  return recordsOf(await tx.get(seriesOf(company.id)));
 }

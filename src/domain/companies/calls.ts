@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { type CallGroup, companyQuery } from '../calls/definition';
+import { type CallGroup, companyChange, companyQuery } from '../calls/definition';
 import { idSchema } from '../identifiers/schemas';
 import { type Company, companyIdentitySchema } from './company';
+import { companySettingsSchema, seriesSettingsSchema } from './settings';
 
 /** Someone who can open a company. Records name people by id, and get the name from here. */
 export interface Person {
@@ -17,4 +18,19 @@ export const companiesCalls = {
     output: z.custom<Company>(),
   },
   people: { access: 'member', input: companyQuery, output: z.custom<Person[]>() },
+  update: {
+    access: 'member',
+    input: companyChange.extend(companySettingsSchema.shape),
+    output: z.void(),
+  },
+  saveSeries: {
+    access: 'member',
+    input: companyChange.extend({ ...seriesSettingsSchema.shape, replaces: idSchema.nullable() }),
+    output: z.void(),
+  },
+  removeSeries: {
+    access: 'member',
+    input: companyChange.extend({ name: idSchema }),
+    output: z.void(),
+  },
 } satisfies CallGroup;

@@ -1,1 +1,11 @@
-export type CompaniesError = 'alreadyAdded' | 'dateBeforeLast' | 'unknownSeries';
+export type CompaniesError =
+  | 'alreadyAdded'
+  | 'dateBeforeLast'
+  | 'fiscalCodeInUse'
+  | 'invalidSeriesName'
+  | 'lastSeries'
+  | 'notWhole'
+  | 'repeatedIban'
+  | 'seriesExists'
+  | 'seriesInUse'
+  | 'unknownSeries';

@@ -13,6 +13,10 @@ export interface Series {
   lastDate: Day | null;
 }
 
+export function isUsed(series: Series): boolean {
+  return series.lastDate !== null;
+}
+
 const PROFORMA_SERIES = 'PRO';
 const CASH_RECEIPT_SERIES = 'CH';
 

@@ -1,1 +1,2 @@
-export type CustomersError = never;
+export type CustomersError =
+  'alreadyAdded' | 'alreadyArchived' | 'hasInvoices' | 'vatPayerNeedsCode';

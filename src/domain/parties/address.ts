@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fold } from '../text/fold';
 import { optionalText } from '../text/schemas';
-import { COUNTIES, COUNTY_NAMES } from './counties';
+import { COUNTIES, type County, COUNTY_NAMES } from './counties';
 
 /** May be incomplete until it goes on an invoice. In Bucharest, `city` is the sector. */
 export const addressSchema = z.object({
@@ -35,4 +35,12 @@ export function formatAddress({ street, city, county }: Address): string {
 export function findSector(text: string): string | null {
   const match = /\bsect(?:or(?:ul)?)?\.?\s*([1-6])\b/.exec(fold(text));
   return match && SECTORS[Number(match[1]) - 1];
+}
+
+/** What stays of the city when the county changes: Bucharest has only sectors, and only it does. */
+export function cityAfterMove(city: string, county: County): string {
+  if (county === 'B') {
+    return findSector(city) ?? '';
+  }
+  return SECTORS.includes(city) ? '' : city;
 }

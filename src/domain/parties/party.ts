@@ -1,7 +1,8 @@
 import { z } from 'zod';
+import { formatFiscalCode } from '../identifiers/fiscalCode';
 import { fiscalCodeSchema } from '../identifiers/schemas';
 import { blankOr, optionalText, requiredText } from '../text/schemas';
-import { addressSchema } from './address';
+import { addressSchema, NO_ADDRESS } from './address';
 
 /** A seller or a buyer, as papers name them. A private person has no fiscal code. */
 export const partySchema = z.object({
@@ -13,3 +14,22 @@ export const partySchema = z.object({
 });
 
 export type Party = z.infer<typeof partySchema>;
+
+/** What an empty form holds. */
+export const BLANK_PARTY = {
+  name: '',
+  fiscalCode: '',
+  regNumber: '',
+  address: NO_ADDRESS,
+  vatPayer: false,
+};
+
+/** Only what a paper says of a company or a customer. */
+export function partyOf({ name, fiscalCode, regNumber, address, vatPayer }: Party): Party {
+  return { name, fiscalCode, regNumber, address, vatPayer };
+}
+
+/** The fiscal code as it is printed, with `RO` for a VAT payer. */
+export function printedCodeOf({ fiscalCode, vatPayer }: Party): string | null {
+  return fiscalCode && formatFiscalCode(fiscalCode, vatPayer);
+}

@@ -1,1 +1,1 @@
-export type RegisterError = never;
+export type RegisterError = 'unavailable';

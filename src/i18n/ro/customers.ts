@@ -1,5 +1,66 @@
 import type { CustomersError } from '../../domain/customers/errors';
 
-export const customers = {};
+export const customers = {
+  customer: 'Client',
+  choose: 'Alege clientul',
+  search: 'Caută după nume, CUI sau oraș',
+  archivedOnes: 'Arhivați',
+  add: 'Client nou',
+  edit: 'Modifică clientul',
+  save: 'Salvează clientul',
+  none: 'Niciun client încă',
+  noneHint: 'Adaugă un client o singură dată, apoi doar îl alegi pe factură.',
+  noneArchived: 'Nu ai clienți arhivați.',
+  noMatch: 'Niciun client nu se potrivește căutării.',
+  addFirst: 'Adaugă primul client',
+  company: 'Firmă',
+  person: 'Persoană fizică',
+  contact: 'Contact și plată',
+  optional: 'opțional',
+  email: 'E-mail',
+  iban: 'IBAN',
+  toCollect: 'De încasat',
+  toRefund: 'De restituit',
+  newInvoice: 'Factură nouă',
+  isArchived: 'Clientul este arhivat și nu poate fi ales pe facturi noi.',
+  archiveHint: 'Iese din liste; facturile și fișa rămân.',
+  restore: 'Scoate din arhivă',
+  incompleteAddress: 'Pentru o factură fiscală ai nevoie de județ, localitate și stradă.',
+  completeAddress: 'Completează adresa',
+  remove: {
+    title: 'Ștergi clientul?',
+    message: '{{name}} va fi șters definitiv.',
+    done: 'Clientul a fost șters.',
+  },
+  statement: {
+    title: 'Fișa clientului',
+    empty: 'Facturile și încasările clientului vor apărea aici.',
+    balance: 'Sold {{amount}}',
+  },
+  reminder: {
+    send: 'Amintește de plată',
+    greeting: 'Bună ziua,',
+    intro: 'În evidența noastră, la {{date}}, {{customer}} are de achitat:',
+    due: 'factura {{number}} din {{date}}: {{amount}}, scadentă la {{dueDate}}',
+    overdue: 'factura {{number}} din {{date}}: {{amount}}, restantă (scadența: {{dueDate}})',
+    others: 'alte facturi: {{amount}}',
+    total: 'Total de plată: {{amount}}',
+    payInto: 'Plata se poate face în contul:',
+    closing: 'Dacă ați plătit între timp, vă rugăm să ignorați acest mesaj. Vă mulțumim!',
+    nothingOpen: 'Clientul nu are facturi neîncasate.',
+  },
+  audit: {
+    create: 'A adăugat clientul',
+    update: 'A modificat clientul',
+    archive: 'A arhivat clientul',
+    restore: 'A scos din arhivă clientul',
+    remove: 'A șters clientul',
+  },
+};
 
-export const customersErrors: Record<CustomersError, string> = {};
+export const customersErrors: Record<CustomersError, string> = {
+  alreadyAdded: 'Ai deja un client cu acest cod fiscal: {{name}}.',
+  alreadyArchived: '{{name}} are acest cod fiscal. Îl găsești printre clienții arhivați.',
+  hasInvoices: 'Un client cu facturi nu poate fi șters. Îl poți arhiva.',
+  vatPayerNeedsCode: 'Un plătitor de TVA trebuie să aibă cod fiscal.',
+};

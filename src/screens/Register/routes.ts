@@ -1,5 +1,12 @@
+import type { FiscalCode } from '../../domain/identifiers/fiscalCode';
 import type { Screens } from '../../navigation/types';
+import { CompanyCheckScreen } from './CompanyCheckScreen';
 
-export type RegisterRoutes = {};
+export type RegisterRoutes = {
+  /** With a code, checks it at once. */
+  CompanyCheck: { fiscalCode: FiscalCode } | undefined;
+};
 
-export const registerScreens: Screens<RegisterRoutes> = {};
+export const registerScreens: Screens<RegisterRoutes> = {
+  CompanyCheck: () => CompanyCheckScreen,
+};

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { customerWithCodeSource } from '../../api/customers';
+import { Button } from '../../components';
+import { useCompany } from '../../context/CompanyContext';
+import type { FiscalCode } from '../../domain/identifiers/fiscalCode';
+import { BLANK_PARTY } from '../../domain/parties/party';
+import { partyFrom, type RegisterEntry } from '../../domain/register/entry';
+import { useLiveList } from '../../hooks/useLiveList';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+interface SaveAsCustomerProps {
+  fiscalCode: FiscalCode;
+  entry: RegisterEntry | null;
+}
+
+/** Goes through the form, where the user adds what the register lacks. */
+export function SaveAsCustomer({ fiscalCode, entry }: SaveAsCustomerProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const [customer] = useLiveList(customerWithCodeSource(useCompany().id, fiscalCode)).items;
+  if (customer) {
+    return (
+      <Button
+        label={t('register.openCustomer')}
+        onPress={() => navigation.push('Customer', { id: customer.id })}
+      />
+    );
+  }
+  return (
+    <Button
+      icon="account-plus-outline"
+      label={t(entry ? 'register.saveAsCustomer' : 'register.typeIn')}
+      onPress={() =>
+        navigation.navigate('CustomerForm', {
+          prefill: entry ? partyFrom(entry, BLANK_PARTY) : { fiscalCode },
+        })
+      }
+    />
+  );
+}
