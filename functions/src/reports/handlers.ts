@@ -1,3 +1,4 @@
 import type { Handlers } from '../core/context';
+import { saveLayout } from './saveLayout';
 
-export const handlers: Handlers<'reports'> = {};
+export const handlers: Handlers<'reports'> = { saveLayout };

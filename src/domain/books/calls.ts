@@ -1,3 +1,48 @@
-import type { CallGroup } from '../calls/definition';
+import { z } from 'zod';
+import { type CallGroup, companyChange } from '../calls/definition';
+import { daySchema } from '../dates/schemas';
+import { idSchema } from '../identifiers/schemas';
+import { eventSchema } from './event';
+import { paymentSchema, purchaseSchema } from './purchase';
+import { reasonSchema } from './trail';
 
-export const booksCalls = {} satisfies CallGroup;
+const created = z.custom<{ id: string }>();
+const reversal = companyChange.extend({ reason: reasonSchema });
+
+export const booksCalls = {
+  recordPurchase: {
+    access: 'member',
+    input: companyChange.extend({ purchase: purchaseSchema, documentId: idSchema.nullable() }),
+    output: created,
+  },
+  payPurchase: {
+    access: 'member',
+    input: companyChange.extend({ purchaseId: idSchema, payment: paymentSchema }),
+    output: z.void(),
+  },
+  reversePayment: {
+    access: 'member',
+    input: reversal.extend({ purchaseId: idSchema, paymentNumber: z.int() }),
+    output: z.void(),
+  },
+  reversePurchase: {
+    access: 'member',
+    input: reversal.extend({ purchaseId: idSchema }),
+    output: z.void(),
+  },
+  recordEvent: {
+    access: 'member',
+    input: companyChange.extend({ event: eventSchema }),
+    output: created,
+  },
+  reverseEvent: {
+    access: 'member',
+    input: reversal.extend({ eventId: idSchema }),
+    output: z.void(),
+  },
+  lock: {
+    access: 'accountant',
+    input: companyChange.extend({ through: daySchema.nullable() }),
+    output: z.void(),
+  },
+} satisfies CallGroup;

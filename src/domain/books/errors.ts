@@ -1,1 +1,13 @@
-export type BooksError = never;
+export type BooksError =
+  | 'alreadyBooked'
+  | 'alreadyReversed'
+  | 'cardOverTotal'
+  | 'documentBooked'
+  | 'dueBeforeDate'
+  | 'futureMonth'
+  | 'lockNotPast'
+  | 'overpaid'
+  | 'tooManyPayments'
+  | 'vatNotCharged'
+  | 'vatOutsideTotal'
+  | 'zeroTotal';

@@ -1,3 +1,4 @@
+import type { EventKind } from '../books/event';
 import type { Company } from '../companies/company';
 import type { Day, Instant } from '../dates/days';
 import { formatDay } from '../dates/format';
@@ -22,7 +23,14 @@ export type Account = (typeof ACCOUNTS)[number];
 export type Movements = Partial<Record<Account, Bani>>;
 
 export type PostingKind =
-  'invoice' | 'storno' | 'receipt' | 'refund' | 'payroll' | 'payrollPayment';
+  | EventKind
+  | 'invoice'
+  | 'storno'
+  | 'receipt'
+  | 'refund'
+  | 'purchase'
+  | 'purchasePayment'
+  | 'payroll';
 
 /** What one event does to the books. */
 export interface Posting {
@@ -34,23 +42,28 @@ export interface Posting {
   source: RecordRef;
   /** Names the source in a list of entries. Never a user's name or an employee's. */
   label: string;
+  /** Puts the event on that customer's statement. */
+  customerId?: string;
   movements: Movements;
 }
 
-export interface LedgerEntry extends Required<Omit<Posting, 'movements'>> {
+export interface LedgerEntry extends Required<Omit<Posting, 'movements' | 'customerId'>> {
   account: Account;
   amount: Bani;
   createdAt: Instant;
 }
 
 export function entriesOf(
-  { movements, isReversal = false, ...posting }: Posting,
+  { id, kind, isReversal = false, date, source, label, movements }: Posting,
   createdAt: Instant,
 ): LedgerEntry[] {
   return ACCOUNTS.map(account => ({
-    ...posting,
-    id: `${posting.id}-${account}`,
+    id: `${id}-${account}`,
+    kind,
     isReversal,
+    date,
+    source,
+    label,
     account,
     amount: movements[account] ?? 0,
     createdAt,
@@ -72,8 +85,15 @@ export function reversalOf(posting: Posting, date: Day): Posting {
   };
 }
 
-export function refuseIfLocked({ lockedThrough }: Pick<Company, 'lockedThrough'>, date: Day): void {
+type Lock = Pick<Company, 'lockedThrough'>;
+
+export function refuseIfLocked({ lockedThrough }: Lock, date: Day): void {
   if (lockedThrough !== null && date <= lockedThrough) {
     throw new AppError('common.booksLocked', { date: formatDay(lockedThrough) });
   }
+}
+
+/** A correction goes on the day that it concerns, unless that day's books are locked. */
+export function correctionDay({ lockedThrough }: Lock, concerned: Day, otherwise: Day): Day {
+  return lockedThrough !== null && concerned <= lockedThrough ? otherwise : concerned;
 }

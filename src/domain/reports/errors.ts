@@ -1,1 +1,1 @@
-export type ReportsError = never;
+export type ReportsError = 'noMetric';

@@ -1,0 +1,9 @@
+import type { Bani } from '../money/bani';
+
+export const MONEY_ACCOUNTS = ['bank', 'cash'] as const;
+export type MoneyAccount = (typeof MONEY_ACCOUNTS)[number];
+
+/** Whether an amount lies between zero and a total of either sign. */
+export function isPartOf(part: Bani, total: Bani): boolean {
+  return part >= Math.min(0, total) && part <= Math.max(0, total);
+}

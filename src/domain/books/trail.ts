@@ -1,0 +1,19 @@
+import type { Day, Instant } from '../dates/days';
+import { optionalText } from '../text/schemas';
+
+export const reasonSchema = optionalText(200);
+
+export interface Reversal {
+  /** The date of the opposite entries. */
+  date: Day;
+  reason: string;
+  userId: string;
+  at: Instant;
+}
+
+/** Who booked a record, and who took it back. */
+export interface Trail {
+  createdBy: string;
+  createdAt: Instant;
+  reversal: Reversal | null;
+}

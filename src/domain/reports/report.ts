@@ -1,0 +1,46 @@
+import type { MonthlyTotals } from '../ledger/totals';
+import type { Bani } from '../money/bani';
+import { type Figure, figureFor, type Metric, valueOf } from './metrics';
+import { addPeriods, type Period } from './periods';
+
+export interface Reading {
+  period: Period;
+  value: Bani;
+}
+
+export interface MetricReport extends Reading {
+  metric: Metric;
+  figure: Figure;
+  previous: Reading;
+  change: Bani;
+  /** Null unless both values are above zero, since a percentage would then mislead. */
+  changePercent: number | null;
+  /** Oldest first, ending with this period. */
+  history: Reading[];
+}
+
+const LONGEST_HISTORY = { month: 12, quarter: 8, year: 5 };
+const SHORTEST_HISTORY = 2;
+
+/** Leaves out the periods before the books began, which would read as a run of zeros. */
+function periodsUpTo(period: Period, totals: MonthlyTotals): Period[] {
+  const [firstMonth = period.first] = Object.keys(totals).sort();
+  return Array.from({ length: LONGEST_HISTORY[period.kind] }, (_, back) =>
+    addPeriods(period, -back),
+  )
+    .filter(({ last }, back) => back < SHORTEST_HISTORY || last >= firstMonth)
+    .reverse();
+}
+
+export function reportOn(metric: Metric, totals: MonthlyTotals, period: Period): MetricReport {
+  const figure = figureFor(metric, totals, period);
+  const history = periodsUpTo(period, totals).map(each => ({
+    period: each,
+    value: valueOf(figure, totals, each),
+  }));
+  const [previous, { value }] = history.slice(-2);
+  const change = value - previous.value;
+  const changePercent =
+    previous.value > 0 && value > 0 ? Math.round((Math.abs(change) / previous.value) * 100) : null;
+  return { metric, figure, period, value, previous, change, changePercent, history };
+}
