@@ -13,6 +13,7 @@ import {
 import { type MonthlyTotals, totalsOf } from '../../../src/domain/ledger/totals';
 import { companyCollection } from '../core/firestore';
 import type { Change } from '../core/once';
+import { addToStatements } from '../customers/statement';
 
 export function ledgerOf(companyId: string): CollectionReference<LedgerEntry> {
   return companyCollection(companyId, 'ledger');
@@ -23,7 +24,8 @@ export function totalsDocumentOf(companyId: string): DocumentReference<{ months:
 }
 
 /** The only writer of the books: entries and totals move together, so reports never drift. */
-export function post({ tx, company, now }: Change, ...postings: Posting[]): void {
+export function post(change: Change, ...postings: Posting[]): void {
+  const { tx, company, now } = change;
   postings.forEach(posting => refuseIfLocked(company, posting.date));
 
   const entries = postings.flatMap(posting => entriesOf(posting, now));
@@ -37,6 +39,7 @@ export function post({ tx, company, now }: Change, ...postings: Posting[]): void
       { merge: true },
     );
   }
+  addToStatements(change, postings);
 }
 
 function increments(movements: Movements): Record<string, FieldValue> {

@@ -7,7 +7,7 @@ import { paymentSchema, purchaseSchema } from './purchase';
 import { reasonSchema } from './trail';
 
 const created = z.custom<{ id: string }>();
-const reversal = companyChange.extend({ reason: reasonSchema });
+const reversal = companyChange.extend(reasonSchema.shape);
 
 export const booksCalls = {
   recordPurchase: {

@@ -59,6 +59,14 @@ export const EVENT_SHAPES: Record<EventKind, EventShape> = {
   oldDebtPaid: { accounts: MONEY_ACCOUNTS, extras: [] },
 };
 
+export function isEventKind(kind: string): kind is EventKind {
+  return kind in EVENT_SHAPES;
+}
+
+export function hasVat(kind: EventKind, vatPayer: boolean): boolean {
+  return vatPayer && EVENT_SHAPES[kind].extras.includes('vat');
+}
+
 const fields = z.object({
   kind: z.enum(EVENT_KINDS),
   date: daySchema,

@@ -1,7 +1,8 @@
+import { z } from 'zod';
 import type { Day, Instant } from '../dates/days';
 import { optionalText } from '../text/schemas';
 
-export const reasonSchema = optionalText(200);
+export const reasonSchema = z.object({ reason: optionalText(200) });
 
 export interface Reversal {
   /** The date of the opposite entries. */

@@ -35,6 +35,10 @@ export function isOver(period: Period, today: Day): boolean {
   return dayRangeOf(period).to < today;
 }
 
+export function lastDaySoFar(period: Period, today: Day): Day {
+  return isOver(period, today) ? dayRangeOf(period).to : today;
+}
+
 /** `decembrie 2026`, `T4 2026`, `2026` */
 export function formatPeriod({ kind, first }: Period, language: Language): string {
   return formatDayAs(firstDayOf(first), PATTERNS[kind], language);

@@ -1,9 +1,11 @@
 import type { MonthlyTotals } from '../ledger/totals';
-import type { Bani } from '../money/bani';
+import { type Bani, formatLei } from '../money/bani';
+import type { Language } from '../text/language';
+import type { ChartPoint } from './chart';
 import { type Figure, figureFor, type Metric, valueOf } from './metrics';
-import { addPeriods, type Period } from './periods';
+import { addPeriods, formatShortPeriod, type Period } from './periods';
 
-export interface Reading {
+interface Reading {
   period: Period;
   value: Bani;
 }
@@ -43,4 +45,17 @@ export function reportOn(metric: Metric, totals: MonthlyTotals, period: Period):
   const changePercent =
     previous.value > 0 && value > 0 ? Math.round((Math.abs(change) / previous.value) * 100) : null;
   return { metric, figure, period, value, previous, change, changePercent, history };
+}
+
+/** `+1.200,00 lei (15%)` */
+export function formatChange({ change, changePercent }: MetricReport): string {
+  const amount = (change > 0 ? '+' : '') + formatLei(change);
+  return changePercent ? `${amount} (${changePercent}%)` : amount;
+}
+
+export function chartPointsOf({ history }: MetricReport, language: Language): ChartPoint[] {
+  return history.map(({ period, value }) => ({
+    label: formatShortPeriod(period, language),
+    value,
+  }));
 }

@@ -1,0 +1,91 @@
+import type { ReactElement } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  DateField,
+  type Option,
+  Row,
+  SegmentsField,
+  SelectField,
+  TextField,
+} from '../../components';
+import { useCompany } from '../../context/CompanyContext';
+import { EVENT_SHAPES, type EventDetails, hasVat, type TypedEvent } from '../../domain/books/event';
+import type { Day } from '../../domain/dates/days';
+import { formatMonth } from '../../domain/dates/format';
+import { addMonths, type Month, monthOf } from '../../domain/dates/months';
+import type { Language } from '../../domain/text/language';
+import { useLanguage } from '../../hooks/useLanguage';
+import { accountOptions } from './accountOptions';
+import { useOpenDays } from './useOpenDays';
+import { VatShortcuts } from './VatShortcuts';
+
+function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {
+  const lastYear = Array.from({ length: 12 }, (_, back) => addMonths(monthOf(paidOn), -back));
+  return lastYear.map(value => ({ value, label: formatMonth(value, language) }));
+}
+
+interface EventFieldsProps {
+  form: UseFormReturn<TypedEvent, unknown, EventDetails>;
+}
+
+export function EventFields({
+  form: { control, watch, setValue },
+}: EventFieldsProps): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const openDays = useOpenDays();
+  const { kind, date, amount, vat } = watch();
+  const { accounts, extras } = EVENT_SHAPES[kind];
+  const withVat = hasVat(kind, useCompany().vatPayer);
+  const AccountField = accounts.length > 2 ? SelectField : SegmentsField;
+  const money = {
+    control,
+    kind: kind === 'openingBalance' ? 'signedDecimal' : 'decimal',
+    suffix: 'lei',
+  } as const;
+
+  return (
+    <Card>
+      {accounts.length > 1 && (
+        <AccountField
+          control={control}
+          name="account"
+          label={t('books.event.account')}
+          options={accountOptions(t, accounts)}
+        />
+      )}
+      <Row weights={[1, 1]}>
+        <TextField {...money} name="amount" label={t(withVat ? 'books.gross' : 'books.amount')} />
+        {withVat && <TextField {...money} name="vat" label={t('books.vat')} />}
+      </Row>
+      {withVat && (
+        <VatShortcuts
+          date={date}
+          typedGross={amount}
+          typedVat={vat}
+          onPick={picked => setValue('vat', picked, { shouldValidate: true })}
+        />
+      )}
+      {extras.includes('byCard') && (
+        <TextField
+          {...money}
+          name="byCard"
+          label={t('books.event.byCard')}
+          hint={t('books.event.byCardHint')}
+        />
+      )}
+      <DateField control={control} name="date" label={t('books.date')} {...openDays} />
+      {extras.includes('wageMonth') && (
+        <SelectField
+          control={control}
+          name="wageMonth"
+          label={t('books.event.wageMonth')}
+          options={wageMonthOptions(date, language)}
+        />
+      )}
+      <TextField control={control} name="note" label={t('books.event.note')} />
+    </Card>
+  );
+}

@@ -1,0 +1,95 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { purchaseSource } from '../../api/books';
+import { ActionSheet, Button, HeaderButton, Loaded, Screen } from '../../components';
+import { useCompany } from '../../context/CompanyContext';
+import { isCreditNote, type Purchase, standingPayments } from '../../domain/books/purchase';
+import { useCall } from '../../hooks/useCall';
+import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { usePeople } from '../../hooks/usePeople';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { PaymentSheet } from './PaymentSheet';
+import { PurchasePayments } from './PurchasePayments';
+import { PurchaseSummary } from './PurchaseSummary';
+import { ReverseSheet } from './ReverseSheet';
+import { TrailSection } from './TrailSection';
+
+export function PurchaseScreen({ route }: ScreenProps<'Purchase'>): ReactElement {
+  const { t } = useTranslation();
+  const live = useLiveRecord(purchaseSource(useCompany().id, route.params.id));
+  return (
+    <Loaded live={live} screenTitle={t('books.purchase.title')}>
+      {purchase => <PurchaseDetail purchase={purchase} />}
+    </Loaded>
+  );
+}
+
+function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const today = useToday();
+  const { nameOf } = usePeople();
+  const reverse = useCall('books', 'reversePurchase');
+  const [sheet, setSheet] = useState<'menu' | 'payment' | 'reversal' | null>(null);
+  const close = (): void => setSheet(null);
+  const payLabel = t(isCreditNote(purchase) ? 'books.payments.addRefund' : 'books.payments.add');
+
+  const copy = (): void =>
+    navigation.navigate('PurchaseForm', {
+      prefill: { ...purchase, number: '', date: today, dueDate: null },
+    });
+  const bookAgain = (): void =>
+    navigation.replace('PurchaseForm', { prefill: purchase, documentId: purchase.documentId });
+  const footers = {
+    open: <Button label={payLabel} onPress={() => setSheet('payment')} />,
+    paid: null,
+    reversed: <Button variant="tonal" label={t('books.purchase.bookAgain')} onPress={bookAgain} />,
+  };
+
+  return (
+    <Screen
+      title={purchase.supplierName}
+      subtitle={t('books.purchase.title')}
+      actions={
+        <HeaderButton
+          icon="dots-vertical"
+          label={t('common.moreActions')}
+          onPress={() => setSheet('menu')}
+        />
+      }
+      footer={footers[purchase.status]}
+    >
+      <PurchaseSummary purchase={purchase} />
+      {purchase.payments.length > 0 && <PurchasePayments purchase={purchase} nameOf={nameOf} />}
+      <TrailSection trail={purchase} nameOf={nameOf} />
+
+      <ActionSheet
+        visible={sheet === 'menu'}
+        title={t('books.purchase.title')}
+        onClose={close}
+        actions={[
+          { label: t('books.purchase.repeat'), icon: 'content-copy', onPress: copy },
+          !purchase.reversal && {
+            label: t('books.purchase.reverse'),
+            icon: 'undo-variant',
+            destructive: true,
+            onPress: () => setSheet('reversal'),
+          },
+        ]}
+      />
+      {sheet === 'payment' && <PaymentSheet title={payLabel} purchase={purchase} onClose={close} />}
+      {sheet === 'reversal' && (
+        <ReverseSheet
+          title={t('books.purchase.reverse')}
+          date={purchase.date}
+          warning={standingPayments(purchase).length > 0 && t('books.purchase.reverseHint')}
+          busy={reverse.busy}
+          onReverse={(reason, onDone) => reverse.run({ purchaseId: purchase.id, reason }, onDone)}
+          onClose={close}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionRow, Card, Section } from '../../components';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
+
+export function FirstSteps(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  return (
+    <Section title={t('reports.firstSteps.title')}>
+      <Card divided>
+        <ActionRow
+          icon="receipt-text-plus-outline"
+          title={t('reports.firstSteps.invoice')}
+          subtitle={t('reports.firstSteps.invoiceHint')}
+          onPress={() => navigation.navigate('Tabs', { screen: 'Invoicing' })}
+        />
+        <ActionRow
+          icon="flag-outline"
+          title={t('reports.firstSteps.opening')}
+          subtitle={t('reports.firstSteps.openingHint')}
+          onPress={() => navigation.navigate('BookEventForm', { kind: 'openingBalance' })}
+        />
+      </Card>
+    </Section>
+  );
+}
