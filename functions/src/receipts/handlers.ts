@@ -1,3 +1,5 @@
 import type { Handlers } from '../core/context';
+import { refund } from './refund';
+import { reverse } from './reverse';
 
-export const handlers: Handlers<'receipts'> = {};
+export const handlers: Handlers<'receipts'> = { refund, reverse };

@@ -1,1 +1,2 @@
-export type ReceiptsError = never;
+export type ReceiptsError =
+  'beforeInvoice' | 'beforeStorno' | 'nothingOpen' | 'notReversible' | 'overpayment' | 'refundTooLarge';

@@ -1,7 +1,16 @@
-import type { InvoicesError } from '../../domain/invoices/errors';
 import type { invoices as romanian } from '../ro/invoices';
 import type { Translation } from '../Translation';
 
-export const invoices: Translation<typeof romanian> = {};
+export { invoicesErrors } from './invoicesErrors';
 
-export const invoicesErrors: Record<InvoicesError, string> = {};
+export const invoices: Translation<typeof romanian> = {
+  audit: {
+    addOpening: 'Added an earlier unpaid invoice',
+    cancel: 'Cancelled the invoice',
+    convert: 'Converted a proforma to an invoice',
+    issue: 'Issued the invoice',
+    markSent: 'Marked the invoice as sent',
+    storno: 'Issued the storno',
+    verify: 'Verified the invoice',
+  },
+};

@@ -1,5 +1,13 @@
-import type { InvoicesError } from '../../domain/invoices/errors';
+export { invoicesErrors } from './invoicesErrors';
 
-export const invoices = {};
-
-export const invoicesErrors: Record<InvoicesError, string> = {};
+export const invoices = {
+  audit: {
+    addOpening: 'A adăugat o factură veche, neîncasată',
+    cancel: 'A anulat factura',
+    convert: 'A transformat o proformă în factură',
+    issue: 'A emis factura',
+    markSent: 'A marcat factura ca trimisă',
+    storno: 'A emis factura storno',
+    verify: 'A verificat factura',
+  },
+};
