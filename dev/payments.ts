@@ -14,7 +14,12 @@ export function receiveAs(actor: Actor, invoiceId: string, payment: Payment): Pr
     const change = { tx, company, userId, now: actor.now() };
     const settlement = await readSettlement(change, invoiceId);
     refuseUnfitPayment(settlement, payment);
-    const slot = nextSlot(settlement, { ...payment, kind: 'payment', authorId: userId, requestId: newId() });
+    const slot = nextSlot(settlement, {
+      ...payment,
+      kind: 'payment',
+      authorId: userId,
+      requestId: newId(),
+    });
     await bookPayment(change, settlement.invoice, { ...slot, ...payment });
   });
 }

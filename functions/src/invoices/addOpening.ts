@@ -32,7 +32,11 @@ export const addOpening: Handler<'invoices', 'addOpening'> = (input, context) =>
     await refuseTakenNumber(change, input);
     const customer = found(await tx.get(customersOf(company.id).doc(input.customerId)));
 
-    const entered = numbered(composeOpening(input, company, customer), { number: input.number, issuedBy: userId, issuedAt: now });
+    const entered = numbered(composeOpening(input, company, customer), {
+      number: input.number,
+      issuedBy: userId,
+      issuedAt: now,
+    });
     // One that was mistyped is cancelled and entered again, under the same number and date.
     const invoice = { ...entered, id: `${entered.id}-${newId()}` };
     createInvoice(change, invoice);

@@ -18,8 +18,17 @@ export const convert: Handler<'invoices', 'convert'> = (input, context) =>
     if (!awaitsConversion(proforma)) {
       throw new AppError('invoices.notProforma');
     }
-    const content: InvoiceContent = { ...proforma, ...movedTo(context.today, proforma), type: 'fiscal', series: input.series };
+    const content: InvoiceContent = {
+      ...proforma,
+      ...movedTo(context.today, proforma),
+      type: 'fiscal',
+      series: input.series,
+    };
     const invoice = await issueContent(change, content, proforma.id);
-    updateInvoice(change, proforma, { ...proforma, status: 'converted', convertedToId: invoice.id });
+    updateInvoice(change, proforma, {
+      ...proforma,
+      status: 'converted',
+      convertedToId: invoice.id,
+    });
     return issuedOutcome(invoice);
   });

@@ -16,7 +16,11 @@ export async function refuseIssuedDraft({ tx, company }: Change, draftId: string
 }
 
 /** Leaves a mark in its place, since a copy of the draft may still wait in some phone's outbox. */
-export function retireDraft({ tx, company }: Change, draftId: string, { fullNumber }: Invoice): void {
+export function retireDraft(
+  { tx, company }: Change,
+  draftId: string,
+  { fullNumber }: Invoice,
+): void {
   tx.delete(companyCollection(company.id, 'drafts').doc(draftId));
   tx.create(issuedDraftsOf(company.id).doc(draftId), { fullNumber });
 }

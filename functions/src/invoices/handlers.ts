@@ -7,4 +7,12 @@ import { markSent } from './markSent';
 import { storno } from './storno';
 import { verify } from './verify';
 
-export const handlers: Handlers<'invoices'> = { issue, addOpening, convert, storno, cancel, markSent, verify };
+export const handlers: Handlers<'invoices'> = {
+  issue,
+  addOpening,
+  convert,
+  storno,
+  cancel,
+  markSent,
+  verify,
+};

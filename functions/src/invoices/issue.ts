@@ -15,13 +15,20 @@ import { issuedOutcome, issueNext } from './numbering';
 import { announceAbout } from './records';
 
 /** Numbers an invoice or a proforma, with both parties as they are now, and books a fiscal one. */
-export async function issueContent(change: Change, content: InvoiceContent, convertedFromId: string | null): Promise<Invoice> {
+export async function issueContent(
+  change: Change,
+  content: InvoiceContent,
+  convertedFromId: string | null,
+): Promise<Invoice> {
   const { tx, company } = change;
   const [customer, series] = await Promise.all([
     tx.get(customersOf(company.id).doc(content.customerId)).then(found),
     readSeries(change, content.series, content.type),
   ]);
-  const invoice = issueNext(change, series, { ...compose(content, company, customer), convertedFromId });
+  const invoice = issueNext(change, series, {
+    ...compose(content, company, customer),
+    convertedFromId,
+  });
   if (invoice.type === 'fiscal') {
     post(change, invoicePosting(invoice));
   }

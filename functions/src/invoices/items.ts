@@ -10,7 +10,12 @@ export function rememberItems({ tx, company, now }: Change, lines: Line[]): void
   for (const { description, unit, unitPrice, vatRate, zeroVatReason } of lines) {
     const id = createHash('sha256').update(fold(description)).digest('hex');
     tx.set(companyCollection<Item>(company.id, 'items').doc(id), {
-      id, description, unit, unitPrice, vatRate, zeroVatReason,
+      id,
+      description,
+      unit,
+      unitPrice,
+      vatRate,
+      zeroVatReason,
       usedAt: now,
       searchKeys: searchKeysOf(description),
     });

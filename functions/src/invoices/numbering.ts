@@ -25,5 +25,7 @@ export async function readHoldersOf(
   { series, number }: Pick<Invoice, 'series' | 'number'>,
 ): Promise<Invoice[]> {
   const query = invoicesOf(company.id).where('series', '==', series).where('number', '==', number);
-  return recordsOf(await tx.get(query)).filter(({ isOpening, status }) => !isOpening || status !== 'cancelled');
+  return recordsOf(await tx.get(query)).filter(
+    ({ isOpening, status }) => !isOpening || status !== 'cancelled',
+  );
 }

@@ -28,6 +28,11 @@ export function updateInvoice(change: Change, before: Invoice, after: Invoice): 
   });
 }
 
-export function announceAbout(change: Change, invoice: Invoice, name: FeedEvent['name'], amount: Bani = invoice.grossTotal): void {
+export function announceAbout(
+  change: Change,
+  invoice: Invoice,
+  name: FeedEvent['name'],
+  amount: Bani = invoice.grossTotal,
+): void {
   announce(change, { ...mentionOf(invoice), name, amount });
 }

@@ -3,6 +3,7 @@ import { composeStorno } from '../../../src/domain/invoices/storno';
 import { readSeries } from '../companies/series';
 import type { Handler } from '../core/context';
 import { once } from '../core/once';
+import { post } from '../ledger/post';
 import { readSettlement } from '../receipts/records';
 import { recordStorno } from '../receipts/settle';
 import { issuedOutcome, issueNext } from './numbering';

@@ -1,6 +1,10 @@
 import { mentionOf } from '../../../src/domain/invoices/invoice';
 import { isValidFiscalCode } from '../../../src/domain/identifiers/fiscalCode';
-import { checkTotals, isFlagged, type Verification } from '../../../src/domain/invoices/verification';
+import {
+  checkTotals,
+  isFlagged,
+  type Verification,
+} from '../../../src/domain/invoices/verification';
 import type { Party } from '../../../src/domain/parties/party';
 import type { Handler } from '../core/context';
 import { once } from '../core/once';

@@ -1,12 +1,18 @@
 import { addDays, type Day, type Instant } from '../../../src/domain/dates/days';
-import { mentionOf } from '../../../src/domain/invoices/invoice';
+import { type Invoice, mentionOf } from '../../../src/domain/invoices/invoice';
 import { usualSeries } from '../../../src/domain/invoices/usualSeries';
-import { type CashReceipt, isStanding, type Payment, type Receipt } from '../../../src/domain/receipts/receipt';
+import {
+  type CashReceipt,
+  isStanding,
+  type Payment,
+  type Receipt,
+} from '../../../src/domain/receipts/receipt';
 import { seriesOf, takeNumber } from '../companies/series';
 import { acrossCompanies, companies, db, found, recordsOf } from '../core/firestore';
 import { auditOf, type Change } from '../core/once';
 import { pagesOf } from '../core/pages';
 import { announceAbout, readInvoice } from '../invoices/records';
+import { notifyOfReceipt } from '../notifications/notify';
 import { receiptsOf } from './records';
 import { bookMoney } from './settle';
 
@@ -22,34 +28,54 @@ async function issueCashReceipt(change: Change, paidOn: Day): Promise<CashReceip
 }
 
 /** Puts a user's payment into the books, the feed and the audit trail. */
-export async function bookPayment(change: Change, invoice: Invoice, payment: Receipt & Payment): Promise<void> {
-  const { tx, company: { id: companyId, lockedThrough }, userId, now } = change;
+export async function bookPayment(
+  change: Change,
+  invoice: Invoice,
+  payment: Receipt & Payment,
+): Promise<void> {
+  const {
+    tx,
+    company: { id: companyId, lockedThrough },
+    userId,
+    now,
+  } = change;
   // The books may have been locked since the payment was accepted, and it must not be lost.
-  const date = lockedThrough && payment.date <= lockedThrough ? addDays(lockedThrough, 1) : payment.date;
+  const date =
+    lockedThrough && payment.date <= lockedThrough ? addDays(lockedThrough, 1) : payment.date;
   const cashReceipt = payment.method === 'cash' ? await issueCashReceipt(change, date) : null;
   bookMoney(change, invoice, { ...payment, date, cashReceipt });
 
   announceAbout(change, invoice, 'receiptRecorded', payment.amount);
   const line = auditOf(companyId).doc();
-  tx.create(line, { ...mentionOf(invoice), id: line.id, userId, action: 'receipts.record', at: now });
+  tx.create(line, {
+    ...mentionOf(invoice),
+    id: line.id,
+    userId,
+    action: 'receipts.record',
+    at: now,
+  });
 }
 
 /** Books a slot that a phone filled. A second run does nothing. */
-export function bookSlot(companyId: string, receiptId: string, now: Instant): Promise<void> {
-  return db.runTransaction(async tx => {
+export async function bookSlot(companyId: string, receiptId: string, now: Instant): Promise<void> {
+  const booked = await db.runTransaction(async tx => {
     const receipt = found(await tx.get(receiptsOf(companyId).doc(receiptId)));
     if (receipt.bookedAt === null && isStanding(receipt)) {
       const company = found(await tx.get(companies.doc(companyId)));
       const change = { tx, company, userId: receipt.authorId, now };
       await bookPayment(change, await readInvoice(change, receipt.invoiceId), receipt);
     }
+    return receipt;
   });
+  await notifyOfReceipt(companyId, booked, now);
 }
 
 /** Books the payments that the trigger missed. One that fails does not hold up the rest. */
 export async function sweepPayments(now: Instant): Promise<void> {
   const failures: unknown[] = [];
-  for await (const page of pagesOf(acrossCompanies<Receipt>('receipts').where('bookedAt', '==', null))) {
+  for await (const page of pagesOf(
+    acrossCompanies<Receipt>('receipts').where('bookedAt', '==', null),
+  )) {
     for (const { ref } of page.docs) {
       const [, companyId] = ref.path.split('/');
       await bookSlot(companyId, ref.id, now).catch(error => failures.push(error));

@@ -10,10 +10,18 @@ export function collectionTotalsOf(companyId: string): DocumentReference<Collect
   return companyCollection<CollectionTotals>(companyId, 'reports').doc('collection');
 }
 
-export function moveOpen({ tx, company }: Change, dueDate: Day, { amount, count }: OpenInvoices): void {
+export function moveOpen(
+  { tx, company }: Change,
+  dueDate: Day,
+  { amount, count }: OpenInvoices,
+): void {
   if (amount !== 0) {
     const moved = { amount: FieldValue.increment(amount), count: FieldValue.increment(count) };
-    tx.set(collectionTotalsOf(company.id), { openByDueDate: { [dueDate]: moved } }, { merge: true });
+    tx.set(
+      collectionTotalsOf(company.id),
+      { openByDueDate: { [dueDate]: moved } },
+      { merge: true },
+    );
   }
 }
 

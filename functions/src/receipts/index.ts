@@ -8,10 +8,12 @@ export const bookReceipt = onDocumentCreated(
   { document: 'companies/{companyId}/receipts/{receiptId}', retry: true },
   async ({ data, params }) => {
     if (data?.get('bookedAt') === null) {
-      const { bookPayment } = await import('./book');
-      await bookPayment(params.companyId, params.receiptId, Date.now());
+      const { bookSlot } = await import('./book');
+      await bookSlot(params.companyId, params.receiptId, Date.now());
     }
   },
 );
 
-export const sweepReceipts = daily('04:00', async now => (await import('./book')).sweepPayments(now));
+export const sweepReceipts = daily('04:00', async now =>
+  (await import('./book')).sweepPayments(now),
+);

@@ -19,9 +19,18 @@ export const reverse: Handler<'receipts', 'reverse'> = (input, context) =>
     }
 
     // A storno was split by what had been paid on its day, so a reversal cannot go back before it.
-    const date = invoice.creditedTotal > 0 ? context.today : correctionDay(change.company, mistake.date, context.today);
+    const date =
+      invoice.creditedTotal > 0
+        ? context.today
+        : correctionDay(change.company, mistake.date, context.today);
     change.tx.update(receiptsOf(change.company.id).doc(mistake.id), { isReversed: true });
-    recordMoney(change, settlement, { kind: 'reversal', requestId: input.requestId, amount: -mistake.amount, method: mistake.method, date });
+    recordMoney(change, settlement, {
+      kind: 'reversal',
+      requestId: input.requestId,
+      amount: -mistake.amount,
+      method: mistake.method,
+      date,
+    });
     if (mistake.kind === 'payment') {
       announceAbout(change, invoice, 'receiptReversed', mistake.amount);
     }

@@ -3,7 +3,12 @@ import { debtMovements } from '../../../src/domain/invoices/postings';
 import { creditedLinesAfter } from '../../../src/domain/invoices/storno';
 import { receiptPosting } from '../../../src/domain/receipts/postings';
 import type { Payment, Receipt } from '../../../src/domain/receipts/receipt';
-import { nextSlot, refuseUnfitPayment, type Settlement, withSlotBooked } from '../../../src/domain/receipts/slots';
+import {
+  nextSlot,
+  refuseUnfitPayment,
+  type Settlement,
+  withSlotBooked,
+} from '../../../src/domain/receipts/slots';
 import type { Change } from '../core/once';
 import { updateInvoice } from '../invoices/records';
 import { post } from '../ledger/post';
@@ -17,7 +22,10 @@ type MoneyEntry = Payment & Pick<Receipt, 'kind' | 'requestId'>;
 /** Stores a slot as booked, and moves the invoice, the ledger and the running sums with it. */
 export function bookMoney(change: Change, before: Invoice, receipt: Receipt & Payment): Invoice {
   const after = withSlotBooked(before, receipt);
-  change.tx.set(receiptsOf(change.company.id).doc(receipt.id), { ...receipt, bookedAt: change.now });
+  change.tx.set(receiptsOf(change.company.id).doc(receipt.id), {
+    ...receipt,
+    bookedAt: change.now,
+  });
   updateInvoice(change, before, after);
   post(change, receiptPosting(receipt, after, debtMovements(before, after)));
   moveCollected(change, receipt);
@@ -34,7 +42,12 @@ export function recordMoney(change: Change, settlement: Settlement, entry: Money
 }
 
 /** Takes a slot on the original for a storno that was just issued, or just cancelled. */
-export function recordStorno(change: Change, original: Settlement, storno: Invoice, requestId: string): Invoice {
+export function recordStorno(
+  change: Change,
+  original: Settlement,
+  storno: Invoice,
+  requestId: string,
+): Invoice {
   const isCancelled = storno.status === 'cancelled';
   const slot = nextSlot(original, {
     kind: isCancelled ? 'reversal' : 'storno',
@@ -54,8 +67,9 @@ export function recordStorno(change: Change, original: Settlement, storno: Invoi
   return credited;
 }
 
-/** A payment that the server learns of, where no phone records it. */
-export function recordPayment(change: Change, settlement: Settlement, payment: Omit<MoneyEntry, 'kind'>): Settlement {
-  refuseUnfitPayment(settlement, payment);
-  return recordMoney(change, settlement, { ...payment, kind: 'payment' });
+/** For a payment that the server learns of. One transaction has room for about fifty. */
+export function recordBankPayment(change: Change, settlement: Settlement, paid: Pick<Receipt, 'amount' | 'date' | 'requestId'>): Settlement {
+  const entry: MoneyEntry = { ...paid, kind: 'payment', method: 'bank' };
+  refuseUnfitPayment(settlement, entry);
+  return recordMoney(change, settlement, entry);
 }

@@ -6,7 +6,13 @@ import { parseOrRefuse } from '../errors/validation';
 import { MAX_BANI } from '../money/bani';
 import { isCompleteAddress } from '../parties/address';
 import { type Party, partyOf } from '../parties/party';
-import { checkZeroVat, contentSchema, hasExemptLine, type InvoiceContent, type Opening } from './content';
+import {
+  checkZeroVat,
+  contentSchema,
+  hasExemptLine,
+  type InvoiceContent,
+  type Opening,
+} from './content';
 import type { Invoice } from './invoice';
 import { keysOf } from './keys';
 import { isClaim, settled } from './state';
@@ -18,7 +24,7 @@ type Parties = Pick<Invoice, 'seller' | 'buyer'>;
 export type Unnumbered = Pick<Invoice, keyof InvoiceContent | keyof Totals | keyof Parties> &
   Partial<Pick<Invoice, 'isOpening' | 'stornoOf' | 'convertedFromId'>>;
 
-export function partiesOf(company: Company, customer: Party): Parties {
+function partiesOf(company: Company, customer: Party): Parties {
   const { fiscalCode, shareCapital, bankAccounts } = company;
   return {
     seller: { ...partyOf(company), fiscalCode, shareCapital, bankAccounts },
@@ -64,8 +70,16 @@ export function composeOpening(opening: Opening, company: Company, customer: Par
   return {
     ...partiesOf(company, customer),
     ...totalOf([{ net: amount, vat: 0 }]),
-    type: 'fiscal', isOpening: true, customerId, series, issueDate, dueDate,
-    supplyDate: null, lines: [], exemptionGround: '', notes: '',
+    type: 'fiscal',
+    isOpening: true,
+    customerId,
+    series,
+    issueDate,
+    dueDate,
+    supplyDate: null,
+    lines: [],
+    exemptionGround: '',
+    notes: '',
   };
 }
 
@@ -99,6 +113,7 @@ export function numbered(
     sentAt: null,
     submittedAt: null,
     verifiedAt: null,
+    isReminded: false,
   };
   return isClaim(invoice) ? settled(invoice, untouched) : invoice;
 }

@@ -44,12 +44,23 @@ interface Dates {
   supplyDate?: Day | null;
 }
 
-export function checkDates({ issueDate, dueDate, supplyDate }: Dates, context: z.RefinementCtx): void {
+export function checkDates(
+  { issueDate, dueDate, supplyDate }: Dates,
+  context: z.RefinementCtx,
+): void {
   if (dueDate < issueDate) {
-    context.addIssue({ code: 'custom', path: ['dueDate'], message: message('invoices.dueBeforeIssue') });
+    context.addIssue({
+      code: 'custom',
+      path: ['dueDate'],
+      message: message('invoices.dueBeforeIssue'),
+    });
   }
   if (supplyDate && supplyDate > issueDate) {
-    context.addIssue({ code: 'custom', path: ['supplyDate'], message: message('invoices.suppliedAfterIssue') });
+    context.addIssue({
+      code: 'custom',
+      path: ['supplyDate'],
+      message: message('invoices.suppliedAfterIssue'),
+    });
   }
 }
 
@@ -60,11 +71,19 @@ export function checkZeroVat(
 ): void {
   lines.forEach(({ vatRate, zeroVatReason }, index) => {
     if (vatRate === 0 && zeroVatReason === null) {
-      context.addIssue({ code: 'custom', path: ['lines', index, 'zeroVatReason'], message: message('invoices.noZeroVatReason') });
+      context.addIssue({
+        code: 'custom',
+        path: ['lines', index, 'zeroVatReason'],
+        message: message('invoices.noZeroVatReason'),
+      });
     }
   });
   if (hasExemptLine(lines) && exemptionGround === '') {
-    context.addIssue({ code: 'custom', path: ['exemptionGround'], message: message('invoices.noExemptionGround') });
+    context.addIssue({
+      code: 'custom',
+      path: ['exemptionGround'],
+      message: message('invoices.noExemptionGround'),
+    });
   }
 }
 

@@ -68,6 +68,8 @@ export interface Invoice extends Totals {
   submittedAt: Instant | null;
   /** When it last passed Verify. */
   verifiedAt: Instant | null;
+  /** Whether its one reminder has gone out: that it is overdue, or that it awaits conversion. */
+  isReminded: boolean;
 
   searchKeys: SearchKeys;
   /** For each step of a scale of amounts, whether the gross reaches it. */

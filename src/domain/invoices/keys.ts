@@ -22,7 +22,10 @@ export function dayKey(day: Day): string {
   return String(99_999_999 - Number(day.replace(/-/g, '')));
 }
 
-type Keyed = Pick<Invoice, 'series' | 'number' | 'fullNumber' | 'issueDate' | 'buyer' | 'grossTotal'>;
+type Keyed = Pick<
+  Invoice,
+  'series' | 'number' | 'fullNumber' | 'issueDate' | 'buyer' | 'grossTotal'
+>;
 
 export function keysOf(invoice: Keyed): Pick<Invoice, 'id' | 'searchKeys' | 'reaches'> {
   const { series, number, fullNumber, issueDate, buyer, grossTotal } = invoice;

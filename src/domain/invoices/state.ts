@@ -25,7 +25,11 @@ export function canBeCredited(invoice: Invoice): boolean {
 }
 
 /** Null when it can be cancelled. */
-export function obstacleToCancelling(invoice: Invoice, slots: Receipt[], { lockedThrough }: Pick<Company, 'lockedThrough'>): ErrorCode | null {
+export function obstacleToCancelling(
+  invoice: Invoice,
+  slots: Receipt[],
+  { lockedThrough }: Pick<Company, 'lockedThrough'>,
+): ErrorCode | null {
   if (invoice.status === 'cancelled' || invoice.status === 'converted') {
     return `invoices.${invoice.status}`;
   }
@@ -38,7 +42,9 @@ export function obstacleToCancelling(invoice: Invoice, slots: Receipt[], { locke
   if (invoice.creditedTotal > 0 || slots.some(isStanding)) {
     return 'invoices.hasReceipts';
   }
-  return lockedThrough !== null && invoice.issueDate <= lockedThrough ? 'invoices.cancelLocked' : null;
+  return lockedThrough !== null && invoice.issueDate <= lockedThrough
+    ? 'invoices.cancelLocked'
+    : null;
 }
 
 function statusOf(grossTotal: Bani, { paidTotal, creditedTotal }: Settled): InvoiceStatus {

@@ -36,7 +36,12 @@ export function totalOf(lines: readonly Pick<InvoiceLine, 'net' | 'vat'>[]): Tot
 export function vatGroupsOf(lines: readonly InvoiceLine[]): VatGroup[] {
   const groups: Record<string, VatGroup> = {};
   for (const { vatRate, zeroVatReason, net, vat } of lines) {
-    const group = (groups[`${vatRate} ${zeroVatReason}`] ??= { vatRate, zeroVatReason, net: 0, vat: 0 });
+    const group = (groups[`${vatRate} ${zeroVatReason}`] ??= {
+      vatRate,
+      zeroVatReason,
+      net: 0,
+      vat: 0,
+    });
     group.net += net;
     group.vat += vat;
   }

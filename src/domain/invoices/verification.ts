@@ -22,7 +22,9 @@ export function checkTotals(invoice: Invoice): Verification['totals'] {
   const recomputed = stornoOf ? lines : lines.map(line => priceLine(line, seller.vatPayer));
   const isRight = [totalOf(lines), totalOf(recomputed)].every(
     ({ netTotal, vatTotal, grossTotal }) =>
-      netTotal === invoice.netTotal && vatTotal === invoice.vatTotal && grossTotal === invoice.grossTotal,
+      netTotal === invoice.netTotal &&
+      vatTotal === invoice.vatTotal &&
+      grossTotal === invoice.grossTotal,
   );
   return isRight || invoice.isOpening ? 'right' : 'wrong';
 }

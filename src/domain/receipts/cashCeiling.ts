@@ -12,7 +12,12 @@ interface CashLaw {
 
 /** Newest first. */
 const CASH_LAWS: CashLaw[] = [
-  { from: '2015-05-09', business: 500_000, individual: 1_000_000, source: 'Law 70/2015 art. 3 and 4' },
+  {
+    from: '2015-05-09',
+    business: 500_000,
+    individual: 1_000_000,
+    source: 'Law 70/2015 art. 3 and 4',
+  },
 ];
 
 export interface CeilingBreach {

@@ -29,7 +29,10 @@ export interface AgeGroup extends OpenInvoices {
 }
 
 function together(groups: OpenInvoices[]): OpenInvoices {
-  return { amount: sumOf(groups, ({ amount }) => amount), count: sumOf(groups, ({ count }) => count) };
+  return {
+    amount: sumOf(groups, ({ amount }) => amount),
+    count: sumOf(groups, ({ count }) => count),
+  };
 }
 
 export function allOpen({ openByDueDate = {} }: CollectionTotals): OpenInvoices {

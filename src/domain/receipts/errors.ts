@@ -1,2 +1,7 @@
 export type ReceiptsError =
-  'beforeInvoice' | 'beforeStorno' | 'nothingOpen' | 'notReversible' | 'overpayment' | 'refundTooLarge';
+  | 'beforeInvoice'
+  | 'beforeStorno'
+  | 'nothingOpen'
+  | 'notReversible'
+  | 'overpayment'
+  | 'refundTooLarge';

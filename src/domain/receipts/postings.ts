@@ -2,7 +2,11 @@ import { type Invoice, mentionOf } from '../invoices/invoice';
 import type { Movements, Posting } from '../ledger/posting';
 import type { Payment, Receipt } from './receipt';
 
-export function receiptPosting(receipt: Receipt & Payment, invoice: Invoice, debts: Movements): Posting {
+export function receiptPosting(
+  receipt: Receipt & Payment,
+  invoice: Invoice,
+  debts: Movements,
+): Posting {
   const { subject, label } = mentionOf(invoice);
   const isReversal = receipt.kind === 'reversal';
   const concernsRefund = receipt.kind === 'refund' || (isReversal && receipt.amount > 0);

@@ -11,7 +11,10 @@ export interface Settlement {
   slots: Receipt[];
 }
 
-export type SlotEntry = Pick<Receipt, 'kind' | 'requestId' | 'authorId' | 'date' | 'amount' | 'method'>;
+export type SlotEntry = Pick<
+  Receipt,
+  'kind' | 'requestId' | 'authorId' | 'date' | 'amount' | 'method'
+>;
 
 function slotId(invoiceId: string, slot: number): string {
   return `${invoiceId}-${slot}`;
@@ -78,7 +81,10 @@ export function refuseUnfitPayment(settlement: Settlement, { amount, date }: Pay
 
 export function refuseUnfitRefund({ invoice, slots }: Settlement, { amount, date }: Payment): void {
   if (amount > invoice.refundDue) {
-    throw new AppError('receipts.refundTooLarge', { max: formatLei(invoice.refundDue), field: 'amount' });
+    throw new AppError('receipts.refundTooLarge', {
+      max: formatLei(invoice.refundDue),
+      field: 'amount',
+    });
   }
   const storno = slots.find(slot => slot.kind === 'storno');
   if (storno && date < storno.date) {
