@@ -13,7 +13,11 @@ export function invoiceSource(companyId: string, invoiceId: string): RecordSourc
 }
 
 export function stornosSource(companyId: string, invoiceId: string): ListSource<Invoice> {
-  return { path: companyPath(companyId, 'invoices'), where: [['stornoOf.id', '==', invoiceId]], saved: true };
+  return {
+    path: companyPath(companyId, 'invoices'),
+    where: [['stornoOf.id', '==', invoiceId]],
+    saved: true,
+  };
 }
 
 function statusCondition({ status }: InvoiceFilter): MaybeCondition {
@@ -39,7 +43,11 @@ function amountConditions({ min, max }: InvoiceFilter): MaybeCondition[] {
  * Newest first, or by due date when all the overdue are asked for. It also brings those just outside
  * a range of amounts, and open ones that are not overdue yet; `invoiceFits` drops them.
  */
-export function invoicesSource(companyId: string, filter: InvoiceFilter, search = ''): ListSource<Invoice> {
+export function invoicesSource(
+  companyId: string,
+  filter: InvoiceFilter,
+  search = '',
+): ListSource<Invoice> {
   const { type, customerId, from, to } = filter;
   const quick: MaybeCondition[] = [statusCondition(filter), type !== null && ['type', '==', type]];
   const narrowing: MaybeCondition[] = [

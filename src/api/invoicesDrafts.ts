@@ -10,7 +10,11 @@ export function draftsSource(companyId: string): ListSource<Draft> {
   return { path: companyPath(companyId, 'drafts'), orderBy: [['savedAt', 'desc']], saved: true };
 }
 
-async function saveDraft(firebase: Firebase, companyId: string, { id, ...fields }: Draft): Promise<void> {
+async function saveDraft(
+  firebase: Firebase,
+  companyId: string,
+  { id, ...fields }: Draft,
+): Promise<void> {
   try {
     await setDoc(doc(firebase.db, companyPath(companyId, 'drafts', id)), fields);
   } catch (error) {
@@ -22,7 +26,11 @@ async function saveDraft(firebase: Firebase, companyId: string, { id, ...fields 
   }
 }
 
-export function changeDraft(firebase: Firebase, companyId: string, { id, draft }: DraftChange): Promise<void> {
+export function changeDraft(
+  firebase: Firebase,
+  companyId: string,
+  { id, draft }: DraftChange,
+): Promise<void> {
   return draft
     ? saveDraft(firebase, companyId, draft)
     : deleteDoc(doc(firebase.db, companyPath(companyId, 'drafts', id))).catch(rethrowAsAppError);

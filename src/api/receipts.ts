@@ -35,10 +35,17 @@ export function slotsSource(companyId: string, invoiceId: string): ListSource<Re
   };
 }
 
-export function customerDaySource(companyId: string, customerId: string, day: Day): ListSource<Receipt> {
+export function customerDaySource(
+  companyId: string,
+  customerId: string,
+  day: Day,
+): ListSource<Receipt> {
   return {
     path: companyPath(companyId, 'receipts'),
-    where: [['customerId', '==', customerId], ['date', '==', day]],
+    where: [
+      ['customerId', '==', customerId],
+      ['date', '==', day],
+    ],
     saved: false,
   };
 }
@@ -46,7 +53,12 @@ export function customerDaySource(companyId: string, customerId: string, day: Da
 export type PaymentRequest = Payment & Pick<Receipt, 'requestId' | 'authorId'>;
 
 /** Writes a payment into the invoice's first empty slot, unless an earlier try already did. */
-export async function recordPayment(firebase: Firebase, companyId: string, invoice: Invoice, request: PaymentRequest): Promise<void> {
+export async function recordPayment(
+  firebase: Firebase,
+  companyId: string,
+  invoice: Invoice,
+  request: PaymentRequest,
+): Promise<void> {
   const pathOf = (id: string): string => companyPath(companyId, 'receipts', id);
   let claimed: RecordSource<Receipt> | undefined;
 
@@ -75,9 +87,15 @@ export async function recordPayment(firebase: Firebase, companyId: string, invoi
   }
 }
 
-function isRecorded({ requestId, amount, date, method }: PaymentRequest, slots: Receipt[]): boolean {
+function isRecorded(
+  { requestId, amount, date, method }: PaymentRequest,
+  slots: Receipt[],
+): boolean {
   const earlier = slots.find(slot => slot.requestId === requestId);
-  if (earlier && (earlier.amount !== amount || earlier.date !== date || earlier.method !== method)) {
+  if (
+    earlier &&
+    (earlier.amount !== amount || earlier.date !== date || earlier.method !== method)
+  ) {
     throw new AppError('common.alreadySaved');
   }
   return earlier !== undefined;

@@ -68,7 +68,11 @@ export function recordStorno(
 }
 
 /** For a payment that the server learns of. One transaction has room for about fifty. */
-export function recordBankPayment(change: Change, settlement: Settlement, paid: Pick<Receipt, 'amount' | 'date' | 'requestId'>): Settlement {
+export function recordBankPayment(
+  change: Change,
+  settlement: Settlement,
+  paid: Pick<Receipt, 'amount' | 'date' | 'requestId'>,
+): Settlement {
   const entry: MoneyEntry = { ...paid, kind: 'payment', method: 'bank' };
   refuseUnfitPayment(settlement, entry);
   return recordMoney(change, settlement, entry);

@@ -25,7 +25,14 @@ export interface DraftChange {
 
 /** The rules cannot look inside a list, so the lines that another phone wrote are checked here. */
 const savedLinesSchema = z
-  .array(lineSchema.extend({ description: z.string(), qty: z.string(), unitPrice: z.string(), discountPercent: z.string() }))
+  .array(
+    lineSchema.extend({
+      description: z.string(),
+      qty: z.string(),
+      unitPrice: z.string(),
+      discountPercent: z.string(),
+    }),
+  )
   .catch([]);
 
 /** A draft that was dated the day of its saving moves on to today. */

@@ -10,10 +10,18 @@ import { type Invoice, INVOICE_TYPES } from './invoice';
 import { isOverdue } from './state';
 
 export const STATUS_FILTERS = [
-  'open', 'overdue', 'draft', 'issued', 'partially_paid', 'paid', 'credited', 'converted', 'cancelled',
+  'open',
+  'overdue',
+  'draft',
+  'issued',
+  'partially_paid',
+  'paid',
+  'credited',
+  'converted',
+  'cancelled',
 ] as const;
 
-function isInOrder<Value>(low: Value | null, high: Value | null): boolean {
+function isInOrder<Value extends Day | number>(low: Value | null, high: Value | null): boolean {
   return low === null || high === null || low <= high;
 }
 
@@ -27,13 +35,27 @@ export const filterSchema = z
     min: blankOr(typedAmount(amountSchema)),
     max: blankOr(typedAmount(amountSchema)),
   })
-  .refine(({ from, to }) => isInOrder(from, to), { path: ['to'], error: message('invoices.reversedRange') })
-  .refine(({ min, max }) => isInOrder(min, max), { path: ['max'], error: message('invoices.reversedRange') });
+  .refine(({ from, to }) => isInOrder(from, to), {
+    path: ['to'],
+    error: message('invoices.reversedRange'),
+  })
+  .refine(({ min, max }) => isInOrder(min, max), {
+    path: ['max'],
+    error: message('invoices.reversedRange'),
+  });
 
 /** Null means any. Both ends of a range are included. */
 export type InvoiceFilter = z.output<typeof filterSchema>;
 
-export const NO_FILTER: InvoiceFilter = { status: null, type: null, customerId: null, from: null, to: null, min: null, max: null };
+export const NO_FILTER: InvoiceFilter = {
+  status: null,
+  type: null,
+  customerId: null,
+  from: null,
+  to: null,
+  min: null,
+  max: null,
+};
 
 function fitsApartFromStatus(paper: Invoice | Draft, filter: InvoiceFilter): boolean {
   return (
@@ -47,7 +69,12 @@ function fitsApartFromStatus(paper: Invoice | Draft, filter: InvoiceFilter): boo
 }
 
 export function invoiceFits(invoice: Invoice, filter: InvoiceFilter, today: Day): boolean {
-  const statuses = [null, invoice.status, invoice.isOpen && 'open', isOverdue(invoice, today) && 'overdue'];
+  const statuses = [
+    null,
+    invoice.status,
+    invoice.isOpen && 'open',
+    isOverdue(invoice, today) && 'overdue',
+  ];
   return statuses.includes(filter.status) && fitsApartFromStatus(invoice, filter);
 }
 

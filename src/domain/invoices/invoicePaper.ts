@@ -47,10 +47,14 @@ function columnsOf({ seller: { vatPayer }, lines }: Invoice): Column[] {
     { heading: 'Produs sau serviciu', style: 'wide', cell: line => line.description },
     { heading: 'U.M.', style: '', cell: line => UNIT_SYMBOLS[line.unit] },
     { heading: 'Cant.', cell: line => formatDecimal(line.qty) },
-    { heading: vatPayer ? 'Preț fără TVA (lei)' : 'Preț unitar (lei)', cell: line => formatDecimal(line.unitPrice, 2) },
+    {
+      heading: vatPayer ? 'Preț fără TVA (lei)' : 'Preț unitar (lei)',
+      cell: line => formatDecimal(line.unitPrice, 2),
+    },
     lines.some(line => Number(line.discountPercent) > 0) && {
       heading: 'Reducere',
-      cell: line => (Number(line.discountPercent) > 0 ? `${formatDecimal(line.discountPercent)}%` : ''),
+      cell: line =>
+        Number(line.discountPercent) > 0 ? `${formatDecimal(line.discountPercent)}%` : '',
     },
     { heading: 'Valoare (lei)', cell: line => formatAmount(line.net) },
     vatPayer && { heading: 'Cotă TVA', cell: line => `${line.vatRate}%` },
@@ -61,16 +65,34 @@ function columnsOf({ seller: { vatPayer }, lines }: Invoice): Column[] {
 
 function linesTable(invoice: Invoice): Html {
   const columns = columnsOf(invoice);
-  const headings = columns.map(({ heading, style = 'figure' }) => html`<th class="${style}">${heading}</th>`);
+  const headings = columns.map(
+    ({ heading, style = 'figure' }) => html`<th class="${style}">${heading}</th>`,
+  );
   const rows = invoice.lines.map((line, index) => {
-    const cells = columns.map(({ cell, style = 'figure' }) => html`<td class="${style}">${cell(line, index)}</td>`);
-    return html`<tr>${cells}</tr>`;
+    const cells = columns.map(
+      ({ cell, style = 'figure' }) => html`<td class="${style}">${cell(line, index)}</td>`,
+    );
+    return html`<tr>
+      ${cells}
+    </tr>`;
   });
-  return html`<table class="lines"><thead><tr>${headings}</tr></thead><tbody>${rows}</tbody></table>`;
+  return html`<table class="lines">
+    <thead>
+      <tr>
+        ${headings}
+      </tr>
+    </thead>
+    <tbody>
+      ${rows}
+    </tbody>
+  </table>`;
 }
 
 function sumRow(label: string, amount: number, style = ''): Html {
-  return html`<tr class="${style}"><td>${label}</td><td class="figure">${formatLei(amount)}</td></tr>`;
+  return html`<tr class="${style}">
+    <td>${label}</td>
+    <td class="figure">${formatLei(amount)}</td>
+  </tr>`;
 }
 
 function vatRow({ vatRate, zeroVatReason, net, vat }: VatGroup): Html {
@@ -83,7 +105,9 @@ function totalsTable({ seller, lines, netTotal, grossTotal, stornoOf }: Invoice)
     seller.vatPayer && [sumRow('Total fără TVA', netTotal), vatGroupsOf(lines).map(vatRow)],
     sumRow(stornoOf ? 'Total stornat' : 'Total de plată', grossTotal, 'due'),
   ];
-  return html`<table>${rows}</table>`;
+  return html`<table>
+    ${rows}
+  </table>`;
 }
 
 function mentionsOf({ type, stornoOf, seller, lines, exemptionGround, notes }: Invoice): Html[] {
@@ -103,10 +127,14 @@ function letterhead(invoice: Invoice): Html {
     ['Data emiterii', issueDate],
     ['Data livrării', supplyDate],
     ['Scadență', stornoOf ? null : dueDate],
-  ].map(([label, day]) => day && html`<p><span class="muted">${label}:</span> ${formatDay(day)}</p>`);
+  ].map(
+    ([label, day]) => day && html`<p><span class="muted">${label}:</span> ${formatDay(day)}</p>`,
+  );
   return html`<header>
     <div>
-      <h1>${nameOf(invoice)} ${status === 'cancelled' && html`<span class="void">ANULATĂ</span>`}</h1>
+      <h1>
+        ${nameOf(invoice)} ${status === 'cancelled' && html`<span class="void">ANULATĂ</span>`}
+      </h1>
       <p class="number">${fullNumber}</p>
     </div>
     <div class="figure">${dates}</div>
@@ -117,8 +145,14 @@ export function invoicePaper(invoice: Invoice): { title: string; html: string } 
   const title = `${nameOf(invoice)} ${invoice.fullNumber}`;
   const body = html`${letterhead(invoice)}
     <div class="columns">
-      <div><p class="role">FURNIZOR</p>${partyBlock(invoice.seller)}</div>
-      <div><p class="role">CLIENT</p>${partyBlock(invoice.buyer)}</div>
+      <div>
+        <p class="role">FURNIZOR</p>
+        ${partyBlock(invoice.seller)}
+      </div>
+      <div>
+        <p class="role">CLIENT</p>
+        ${partyBlock(invoice.buyer)}
+      </div>
     </div>
     ${linesTable(invoice)}
     <div class="columns whole">

@@ -26,7 +26,15 @@ export const typedLineSchema = lineSchema.extend(typedFiguresSchema.shape);
 export type TypedLine = z.input<typeof typedLineSchema>;
 
 export function blankLine(vatRate: VatRate): TypedLine {
-  return { description: '', qty: '1', unit: PIECE, unitPrice: '', discountPercent: '', vatRate, zeroVatReason: null };
+  return {
+    description: '',
+    qty: '1',
+    unit: PIECE,
+    unitPrice: '',
+    discountPercent: '',
+    vatRate,
+    zeroVatReason: null,
+  };
 }
 
 export function lineAsTyped(line: Line): TypedLine {

@@ -20,8 +20,12 @@ const SCALES: (Noun & { size: number })[] = [
 ];
 
 const ONES = 'zero unu doi trei patru cinci șase șapte opt nouă'.split(' ');
-const TEENS = 'zece unsprezece doisprezece treisprezece paisprezece cincisprezece șaisprezece șaptesprezece optsprezece nouăsprezece'.split(' ');
-const TENS_FROM_TWENTY = 'douăzeci treizeci patruzeci cincizeci șaizeci șaptezeci optzeci nouăzeci'.split(' ');
+const TEENS =
+  'zece unsprezece doisprezece treisprezece paisprezece cincisprezece șaisprezece șaptesprezece optsprezece nouăsprezece'.split(
+    ' ',
+  );
+const TENS_FROM_TWENTY =
+  'douăzeci treizeci patruzeci cincizeci șaizeci șaptezeci optzeci nouăzeci'.split(' ');
 
 const AGREEING: Record<Gender, Record<number, string | undefined>> = {
   masculine: {},
