@@ -1,15 +1,19 @@
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { companies } from '../../functions/src/core/firestore';
+import { mediaEndpoint } from '../../src/api/firebase';
 import { aClient, aClientOf } from './clients';
 import { aFakeDevice } from './fakeDevice';
+import { aMediaStore } from './media';
 
 let running = null;
 
 afterEach(closeApp);
 
+/** Files go to the real media function, unless the device brings a `media` of its own. */
 export function startApp({ firebase = aClient(), device = aFakeDevice() } = {}) {
-  running = render(<App firebase={firebase} device={device} />);
+  const media = aMediaStore(mediaEndpoint(firebase), device);
+  running = render(<App firebase={firebase} device={{ media, ...device }} />);
   return { firebase, device };
 }
 

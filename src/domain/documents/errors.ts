@@ -1,8 +1,15 @@
 export type DocumentsError =
   | 'damaged'
+  | 'duplicate'
+  | 'fileInUse'
+  | 'fileMissing'
   | 'heic'
   | 'passwordProtected'
+  | 'readingFailed'
+  | 'readingTimedOut'
+  | 'tooLarge'
   | 'tooManyPages'
   | 'tooManyPixels'
   | 'tooManyScannedPages'
-  | 'unsupportedType';
+  | 'unsupportedType'
+  | 'wrongType';

@@ -1,0 +1,84 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import { Badge, Card, Column, IconTile } from '../../../components';
+import { useCompany } from '../../../context/CompanyContext';
+import { useDevice } from '../../../context/ServicesContext';
+import type { CompanyDocument } from '../../../domain/documents/document';
+import { fileKey, fileNameOf } from '../../../domain/documents/files';
+import { useOnline } from '../../../hooks/useOnline';
+import { useStoredFile } from '../../../hooks/useStoredFile';
+import { spacing, useAppTheme } from '../../../theme';
+import { thumbnailUri } from '../Thumbnail';
+
+interface PreviewProps {
+  document: CompanyDocument;
+  height: number;
+}
+
+/** A glimpse of the file, which opens on the whole screen when pressed. */
+export function Preview({ document, height }: PreviewProps): ReactElement {
+  const { t } = useTranslation();
+  const backgroundColor = useAppTheme().palette.tones.neutral.tint;
+  const stored = useStoredFile();
+  return (
+    <Card divided label={t('documents.viewer.open')} onPress={() => stored.open(document)}>
+      <View style={[styles.frame, { height, backgroundColor }]}>
+        <Glimpse document={document} />
+        <View style={styles.corner}>
+          <Badge
+            tone="primary"
+            icon="arrow-expand"
+            label={t(stored.busy ? 'common.loading' : 'documents.viewer.openShort')}
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+/** Chooses by the file's type. The thumbnail stands in until the file is on the phone. */
+function Glimpse({ document }: { document: CompanyDocument }): ReactElement {
+  const { PdfView } = useDevice();
+  const copy = useLocalCopy(document);
+  const [hasFailed, setFailed] = useState(false);
+
+  if (copy && document.mime === 'application/pdf' && !hasFailed) {
+    return <PdfView uri={copy} onError={() => setFailed(true)} />;
+  }
+  const uri = copy && document.mime.startsWith('image/') ? copy : thumbnailUri(document);
+  return uri ? (
+    <Image source={{ uri }} resizeMode="contain" style={styles.picture} />
+  ) : (
+    <Column flex={1} align="center" justify="center">
+      <IconTile icon="file-document-outline" tone="neutral" size="large" />
+    </Column>
+  );
+}
+
+/** Null while the file cannot be had. Opening it then tells the user why. */
+function useLocalCopy(document: CompanyDocument): string | null {
+  const { media } = useDevice();
+  const online = useOnline();
+  const key = fileKey(useCompany().id, document.fileId);
+  const name = fileNameOf(document);
+  const [uri, setUri] = useState<string | null>(null);
+
+  useEffect(() => {
+    let isWanted = true;
+    media
+      .getUrl(key, name)
+      .catch(() => null)
+      .then(copy => isWanted && setUri(copy));
+    return () => {
+      isWanted = false;
+    };
+  }, [media, key, name, online]);
+  return uri;
+}
+
+const styles = StyleSheet.create({
+  frame: { pointerEvents: 'none', overflow: 'hidden' },
+  picture: { flex: 1 },
+  corner: { position: 'absolute', right: spacing.sm, bottom: spacing.sm },
+});
