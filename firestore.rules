@@ -75,8 +75,8 @@ service cloud.firestore {
       match /{collection}/{recordId} {
         allow read: if collection in [
           'attendance', 'attendanceMonths', 'audit', 'bookEvents', 'customers', 'documents',
-          'documentTexts', 'employees', 'generatedDocuments', 'invoices', 'issuedDrafts', 'items',
-          'ledger', 'personnelFiles', 'purchases', 'reports', 'series', 'statementLines'
+          'employees', 'generatedDocuments', 'invoices', 'issuedDrafts', 'items', 'ledger',
+          'personnelFiles', 'purchases', 'reports', 'series', 'statementLines'
         ] && isInside();
       }
 

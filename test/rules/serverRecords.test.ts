@@ -8,7 +8,6 @@ const READ_BY_INSIDERS = [
   'bookEvents',
   'customers',
   'documents',
-  'documentTexts',
   'employees',
   'generatedDocuments',
   'invoices',
@@ -21,13 +20,15 @@ const READ_BY_INSIDERS = [
   'series',
   'statementLines',
 ];
-const READ_BY_NOBODY = ['anythingElse'];
+const READ_BY_NOBODY = ['anythingElse', 'documentIndex', 'documentTexts', 'fileChunks', 'files'];
+
+const TOP_LEVEL_READ_BY_NOBODY = ['invitations', 'looseCopies', 'readings'];
 
 describe.each([
-  ...READ_BY_INSIDERS.map(name => [name, 'the company’s people', INSIDERS]),
-  ...READ_BY_NOBODY.map(name => [name, 'no phone', []]),
-])('%s', (name, audience, readers) => {
-  const path = `companies/ours/${name}`;
+  ...READ_BY_INSIDERS.map(name => [`companies/ours/${name}`, 'the company’s people', INSIDERS]),
+  ...READ_BY_NOBODY.map(name => [`companies/ours/${name}`, 'no phone', []]),
+  ...TOP_LEVEL_READ_BY_NOBODY.map(name => [name, 'no phone', []]),
+])('%s', (path, audience, readers) => {
   beforeEach(() => given({ [`${path}/one`]: { amount: 1 } }));
 
   test(`can be read by ${audience}`, async () => {
