@@ -1,0 +1,96 @@
+import { createReadStream } from 'node:fs';
+import { createInterface } from 'node:readline';
+import { Readable } from 'node:stream';
+
+/** The official files quote nothing, and names hold `"` and `,`, so they are not CSV. */
+const SEPARATORS = ['^', '|'];
+const MOST_LINES_ABOVE_HEADER = 20;
+const WITH_COMMA_BELOW: Record<string, string> = { ş: 'ș', Ş: 'Ș', ţ: 'ț', Ţ: 'Ț' };
+
+export interface TextFile {
+  path: string;
+  encoding?: string;
+}
+
+/** How many of a file's rows were read, and how many had too few or too many values to be. */
+export interface Tally {
+  path: string;
+  rows: number;
+  broken: number;
+}
+
+async function* textOf({ path, encoding }: TextFile): AsyncGenerator<string> {
+  const decoder = new TextDecoder(encoding, { fatal: true });
+  try {
+    for await (const bytes of createReadStream(path)) {
+      yield decoder.decode(bytes, { stream: true });
+    }
+  } catch (error) {
+    throw new Error(`${path}: ${(error as Error).message}`);
+  }
+}
+
+/** Null unless `header` names every column. The reader gives null for a broken row. */
+function rowReader<Column extends string>(
+  header: string,
+  columns: readonly Column[],
+): ((line: string) => Record<Column, string> | null) | null {
+  const separator = SEPARATORS.find(candidate => header.includes(candidate)) ?? SEPARATORS[0];
+  const names = header.split(separator).map(name => name.trim().toUpperCase());
+  const positions = columns.map(column => names.indexOf(column));
+  if (positions.includes(-1)) {
+    return null;
+  }
+  const width = names.findLastIndex(Boolean) + 1;
+  return line => {
+    const values = line.split(separator);
+    if (values.length < width || values.slice(width).some(value => value.trim() !== '')) {
+      return null;
+    }
+    const row = {} as Record<Column, string>;
+    columns.forEach((column, index) => (row[column] = values[positions[index]].trim()));
+    return row;
+  };
+}
+
+function tidied(line: string): string {
+  return line
+    .normalize()
+    .replace(/[şŞţŢ]/g, letter => WITH_COMMA_BELOW[letter])
+    .replace(/\s{2,}|\u00a0/g, ' ');
+}
+
+/** Streams a file of any size, and finds its columns by name. */
+export async function readTable<Column extends string>(
+  file: TextFile,
+  columns: readonly Column[],
+  onRow: (row: Record<Column, string>) => void,
+): Promise<Tally> {
+  const tally = { path: file.path, rows: 0, broken: 0 };
+  let readRow: ReturnType<typeof rowReader<Column>> = null;
+  let linesAboveHeader = 0;
+
+  for await (const line of createInterface({ input: Readable.from(textOf(file)) })) {
+    if (/^[\s^|]*$/.test(line)) {
+      continue;
+    }
+    if (!readRow) {
+      readRow = rowReader(line, columns);
+      if (++linesAboveHeader > MOST_LINES_ABOVE_HEADER) {
+        break;
+      }
+      continue;
+    }
+    const row = readRow(tidied(line));
+    tally[row ? 'rows' : 'broken']++;
+    if (row) {
+      onRow(row);
+    }
+  }
+
+  if (tally.rows === 0) {
+    const wanted = `${columns.join(', ')}, separated by ${SEPARATORS.join(' or ')}`;
+    throw new Error(`${file.path}: found no rows under a header with the columns ${wanted}`);
+  }
+  return tally;
+}
