@@ -60,6 +60,20 @@ service cloud.firestore {
       allow get: if worksIn(firmId);
     }
 
+    match /deletionRequests/{userId} {
+      // The password was typed within the last five minutes.
+      function hasJustSignedIn() {
+        return request.auth.token.auth_time * 1000 > request.time.toMillis() - 300000;
+      }
+
+      allow get: if isUser(userId);
+      allow create: if isUser(userId) && hasJustSignedIn()
+        && hasExactly(['userId', 'createdAt', 'status', 'startedAt'])
+        && incoming().userId == userId && incoming().createdAt == request.time
+        && incoming().status == 'pending' && incoming().startedAt == null;
+      allow delete: if isUser(userId) && (resource == null || resource.data.startedAt == null);
+    }
+
     match /companies/{companyId} {
       function company() {
         return get(/databases/$(database)/documents/companies/$(companyId)).data;
