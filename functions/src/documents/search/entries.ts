@@ -7,7 +7,7 @@ import { companyCollection } from '../../core/firestore';
 import { searchable } from './words';
 
 /** Firestore indexes each key twice, and allows a record 40,000 index entries and 8 MiB of them. */
-export const KEYS_PER_ENTRY = 12_000;
+const KEYS_PER_ENTRY = 12_000;
 
 type Placed = Pick<CompanyDocument, 'id' | 'createdAt'>;
 
