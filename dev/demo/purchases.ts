@@ -1,13 +1,17 @@
+import { vatRatesOn } from '../../src/domain/books/amounts';
 import { addDays, type Day } from '../../src/domain/dates/days';
 import { firstDayOf, type Month } from '../../src/domain/dates/months';
 import { type Bani, shareOf } from '../../src/domain/money/bani';
-import { vatRatesOn } from '../../src/domain/invoices/vat';
 import type { Actor } from '../actors';
 import { inventedFiscalCode } from './invented';
 import type { Supplier } from './suppliers';
 
 /** Books the supplier's invoice for that month, and pays it if it has fallen due. */
-export async function buyFrom(supplier: Supplier, buyer: Actor, { month, sales, today }: { month: Month; sales: Bani; today: Day }): Promise<void> {
+export async function buyFrom(
+  supplier: Supplier,
+  buyer: Actor,
+  { month, sales, today }: { month: Month; sales: Bani; today: Day },
+): Promise<void> {
   const { price, termDays } = supplier;
   const date = addDays(firstDayOf(month), supplier.dayOfMonth - 1);
   const net = 'lei' in price ? price.lei * 100 : shareOf(sales, price.percent, 100);

@@ -36,7 +36,10 @@ export const anyPurchase = fc
   .record({
     kind: fc.constantFrom(...PURCHASE_KINDS),
     date: anyDay,
-    gross: fc.oneof(anyAmount, anyAmount.map(amount => -amount)),
+    gross: fc.oneof(
+      anyAmount,
+      anyAmount.map(amount => -amount),
+    ),
     rate: anyRate,
     deductiblePercent: fc.constantFrom(...DEDUCTIBLE_PERCENTS),
     paidFrom: fc.option(anyMoneyAccount, { freq: 2 }),

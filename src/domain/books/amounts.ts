@@ -1,3 +1,5 @@
+import type { Day } from '../dates/days';
+import { isRateInForce, VAT_RATES, type VatRate } from '../invoices/vat';
 import { type Bani, shareOf } from '../money/bani';
 
 export const MONEY_ACCOUNTS = ['bank', 'cash'] as const;
@@ -10,4 +12,9 @@ export function isPartOf(part: Bani, total: Bani): boolean {
 
 export function vatWithin(gross: Bani, rate: number): Bani {
   return shareOf(gross, rate, 100 + rate);
+}
+
+/** Highest first. */
+export function vatRatesOn(day: Day): VatRate[] {
+  return VAT_RATES.filter(rate => isRateInForce(rate, day));
 }

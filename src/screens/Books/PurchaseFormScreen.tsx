@@ -18,6 +18,7 @@ import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
+import { DocumentPicture } from '../Documents/DocumentPicture';
 import { accountOptions } from './accountOptions';
 import { AmountFields, PaperFields } from './PurchaseFields';
 
@@ -50,6 +51,7 @@ export function PurchaseFormScreen({
       subtitle={company.name}
       footer={<Button label={t('books.purchase.save')} busy={record.busy} onPress={submit} />}
     >
+      {documentId && <DocumentPicture id={documentId} />}
       <SegmentsField
         control={control}
         name="kind"

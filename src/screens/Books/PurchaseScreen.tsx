@@ -10,6 +10,7 @@ import { usePeople } from '../../hooks/usePeople';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { DocumentPicture } from '../Documents/DocumentPicture';
 import { PaymentSheet } from './PaymentSheet';
 import { PurchasePayments } from './PurchasePayments';
 import { PurchaseSummary } from './PurchaseSummary';
@@ -62,6 +63,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
       footer={footers[purchase.status]}
     >
       <PurchaseSummary purchase={purchase} />
+      {purchase.documentId && <DocumentPicture id={purchase.documentId} />}
       {purchase.payments.length > 0 && <PurchasePayments purchase={purchase} nameOf={nameOf} />}
       <TrailSection trail={purchase} nameOf={nameOf} />
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, Row } from '../../components';
-import { vatWithin } from '../../domain/books/amounts';
+import { vatRatesOn, vatWithin } from '../../domain/books/amounts';
 import type { Day } from '../../domain/dates/days';
 import { amountAsTyped } from '../../domain/money/bani';
 import { amountSchema, typedAmount } from '../../domain/money/schemas';
@@ -30,7 +30,7 @@ export function VatShortcuts({
   }
   return (
     <Row wrap>
-      {(date < '2025-08-01' ? [19, 9, 5, 0] : [21, 11, 0]).map(rate => (
+      {vatRatesOn(date).map(rate => (
         <Chip
           key={rate}
           label={rate === 0 ? t('books.noVat') : `${rate}%`}

@@ -4,6 +4,7 @@ import { ActionRow, Card, Section } from '../../components';
 import { valueOf } from '../../domain/reports/metrics';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePurchasesAttention } from '../Books/usePurchasesAttention';
+import { useDocumentsToConfirm } from '../Documents/useDocumentsToConfirm';
 import type { AttentionItem } from './AttentionItem';
 import type { FiguresProps } from './DashboardFigures';
 import { METRIC_LOOKS } from './metricLook';
@@ -25,7 +26,11 @@ function useBalancesAttention({ totals, period }: FiguresProps): AttentionItem[]
 
 export function NeedsAttention(figures: FiguresProps): ReactElement | null {
   const { t } = useTranslation();
-  const items = [...usePurchasesAttention(), ...useBalancesAttention(figures)];
+  const items = [
+    ...usePurchasesAttention(),
+    ...useDocumentsToConfirm(),
+    ...useBalancesAttention(figures),
+  ];
   if (items.length === 0) {
     return null;
   }

@@ -12,7 +12,12 @@ beforeAll(async () => {
   owner = (await anOwner()).on('2026-03-10');
   await aPurchase(owner, { number: 'B 2', date: '2026-02-01', dueDate: '2026-02-10' });
   await aPurchase(owner, { number: 'C 3', date: '2026-03-01', supplierName: 'Țesătoria SRL' });
-  await aPurchase(owner, { number: 'A 1', date: '2026-01-31', dueDate: '2026-02-05', paidFrom: 'bank' });
+  await aPurchase(owner, {
+    number: 'A 1',
+    date: '2026-01-31',
+    dueDate: '2026-02-05',
+    paidFrom: 'bank',
+  });
   await aBookEvent(owner, 'otherIncome', 70_00, { date: '2026-02-28' });
   await aBookEvent(owner, 'fundingIn', 500_00, { date: '2026-02-02' });
 });
@@ -26,9 +31,14 @@ test.each([
   ['open', '', ['C 3', 'B 2']],
   [null, 'BARS', ['B 2', 'A 1']],
   ['open', 'tesat', ['C 3']],
-])('purchases of status %s that match "%s" are %j, latest first', async (status, search, numbers) => {
-  expect(await listed(purchasesSource(owner.companyId, status, search), 'number')).toEqual(numbers);
-});
+])(
+  'purchases of status %s that match "%s" are %j, latest first',
+  async (status, search, numbers) => {
+    expect(await listed(purchasesSource(owner.companyId, status, search), 'number')).toEqual(
+      numbers,
+    );
+  },
+);
 
 test('only an unpaid purchase with a due date can fall due', async () => {
   expect(await listed(firstDuePurchasesSource(owner.companyId), 'number')).toEqual(['B 2']);

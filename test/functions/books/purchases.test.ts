@@ -4,7 +4,8 @@ import { anOwner } from '../../support/people';
 
 const inMarch = async details => (await anOwner(details)).on('2026-03-10');
 
-const reverse = (owner, { id }) => owner.call('books', 'reversePurchase', { purchaseId: id, reason: 'Sumă greșită' });
+const reverse = (owner, { id }) =>
+  owner.call('books', 'reversePurchase', { purchaseId: id, reason: 'Sumă greșită' });
 
 async function aDocumentId({ companyId }) {
   return (await companyCollection(companyId, 'documents').add({ status: 'ready' })).id;
@@ -15,7 +16,11 @@ test('an expense of January that is paid in February counts once, in January', a
   const purchase = await aPurchase(owner, { date: '2026-01-20' });
   await payPurchase(owner, purchase, 59_50, { date: '2026-02-05' });
   expect(await figuresOf(owner, '2026-01')).toMatchObject({ expenses: 50_00, vat: 9_50, bank: 0 });
-  expect(await figuresOf(owner, '2026-02')).toMatchObject({ expenses: 0, bank: -59_50, payable: 0 });
+  expect(await figuresOf(owner, '2026-02')).toMatchObject({
+    expenses: 0,
+    bank: -59_50,
+    payable: 0,
+  });
 });
 
 test('a purchase costs a company that is not a VAT payer its gross', async () => {
@@ -36,7 +41,11 @@ test('a purchase can be paid in parts, but not beyond its total', async () => {
 test('a reversed payment stays on the purchase, which is open again', async () => {
   const owner = await inMarch();
   const purchase = await aPurchase(owner, { paidFrom: 'bank' });
-  await owner.call('books', 'reversePayment', { purchaseId: purchase.id, paymentNumber: 1, reason: '' });
+  await owner.call('books', 'reversePayment', {
+    purchaseId: purchase.id,
+    paymentNumber: 1,
+    reason: '',
+  });
   expect(await storedPurchase(owner, purchase)).toMatchObject({
     status: 'open',
     payments: [{ amount: 59_50, reversal: { userId: owner.userId } }],
@@ -81,10 +90,14 @@ test('a document cannot be booked twice until its purchase is reversed', async (
 
 test('another company’s document or purchase is not found', async () => {
   const [owner, other] = await Promise.all([inMarch(), inMarch()]);
-  await expect(aPurchase(owner, { documentId: await aDocumentId(other) })).rejects.toThrow('common.notFound');
+  await expect(aPurchase(owner, { documentId: await aDocumentId(other) })).rejects.toThrow(
+    'common.notFound',
+  );
   await expect(payPurchase(owner, await aPurchase(other), 1)).rejects.toThrow('common.notFound');
 });
 
 test('a purchase cannot be dated tomorrow', async () => {
-  await expect(aPurchase(await inMarch(), { date: '2026-03-11' })).rejects.toThrow('common.futureDate');
+  await expect(aPurchase(await inMarch(), { date: '2026-03-11' })).rejects.toThrow(
+    'common.futureDate',
+  );
 });

@@ -1,7 +1,8 @@
 import { aBookEvent, figuresOf, reverseEvent, setPayrollCost } from '../../support/books';
 import { anOwner } from '../../support/people';
 
-const payJanuary = (owner, kind, amount) => aBookEvent(owner, kind, amount, { wageMonth: '2026-01' });
+const payJanuary = (owner, kind, amount) =>
+  aBookEvent(owner, kind, amount, { wageMonth: '2026-01' });
 
 const STEPS = {
   wages: owner => payJanuary(owner, 'wagesPaid', 600),

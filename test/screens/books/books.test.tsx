@@ -34,7 +34,13 @@ test('an invoice that is already booked is named, and the form stays filled', as
   await openAppAs(owner);
   await press('Achiziții');
   await press('Adaugă o achiziție');
-  await fill({ Furnizor: 'Bârsa', 'Cod fiscal': 'RO18547290', Număr: 'fct12', 'Total cu TVA': '59,50', 'Din care TVA': '9,50' });
+  await fill({
+    Furnizor: 'Bârsa',
+    'Cod fiscal': 'RO18547290',
+    Număr: 'fct12',
+    'Total cu TVA': '59,50',
+    'Din care TVA': '9,50',
+  });
   await press('Înregistrează achiziția');
   await see(/deja înregistrat: Cherestea Bârsa SRL · FCT 0012/);
   expect(await field('Număr')).toHaveDisplayValue('fct12');

@@ -8,14 +8,27 @@ import { parseOrRefuse } from '../../../src/domain/errors/validation';
 const anEvent = details => ({ date: '2026-03-10', amount: 121, account: 'bank', ...details });
 
 const typedPurchase = typed => ({
-  ...purchaseAsTyped({ supplierName: 'Bârsa SRL', date: '2026-03-10', gross: 121_00, vat: 21_00 }, true),
+  ...purchaseAsTyped(
+    { supplierName: 'Bârsa SRL', date: '2026-03-10', gross: 121_00, vat: 21_00 },
+    true,
+  ),
   ...typed,
 });
 
-const aPaper = details => ({ fiscalCode: '18547290', number: 'FCT 0012', date: '2026-03-10', isTillReceipt: false, ...details });
+const aPaper = details => ({
+  fiscalCode: '18547290',
+  number: 'FCT 0012',
+  date: '2026-03-10',
+  isTillReceipt: false,
+  ...details,
+});
 
 test.each([
-  ['tillSales', { account: 'cash', vat: 21, byCard: 80 }, { income: 100, vat_out: 21, cash: 41, bank: 80 }],
+  [
+    'tillSales',
+    { account: 'cash', vat: 21, byCard: 80 },
+    { income: 100, vat_out: 21, cash: 41, bank: 80 },
+  ],
   ['otherIncome', { vat: 21 }, { income: 100, vat_out: 21, bank: 121 }],
   ['stockUsed', { account: 'stock' }, { stock: -121, expense: 121 }],
   ['feePaid', {}, { expense: 121, bank: -121 }],
@@ -51,10 +64,18 @@ test.each([
 test.each([
   [{}, { expense: 100_00, vat_in: 21_00, payable: 121_00 }],
   [{ kind: 'merchandise' }, { stock: 100_00, vat_in: 21_00, payable: 121_00 }],
-  [{ vat: '21,01', deductiblePercent: 50 }, { expense: 110_49, vat_in: 10_51, payable: 121_00 }],
-  [{ gross: '-1.210,00', vat: '-210' }, { expense: -1000_00, vat_in: -210_00, payable: -1210_00 }],
+  [
+    { vat: '21,01', deductiblePercent: 50 },
+    { expense: 110_49, vat_in: 10_51, payable: 121_00 },
+  ],
+  [
+    { gross: '-1.210,00', vat: '-210' },
+    { expense: -1000_00, vat_in: -210_00, payable: -1210_00 },
+  ],
 ])('a purchase typed as %j moves %j', (typed, movements) => {
-  expect(purchasePosting(typedPurchaseSchema.parse(typedPurchase(typed))).movements).toEqual(movements);
+  expect(purchasePosting(typedPurchaseSchema.parse(typedPurchase(typed))).movements).toEqual(
+    movements,
+  );
 });
 
 test.each([
@@ -95,6 +116,9 @@ test.each([
   [false, '2026-03-11', true],
   [true, '2026-03-10', true],
   [true, '2026-03-11', false],
-])('a number of 10 March (till receipt: %s) seen again on %s is the same paper: %s', (isTillReceipt, date, isSame) => {
-  expect(isSamePaper(aPaper({ isTillReceipt }), aPaper({ isTillReceipt, date }))).toBe(isSame);
-});
+])(
+  'a number of 10 March (till receipt: %s) seen again on %s is the same paper: %s',
+  (isTillReceipt, date, isSame) => {
+    expect(isSamePaper(aPaper({ isTillReceipt }), aPaper({ isTillReceipt, date }))).toBe(isSame);
+  },
+);

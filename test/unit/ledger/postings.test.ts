@@ -30,12 +30,18 @@ const moved = (postings, ...accounts) =>
   sumOf(ledgerOf(postings), entry => (accounts.includes(entry.account) ? entry.amount : 0));
 
 test('the generated events are ones that the server accepts', () => {
-  fc.assert(fc.property(anyEvent, event => { expect(eventSchema.parse(event)).toEqual(event); }));
+  fc.assert(
+    fc.property(anyEvent, event => {
+      expect(eventSchema.parse(event)).toEqual(event);
+    }),
+  );
 });
 
 test('every entry is a whole number of bani, and never zero', () => {
   fc.assert(
-    fc.property(anyPosting, posting => ledgerOf([posting]).every(({ amount }) => Number.isSafeInteger(amount) && amount !== 0)),
+    fc.property(anyPosting, posting =>
+      ledgerOf([posting]).every(({ amount }) => Number.isSafeInteger(amount) && amount !== 0),
+    ),
   );
 });
 
@@ -53,7 +59,9 @@ test('apart from the owners’ money, what the company is worth moves by exactly
 test('a posting and its reversal leave every account as it was', () => {
   fc.assert(
     fc.property(anyPosting, posting => {
-      const [month] = Object.values(totalsOf(ledgerOf([posting, reversalOf(posting, posting.date)])));
+      const [month] = Object.values(
+        totalsOf(ledgerOf([posting, reversalOf(posting, posting.date)])),
+      );
       expect(Object.values(month).filter(amount => amount !== 0)).toEqual([]);
     }),
   );
@@ -75,7 +83,9 @@ test('a quarter’s profit is the sum of its months’, and its funds are those 
   fc.assert(
     fc.property(fc.array(anyPosting), postings => {
       const totals = totalsOf(ledgerOf(postings));
-      expect(valueOf('profit', totals, quarter)).toBe(sumOf(months, month => valueOf('profit', totals, month)));
+      expect(valueOf('profit', totals, quarter)).toBe(
+        sumOf(months, month => valueOf('profit', totals, month)),
+      );
       expect(valueOf('funds', totals, quarter)).toBe(moved(postings, 'cash', 'bank'));
     }),
   );

@@ -1,7 +1,12 @@
 import { formatAmount } from '../../../src/domain/money/bani';
 import { lineChartSvg } from '../../../src/domain/papers/lineChartSvg';
 import { axisMarksOf } from '../../../src/domain/reports/chart';
-import { addPeriods, dayRangeOf, formatPeriod, periodAround } from '../../../src/domain/reports/periods';
+import {
+  addPeriods,
+  dayRangeOf,
+  formatPeriod,
+  periodAround,
+} from '../../../src/domain/reports/periods';
 import { formatChange, reportOn } from '../../../src/domain/reports/report';
 import { toneOf } from '../../../src/screens/Reports/metricLook';
 
@@ -24,7 +29,10 @@ test.each([
 });
 
 test('the quarter before the first is the last of the year before', () => {
-  expect(addPeriods(periodAround('2026-03', 'quarter'), -1)).toMatchObject({ first: '2025-10', last: '2025-12' });
+  expect(addPeriods(periodAround('2026-03', 'quarter'), -1)).toMatchObject({
+    first: '2025-10',
+    last: '2025-12',
+  });
 });
 
 test.each([
@@ -37,15 +45,25 @@ test.each([
   ['funds', '2025-11', 'month', 0],
   ['vat', '2026-01', 'month', 50_00],
 ])('%s around %s, by %s, is %i bani', (metric, around, kind, value) => {
-  expect(reportOn(metric, TOTALS, periodAround(around, kind))).toMatchObject({ figure: metric, value });
+  expect(reportOn(metric, TOTALS, periodAround(around, kind))).toMatchObject({
+    figure: metric,
+    value,
+  });
 });
 
 test('when more VAT was charged than paid, the report is of the VAT owed', () => {
-  expect(reportOn('vat', TOTALS, month('2026-02'))).toMatchObject({ figure: 'vatOwed', value: 40_00 });
+  expect(reportOn('vat', TOTALS, month('2026-02'))).toMatchObject({
+    figure: 'vatOwed',
+    value: 40_00,
+  });
 });
 
 test('income of 0.30 less expenses of 0.10 and 0.20 is a profit with no sign and no colour', () => {
-  const { value } = reportOn('profit', { '2026-01': { income: 30, expense: 10 + 20 } }, month('2026-01'));
+  const { value } = reportOn(
+    'profit',
+    { '2026-01': { income: 30, expense: 10 + 20 } },
+    month('2026-01'),
+  );
   expect([formatAmount(value), toneOf('profit', value)]).toEqual(['0,00', undefined]);
 });
 
@@ -68,10 +86,19 @@ test.each([
 
 test.each([
   [[], [0, 1]],
-  [[0, 0, 0], [0, 1]],
+  [
+    [0, 0, 0],
+    [0, 1],
+  ],
   [[5], [0, 2, 4, 6]],
-  [[-3, -3], [-3, -2, -1, 0]],
-  [[-120, 730], [-500, 0, 500, 1000]],
+  [
+    [-3, -3],
+    [-3, -2, -1, 0],
+  ],
+  [
+    [-120, 730],
+    [-500, 0, 500, 1000],
+  ],
 ])('a chart of %j is a valid drawing, marked at %j', (values, marks) => {
   const points = values.map(value => ({ label: 'ian', value }));
   expect(axisMarksOf(points, 'count')).toEqual(marks);
