@@ -1,5 +1,7 @@
 import {
+  disableNetwork,
   doc,
+  enableNetwork,
   type FirestoreError,
   limit,
   onSnapshot,
@@ -13,7 +15,7 @@ import type { Firebase } from './firebase';
 import { type ListSource, queryOf, recordOf, type RecordSource } from './sources';
 
 export interface Watcher<T> {
-  /** Only ever what the server confirmed. */
+  /** Only ever while in step with the server. */
   onValue(value: T): void;
   /** The listener is out of step with the server, and keeps trying by itself. */
   onWaiting(): void;
@@ -48,6 +50,13 @@ export function watchList<T>(
     WITH_METADATA,
     observer(watcher, (snapshot: QuerySnapshot) => snapshot.docs.map(recordOf<T>)),
   );
+}
+
+/** On a phone Firestore cannot tell that the network is back, and would wait up to a minute. */
+export function reconnect({ db }: Firebase): void {
+  // It runs the two in order.
+  disableNetwork(db);
+  enableNetwork(db);
 }
 
 function observer<Snapshot extends { metadata: SnapshotMetadata }, T>(

@@ -1,12 +1,12 @@
 import { useMemo } from 'react';
-import { call } from '../api/call';
 import { companyPath } from '../api/companies';
+import { watchCall } from '../api/watchCall';
 import { useCompanyIfAny } from '../context/CompanyContext';
 import { useFirebase } from '../context/ServicesContext';
 import type { Action, Area, Details, Output, Request } from '../domain/calls/types';
-import { problemOf } from '../domain/errors/AppError';
 import type { LiveValue } from './liveState';
 import { type Subscription, useLive } from './useLive';
+import { useOnline } from './useOnline';
 import { useStable } from './useStable';
 
 interface Options {
@@ -25,25 +25,21 @@ export function useFetched<A extends Area, N extends Action<A>>(
 ): LiveValue<Output<A, N>> {
   const firebase = useFirebase();
   const companyId = useCompanyIfAny()?.id;
-  const wanted = useStable(details && { input: { companyId, ...details }, ...options });
+  // `online` is part of it, so that it asks again as soon as the connection is back.
+  const online = useOnline();
+  const wanted = useStable(details && { input: { companyId, ...details }, online, ...options });
 
-  const subscription = useMemo<Subscription<Output<A, N>> | null>(
-    () =>
-      wanted && {
-        key: `${companyId ? companyPath(companyId) : ''}/${area}.${action}?${JSON.stringify(wanted.input)}`,
-        saved: wanted.saved,
-        watch(watcher) {
-          let isWanted = true;
-          call(firebase, area, action, wanted.input as Request<A, N>).then(
-            reply => isWanted && watcher.onValue(reply),
-            error => isWanted && watcher.onFailure(problemOf(error)),
-          );
-          return () => {
-            isWanted = false;
-          };
-        },
-      },
-    [firebase, area, action, companyId, wanted],
-  );
+  const subscription = useMemo<Subscription<Output<A, N>> | null>(() => {
+    if (!wanted) {
+      return null;
+    }
+    const { input, saved } = wanted;
+    const path = input.companyId ? companyPath(input.companyId) : '';
+    return {
+      key: `${path}/${area}.${action}?${JSON.stringify(input)}`,
+      saved,
+      watch: watcher => watchCall(firebase, area, action, input as Request<A, N>, watcher),
+    };
+  }, [firebase, area, action, wanted]);
   return useLive(subscription);
 }

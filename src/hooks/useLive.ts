@@ -1,4 +1,4 @@
-import { useEffect, useReducer, useState } from 'react';
+import { useCallback, useEffect, useReducer, useState } from 'react';
 import { companyIdIn } from '../api/companies';
 import { useUserScope } from '../context/UserContext';
 import type { Problem } from '../domain/errors/AppError';
@@ -27,7 +27,7 @@ interface Known<T> {
 export function useLive<T>(subscription: Subscription<T> | null): LiveValue<T> {
   const { cache } = useUserScope();
   const online = useOnline();
-  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  const [attempt, restart] = useReducer((count: number) => count + 1, 0);
   const [known, setKnown] = useState<Known<T>>({});
 
   useEffect(() => {
@@ -70,6 +70,11 @@ export function useLive<T>(subscription: Subscription<T> | null): LiveValue<T> {
       stop();
     };
   }, [subscription, cache, attempt]);
+
+  const retry = useCallback(() => {
+    setKnown(before => ({ ...before, problem: undefined }));
+    restart();
+  }, []);
 
   if (!subscription) {
     return { value: null, status: 'ready', problem: null, stale: false, retry };

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, HeaderBand } from '../components';
+import { HeaderBand } from '../components';
 import { useCompany } from '../context/CompanyContext';
-import { useProfile } from '../context/ProfileContext';
 import { townOf } from '../domain/parties/address';
 import { dotted } from '../domain/text/dotted';
 import { useAppNavigation } from './useAppNavigation';
+import { UserButtons } from './UserButtons';
 
 export function CompanyHeader(): ReactElement {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function CompanyHeader(): ReactElement {
       subtitle={dotted(townOf(address), t(vatPayer ? 'shell.vatPayer' : 'shell.notVatPayer'))}
       titleHint={t('shell.switchCompany')}
       onTitlePress={() => navigation.navigate('Companies')}
-      actions={<Avatar name={useProfile().displayName} />}
+      actions={<UserButtons />}
     />
   );
 }

@@ -10,6 +10,7 @@ import { Icon, KeyboardSafe, TabBar } from '../components';
 import { useUserScope } from '../context/UserContext';
 import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
+import { useUnreadBadge } from '../screens/Feed/useUnread';
 import { HrScreen } from '../screens/Hr/HrScreen';
 import { InvoicingScreen } from '../screens/Invoices/InvoicingScreen';
 import { DashboardScreen } from '../screens/Reports/DashboardScreen';
@@ -45,6 +46,7 @@ function useRequestedRecord(): void {
 
 export function CompanyTabs(): ReactElement {
   const { t } = useTranslation();
+  const unread = useUnreadBadge();
   useRequestedRecord();
   return (
     <KeyboardSafe>
@@ -58,7 +60,7 @@ export function CompanyTabs(): ReactElement {
         <Tabs.Screen
           name="Feed"
           getComponent={() => FeedScreen}
-          options={tab(t('shell.feed'), 'forum', 'forum-outline')}
+          options={{ ...tab(t('shell.feed'), 'forum', 'forum-outline'), tabBarBadge: unread }}
         />
         <Tabs.Screen
           name="Documents"

@@ -11,11 +11,23 @@ export interface Cache {
 
 const ROOT = 'cache/';
 
+/** Starts the key of a list that spans companies. Each of its rows has a `companyId`. */
+export const ACROSS_COMPANIES = 'across/';
+
 /** Keeps a value under 1 MB, since Android cannot read back much larger ones. */
 const MAX_LENGTH = 500_000;
 
 export function createCache({ storage, files }: Device, userId: string): Cache {
   const prefix = `${ROOT}${userId}/`;
+
+  async function forgetRows(key: string, isGone: (companyId: string) => boolean): Promise<void> {
+    const rows = (await readStored<{ companyId: string }[]>(storage, key)) ?? [];
+    const kept = rows.filter(({ companyId }) => !isGone(companyId));
+    if (kept.length < rows.length) {
+      await storage.setItem(key, serialise(kept));
+    }
+  }
+
   return {
     read: key => readStored(storage, prefix + key),
 
@@ -30,6 +42,9 @@ export function createCache({ storage, files }: Device, userId: string): Cache {
     },
 
     async forgetCompanies(isGone) {
+      const lists = await keysUnder(storage, prefix + ACROSS_COMPANIES);
+      await Promise.all(lists.map(key => forgetRows(key, isGone)));
+
       const keys = (await keysUnder(storage, prefix)).filter(key => {
         const companyId = companyIdIn(key.slice(prefix.length));
         return companyId !== null && isGone(companyId);

@@ -6,6 +6,8 @@ export type Watch<T> = (watcher: Watcher<T>) => StopWatching;
 
 /** How long a listener may be out of step before the server counts as out of reach. */
 const PATIENCE_MS = 4000;
+/** The same for the first answer. On a network that swallows requests, nothing else would tell. */
+const FIRST_PATIENCE_MS = 20_000;
 
 /** Restarts a failed listener with backoff, and reports one that has lost the server. */
 export function keepWatching<T>(
@@ -17,6 +19,11 @@ export function keepWatching<T>(
   let timer: ReturnType<typeof setTimeout> | undefined;
   let stop: StopWatching;
 
+  function expectWithin(patienceMs: number): void {
+    clearTimeout(timer);
+    timer = setTimeout(() => onProblem({ code: 'common.unreachable' }), patienceMs);
+  }
+
   function start(): void {
     stop = watch({
       onValue(value) {
@@ -25,8 +32,7 @@ export function keepWatching<T>(
         onValue(value);
       },
       onWaiting() {
-        clearTimeout(timer);
-        timer = setTimeout(() => onProblem({ code: 'common.unreachable' }), PATIENCE_MS);
+        expectWithin(PATIENCE_MS);
       },
       onFailure(problem) {
         clearTimeout(timer);
@@ -36,6 +42,7 @@ export function keepWatching<T>(
     });
   }
 
+  expectWithin(FIRST_PATIENCE_MS);
   start();
   return () => {
     clearTimeout(timer);

@@ -1,4 +1,5 @@
 import { watchUser } from '../api/account';
+import { reconnect } from '../api/watch';
 import type { User } from '../domain/account/profile';
 import type { SessionStore } from '../store/sessionStore';
 import type { Services } from './Services';
@@ -17,9 +18,14 @@ export function followSession({ firebase, device }: Services, session: SessionSt
 
   const stopUser = watchUser(firebase, user => {
     session.setState(user ? { user } : { user, registration: null });
-    device.storage.setItem(LAST_USER, serialise(user));
+    device.storage.setItem(LAST_USER, serialise(user)).catch(() => undefined);
   });
-  const stopConnection = device.watchConnection(online => session.setState({ online }));
+  const stopConnection = device.watchConnection(online => {
+    if (online && !session.getState().online) {
+      reconnect(firebase);
+    }
+    session.setState({ online });
+  });
 
   return () => {
     stopUser();

@@ -29,10 +29,20 @@ export function createOutboxStore(storage: KeyValueStorage, userId: string): Out
   let lastSequence = 0;
 
   return createStore<OutboxState>((set, get) => {
-    const loaded = readItems(storage, prefix).then(items => {
+    // Additions take turns, or a small item could reach the disk, and be sent, before an earlier one.
+    let turn = readItems(storage, prefix).then(items => {
       lastSequence = Math.max(0, ...items.map(item => item.sequence));
-      set({ items: inOrder(items) });
+      set({ items });
     });
+
+    async function append(work: Pick<OutboxItem, 'kind' | 'companyId' | 'payload'>): Promise<void> {
+      const queuedAt = Date.now();
+      // From the clock, so that a delivery left over from an earlier session removes no newer item.
+      lastSequence = Math.max(lastSequence + 1, queuedAt);
+      const item = { ...work, sequence: lastSequence, queuedAt, problem: null, progress: 0 };
+      await save(item);
+      set({ items: [...get().items, item] });
+    }
 
     function update(sequence: number, changes: Partial<OutboxItem>): OutboxItem | undefined {
       const items = get().items.map(item =>
@@ -44,19 +54,10 @@ export function createOutboxStore(storage: KeyValueStorage, userId: string): Out
 
     return {
       items: [],
-      async add(kind, companyId, payload) {
-        await loaded;
-        const item = {
-          sequence: ++lastSequence,
-          kind,
-          companyId,
-          payload,
-          queuedAt: Date.now(),
-          problem: null,
-          progress: 0,
-        };
-        await save(item);
-        set({ items: inOrder([...get().items, item]) });
+      add(kind, companyId, payload) {
+        const added = turn.then(() => append({ kind, companyId, payload }));
+        turn = added.catch(() => undefined);
+        return added;
       },
       async remove(sequence) {
         set({ items: get().items.filter(item => item.sequence !== sequence) });
@@ -78,9 +79,5 @@ export function createOutboxStore(storage: KeyValueStorage, userId: string): Out
 async function readItems(storage: KeyValueStorage, prefix: string): Promise<OutboxItem[]> {
   const keys = await keysUnder(storage, prefix);
   const items = await Promise.all(keys.map(key => readStored<OutboxItem>(storage, key)));
-  return items.filter(item => item !== undefined);
-}
-
-function inOrder(items: OutboxItem[]): OutboxItem[] {
-  return items.sort((a, b) => a.sequence - b.sequence);
+  return items.filter(item => item !== undefined).sort((a, b) => a.sequence - b.sequence);
 }

@@ -1,6 +1,12 @@
 import type { CollectionReference, Timestamp } from 'firebase-admin/firestore';
-import type { Comment, EventPost, MessagePost, Reaction } from '../../../src/domain/feed/post';
-import { companyCollection } from '../core/firestore';
+import type {
+  Comment,
+  EventPost,
+  FeedMark,
+  MessagePost,
+  Reaction,
+} from '../../../src/domain/feed/post';
+import { collection, companyCollection } from '../core/firestore';
 
 /** Phones write these with the server's clock, so their times are timestamps. */
 type Stamped<T> = Omit<T, 'createdAt' | 'editedAt' | 'lastAt'> & { createdAt: Timestamp };
@@ -24,4 +30,14 @@ export function commentsOf(
 
 export function reactionsOf(companyId: string, postId: string): CollectionReference<Reaction> {
   return companyCollection(companyId, `posts/${postId}/reactions`);
+}
+
+/** By company id. */
+export function feedMarksOf(userId: string): CollectionReference<FeedMark> {
+  return collection(`users/${userId}/feedMarks`);
+}
+
+/** The company of a record that a query across companies found. */
+export function companyIdOf({ path }: { path: string }): string {
+  return path.split('/')[1];
 }

@@ -1,3 +1,4 @@
 import type { Handlers } from '../core/context';
+import { describe } from './describe';
 
-export const handlers: Handlers<'notifications'> = {};
+export const handlers: Handlers<'notifications'> = { describe };

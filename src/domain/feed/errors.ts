@@ -1,1 +1,1 @@
-export type FeedError = never;
+export type FeedError = 'deleted';

@@ -3,7 +3,7 @@ import { fold } from '../text/fold';
 
 // A stored text mentions someone as `<@userId>`, so that it follows a change of name, and keeps
 // nothing of a deleted account.
-const MENTION = /<@([\w-]+)>/g;
+const MENTION = /<@([A-Za-z0-9]{1,128})>/g;
 /** Not the `@` of an e-mail address. */
 const TYPED_MENTION = /(?<![\p{L}\d<])@([^@\n]*)/gu;
 const UNFINISHED_MENTION = /(?<![\p{L}\d])@([^@\n]*)$/u;

@@ -1,4 +1,5 @@
 import type { Instant } from '../dates/days';
+import type { RecordRef } from '../records/RecordRef';
 import type { FeedEvent } from './event';
 
 export const MAX_POST_LENGTH = 2000;
@@ -44,6 +45,9 @@ export interface EventPost extends Pick<Comment, 'id' | 'authorId' | 'createdAt'
 
 export type Post = MessagePost | EventPost;
 
+/** Enough of a post to tell it in a line. */
+export type Gist = Pick<Post, 'authorId' | 'createdAt'> & ({ text: string } | { event: FeedEvent });
+
 /** How far a user has read a company's feed. */
 export interface FeedMark {
   readThrough: Instant;
@@ -54,6 +58,11 @@ export function readThroughOf(mark: FeedMark | null, reader: { createdAt: Instan
   return mark?.readThrough ?? reader.createdAt;
 }
 
-export function isUnread(post: Post, readerId: string, readThrough: Instant): boolean {
-  return post.lastAt > readThrough && post.lastBy !== readerId;
+/** What pressing a post opens: an event's record, or a message's conversation. */
+export function targetOf(post: Gist & { id: string }): RecordRef {
+  return 'event' in post ? post.event.subject : { type: 'post', id: post.id };
+}
+
+export function whoReacted({ reactions }: Post, kind: ReactionKind): string[] {
+  return Object.keys(reactions).filter(userId => reactions[userId] === kind);
 }

@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../dates/days';
+import type { Instant } from '../dates/days';
 import type { Bani } from '../money/bani';
 import type { RecordRef } from '../records/RecordRef';
 import type { NotificationKind } from './kinds';
@@ -21,10 +21,9 @@ export interface Notification {
 export interface InvoiceFacts {
   fullNumber: string;
   customerName: string;
-  dueDate: Day;
   amount: Bani;
-  /** The proforma has its invoice by now, or nothing is owed any more. */
-  isResolved: boolean;
+  /** Since then the proforma was converted, the invoice settled or the receipt reversed. */
+  isOutdated: boolean;
 }
 
 export interface MentionFacts {

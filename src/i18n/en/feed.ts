@@ -2,6 +2,83 @@ import type { FeedError } from '../../domain/feed/errors';
 import type { feed as romanian } from '../ro/feed';
 import type { Translation } from '../Translation';
 
-export const feed: Translation<typeof romanian> = {};
+export const feed: Translation<typeof romanian> = {
+  messages: 'Messages',
+  eventsOnly: 'Events',
+  emptyTitle: 'Nothing in the feed yet',
+  empty: 'The company and its accountant talk here. Invoices, receipts and documents show up too.',
+  write: 'Write a message',
+  newMessage: 'New message',
+  message: 'Message',
+  publish: 'Post',
+  mentionHint: 'Type @ to mention someone.',
+  attachment: 'Attached file',
+  accountant: 'accountant',
+  edited: 'edited',
+  new: 'New',
+  thread: 'Conversation',
+  comment: 'Comment',
+  comments: 'Comments',
+  addComment: 'Comment',
+  writeComment: 'Write a comment',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  noComments: 'No comments yet. Write the first.',
+  earlierComments: 'Show earlier comments',
+  newComment: 'New comment from {{name}}',
+  reactions: { like: 'Like', thanks: 'Thanks', done: 'Done' },
+  own: {
+    message: {
+      title: 'Your message',
+      menu: 'Edit or delete the message',
+      question: 'Delete the message?',
+      warning: 'It disappears for everyone, along with its comments.',
+    },
+    comment: {
+      title: 'Your comment',
+      menu: 'Edit or delete the comment',
+      question: 'Delete the comment?',
+      warning: 'It disappears for everyone.',
+    },
+  },
+  refused: {
+    post: 'The message was not sent',
+    comment: 'The comment was not sent',
+    edit: 'The edit was not saved',
+    remove: 'It could not be deleted',
+    react: 'The reaction was not sent',
+  },
+  events: {
+    attendanceClosed: 'Attendance closed',
+    attendanceReopened: 'Attendance reopened',
+    documentUploaded: 'Document uploaded',
+    invoiceCancelled: 'Invoice cancelled',
+    invoiceIssued: 'Invoice issued',
+    payrollClosed: 'Payroll closed',
+    payrollReopened: 'Payroll reopened',
+    proformaIssued: 'Proforma issued',
+    receiptRecorded: 'Receipt',
+    receiptReversed: 'Receipt reversed',
+    statementBooked: 'Bank statement booked',
+    stornoIssued: 'Storno issued',
+  },
+  activity: 'Activity',
+  seeFeed: 'See the feed',
+  clients: {
+    companies: 'Companies',
+    toDo: 'To do',
+    nothingToDo: 'All caught up: nothing unread, overdue or waiting to be confirmed.',
+    noActivity: 'The latest messages and events of all your companies appear here.',
+    unread_one: '{{count}} unread post',
+    unread_other: '{{count}} unread posts',
+    overdue_one: '{{count}} overdue invoice',
+    overdue_other: '{{count}} overdue invoices',
+    toConfirm_one: '{{count}} document to confirm',
+    toConfirm_other: '{{count}} documents to confirm',
+    attendanceOpen: 'Attendance open: {{month}}',
+  },
+};
 
-export const feedErrors: Record<FeedError, string> = {};
+export const feedErrors: Record<FeedError, string> = {
+  deleted: 'The message has since been deleted.',
+};

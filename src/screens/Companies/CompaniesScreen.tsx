@@ -1,55 +1,79 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton, PagedList, Screen, SearchBox, Toolbar } from '../../components';
+import {
+  FloatingButton,
+  type Option,
+  PagedList,
+  Screen,
+  Segments,
+  Toolbar,
+} from '../../components';
 import { useCompanyIfAny } from '../../context/CompanyContext';
-import { sortedByName } from '../../domain/text/fold';
-import { matchesSearch } from '../../domain/text/searchKeys';
+import type { RecordRef } from '../../domain/records/RecordRef';
 import { useCompanies } from '../../hooks/useCompanies';
 import { useOpenCompany } from '../../hooks/useOpenCompany';
 import type { ScreenProps } from '../../navigation/types';
-import { CompanyCard } from './CompanyCard';
+import { UserButtons } from '../../navigation/UserButtons';
+import { ActivityList } from './ActivityList';
+import { ClientList } from './ClientList';
+
+type View = 'companies' | 'toDo' | 'activity';
 
 export function CompaniesScreen({ navigation }: ScreenProps<'Companies'>): ReactElement {
   const { t } = useTranslation();
   const openId = useCompanyIfAny()?.id;
   const openCompany = useOpenCompany();
   const companies = useCompanies();
-  const [search, setSearch] = useState('');
+  const [view, setView] = useState<View>('companies');
 
-  const sorted = useMemo(() => sortedByName(companies.items), [companies.items]);
-  const items = sorted.filter(({ name, fiscalCode }) =>
-    matchesSearch(search, name, fiscalCode, `RO${fiscalCode}`),
-  );
+  const views: Option<View>[] = [
+    { value: 'companies', label: t('feed.clients.companies') },
+    { value: 'toDo', label: t('feed.clients.toDo') },
+    { value: 'activity', label: t('feed.activity') },
+  ];
   const add = { label: t('companies.add'), onPress: () => navigation.navigate('AddCompany') };
+  const join = <></>;
+
+  function open(companyId: string, record?: RecordRef): void {
+    if (companyId === openId) {
+      navigation.goBack();
+    }
+    openCompany(companyId, record);
+  }
 
   return (
-    <Screen title={t('companies.title')} scroll={false}>
-      {sorted.length > 0 && (
-        <Toolbar>
-          <SearchBox value={search} onChange={setSearch} placeholder={t('companies.search')} />
-        </Toolbar>
+    <Screen title={t('companies.title')} scroll={false} actions={<UserButtons />}>
+      {companies.items.length === 0 ? (
+        <PagedList
+          list={companies}
+          renderItem={() => null}
+          empty={{
+            icon: 'domain-plus',
+            title: t('companies.addFirst'),
+            message: t('companies.addFirstHint'),
+            action: add,
+          }}
+          footer={join}
+        />
+      ) : (
+        <>
+          <Toolbar>
+            <Segments options={views} value={view} onChange={setView} />
+          </Toolbar>
+          {view === 'activity' ? (
+            <ActivityList onOpen={open} />
+          ) : (
+            <ClientList
+              key={view}
+              companies={companies}
+              onlyToDo={view === 'toDo'}
+              footer={join}
+              onOpen={open}
+            />
+          )}
+          <FloatingButton {...add} />
+        </>
       )}
-      <PagedList
-        list={{ ...companies, items }}
-        renderItem={company => (
-          <CompanyCard
-            company={company}
-            isOpen={company.id === openId}
-            onPress={() => (company.id === openId ? navigation.goBack() : openCompany(company.id))}
-          />
-        )}
-        empty={
-          sorted.length > 0
-            ? { icon: 'magnify', message: t('common.noResults') }
-            : {
-                icon: 'domain-plus',
-                title: t('companies.addFirst'),
-                message: t('companies.addFirstHint'),
-                action: add,
-              }
-        }
-      />
-      {sorted.length > 0 && <FloatingButton {...add} />}
     </Screen>
   );
 }

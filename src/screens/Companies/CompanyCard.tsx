@@ -1,13 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListCard } from '../../components';
-import type { Company } from '../../domain/companies/company';
 import { formatFiscalCode } from '../../domain/identifiers/fiscalCode';
 import { townOf } from '../../domain/parties/address';
 import { dotted } from '../../domain/text/dotted';
+import { AttentionBadges } from './AttentionBadges';
+import type { Client } from './useClients';
 
 interface CompanyCardProps {
-  company: Company;
+  company: Client;
   isOpen: boolean;
   onPress(): void;
 }
@@ -24,6 +25,8 @@ export function CompanyCard({ company, isOpen, onPress }: CompanyCardProps): Rea
       )}
       badge={isOpen ? { label: t('companies.open'), tone: 'primary' } : undefined}
       onPress={onPress}
-    />
+    >
+      {company.attention && <AttentionBadges attention={company.attention} />}
+    </ListCard>
   );
 }

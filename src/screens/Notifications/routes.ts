@@ -1,5 +1,10 @@
 import type { Screens } from '../../navigation/types';
+import { NotificationsScreen } from './NotificationsScreen';
 
-export type NotificationsRoutes = {};
+export type NotificationsRoutes = {
+  Notifications: undefined;
+};
 
-export const notificationsScreens: Screens<NotificationsRoutes> = {};
+export const notificationsScreens: Screens<NotificationsRoutes> = {
+  Notifications: () => NotificationsScreen,
+};

@@ -36,7 +36,7 @@ export function deliverOutbox(
       await remove(sequence);
     } catch (error) {
       const problem = problemOf(error);
-      if (isPassing(problem) || !maySend()) {
+      if (isPassing(problem) || problem.code === 'common.signedOut' || !maySend()) {
         return false;
       }
       await setProblem(sequence, problem);
@@ -51,9 +51,9 @@ export function deliverOutbox(
     }
     clearTimeout(retryTimer);
     isSending = true;
-    const isSettled = await settle(item).finally(() => {
-      isSending = false;
-    });
+    // A disk too full to note a refusal must not stop the queue.
+    const isSettled = await settle(item).catch(() => true);
+    isSending = false;
     if (isSettled) {
       failures = 0;
       await sendNext();

@@ -1,0 +1,68 @@
+import {
+  doc,
+  type DocumentReference,
+  runTransaction,
+  serverTimestamp,
+  type Transaction,
+} from 'firebase/firestore';
+import { AppError } from '../domain/errors/AppError';
+import type { FeedChange } from '../domain/feed/changes';
+import { rethrowAsAppError } from './errors';
+import { postSource } from './feed';
+import type { Firebase } from './firebase';
+
+function newText(authorId: string, text: string): object {
+  return { authorId, text, createdAt: serverTimestamp(), editedAt: null };
+}
+
+function newMessage(authorId: string, text: string, attachmentId: string | null): object {
+  return {
+    ...newText(authorId, text),
+    kind: 'message',
+    attachmentId,
+    commentCount: 0,
+    reactions: {},
+    lastAt: serverTimestamp(),
+    lastBy: authorId,
+    firmId: null,
+  };
+}
+
+async function write(
+  tx: Transaction,
+  post: DocumentReference,
+  authorId: string,
+  change: FeedChange,
+): Promise<unknown> {
+  const target = change.commentId ? doc(post, 'comments', change.commentId) : post;
+  const exists = (await tx.get(target)).exists();
+  if (change.type === 'post') {
+    return exists || tx.set(target, newMessage(authorId, change.text, change.attachmentId));
+  }
+  if (change.type === 'remove') {
+    return exists && tx.delete(target);
+  }
+  if (change.type === 'react') {
+    const { kind } = change;
+    const reaction = doc(post, 'reactions', authorId);
+    return exists && (kind ? tx.set(reaction, { authorId, kind }) : tx.delete(reaction));
+  }
+  if (change.type === 'edit' && exists) {
+    return tx.update(target, { text: change.text, editedAt: serverTimestamp() });
+  }
+  if (change.type === 'comment' && (await tx.get(post)).exists()) {
+    return exists || tx.set(target, newText(authorId, change.text));
+  }
+  throw new AppError('feed.deleted');
+}
+
+/** It looks before it writes, so a repeat after a lost reply finds its work done. */
+export async function writeFeedChange(
+  { db }: Firebase,
+  companyId: string,
+  userId: string,
+  change: FeedChange,
+): Promise<void> {
+  const post = doc(db, postSource(companyId, change.postId).path);
+  await runTransaction(db, tx => write(tx, post, userId, change)).catch(rethrowAsAppError);
+}

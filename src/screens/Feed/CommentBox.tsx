@@ -1,0 +1,53 @@
+import { type ReactElement, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { IconButton, Row, Text } from '../../components';
+import { BareInput } from '../../components/forms/BareInput';
+import { FieldOutline } from '../../components/forms/FieldOutline';
+import { newId } from '../../domain/identifiers/ids';
+import { Suggestions } from './Suggestions';
+import type { Draft } from './useDraft';
+import { useQueueChange } from './useFeedChanges';
+
+export function CommentBox({ postId, draft }: { postId: string; draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const queue = useQueueChange();
+  const [focused, setFocused] = useState(false);
+  const { typed, text, error, setTyped } = draft;
+  const send = (): Promise<void> =>
+    queue({ type: 'comment', postId, commentId: newId(), text }, () => setTyped(''));
+  return (
+    <>
+      <Suggestions draft={draft} />
+      <Row weights={[1, 0]} align="end">
+        <FieldOutline corners="md" focused={focused} invalid={!!error}>
+          <BareInput
+            multiline
+            aria-label={t('feed.comment')}
+            placeholder={t('feed.writeComment')}
+            value={typed}
+            onChangeText={setTyped}
+            onFocus={() => setFocused(true)}
+            onBlur={() => setFocused(false)}
+            style={styles.input}
+          />
+        </FieldOutline>
+        <IconButton
+          icon="send"
+          label={t('common.send')}
+          disabled={!text || !!error}
+          onPress={send}
+        />
+      </Row>
+      {!!error && (
+        <Text variant="caption" tone="negative">
+          {error}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { maxHeight: 120 },
+});

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Icon, IconTile, Row, Text } from '../../components';
+import type { Post } from '../../domain/feed/post';
+import type { People } from '../../hooks/usePeople';
+import { useGist } from './useGist';
+
+interface NewCommentProps {
+  post: Post;
+  people: People;
+  onPress(): void;
+}
+
+/** Leads to an unread comment, whose post may lie far down the feed. */
+export function NewComment({ post, people, onPress }: NewCommentProps): ReactElement {
+  const { t } = useTranslation();
+  const { detail } = useGist(post, people.nameOf);
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md">
+        <IconTile icon="comment-text-outline" />
+        <Column flex={1} gap="none">
+          <Text variant="label" tone="primary">
+            {t('feed.newComment', { name: people.nameOf(post.lastBy) })}
+          </Text>
+          <Text variant="caption" muted numberOfLines={1}>
+            {detail}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" />
+      </Row>
+    </Card>
+  );
+}
