@@ -1,3 +1,70 @@
-import type { Demo } from './cast';
+import { db } from '../../functions/src/core/firestore';
+import { feedMarksOf } from '../../functions/src/feed/records';
+import {
+  everyoneIn,
+  notificationsOf,
+  notifyOfReceipt,
+} from '../../functions/src/notifications/notify';
+import { sendReminders } from '../../functions/src/notifications/reminders';
+import { receiptsOf } from '../../functions/src/receipts/records';
+import { dayInBucharest } from '../../src/domain/dates/bucharest';
+import type { Instant } from '../../src/domain/dates/days';
+import { commentAs, mention, postAs, reactAs } from '../posts';
+import type { Client, Demo, Trade } from './cast';
+import { type Conversation, CONVERSATIONS } from './conversations';
 
-export async function addFeed(_demo: Demo): Promise<void> {}
+const HOUR = 3_600_000;
+const BETWEEN_TURNS = 17 * 60_000;
+
+/** Now, or the end of the last working day, so that nobody in the demo writes at night. */
+function lastOfficeHour(now: Instant): Instant {
+  const evening = Date.parse(`${dayInBucharest(now)}T14:48:00Z`);
+  return now < evening - 6 * HOUR ? evening - 24 * HOUR : Math.min(now, evening);
+}
+
+async function talk(client: Client, conversation: Conversation, latest: Instant): Promise<void> {
+  const { hoursAgo, startedBy, turns, reaction } = conversation;
+  const pair =
+    startedBy === 'owner' ? [client.owner, client.accountant] : [client.accountant, client.owner];
+  const [message, ...comments] = turns.map((text, turn) => ({
+    author: pair[turn % 2].at(latest - hoursAgo * HOUR - (turns.length - turn) * BETWEEN_TURNS),
+    text: text.replace('@other', mention(pair[1 - (turn % 2)])),
+  }));
+  const postId = await postAs(message.author, message.text);
+  for (const { author, text } of comments) {
+    await commentAs(author, postId, text);
+  }
+  if (reaction) {
+    await reactAs(pair[1], postId, reaction);
+  }
+}
+
+async function tellOfLastReceipt(companyId: string): Promise<void> {
+  const { docs } = await receiptsOf(companyId).orderBy('bookedAt', 'desc').limit(1).get();
+  const receipt = docs[0]?.data();
+  if (receipt?.kind === 'payment' && receipt.bookedAt !== null) {
+    await notifyOfReceipt(companyId, receipt, receipt.bookedAt);
+  }
+}
+
+/** Everyone has read what came up to that moment. */
+async function catchUp(companyId: string, readThrough: Instant): Promise<void> {
+  const batch = db.batch();
+  for (const { id } of await everyoneIn(companyId)) {
+    const old = await notificationsOf(id).where('createdAt', '<=', readThrough).get();
+    old.docs.forEach(({ ref }) => batch.update(ref, { read: true }));
+    batch.set(feedMarksOf(id).doc(companyId), { readThrough });
+  }
+  await batch.commit();
+}
+
+export async function addFeed(demo: Demo): Promise<void> {
+  const latest = lastOfficeHour(Date.now());
+  for (const trade of Object.keys(CONVERSATIONS) as Trade[]) {
+    const { companyId } = demo[trade].owner;
+    await Promise.all(CONVERSATIONS[trade].map(each => talk(demo[trade], each, latest)));
+    await tellOfLastReceipt(companyId);
+    await catchUp(companyId, latest - 12 * HOUR);
+  }
+  await sendReminders(Date.now());
+}

@@ -9,7 +9,10 @@ import type {
 import { collection, companyCollection } from '../core/firestore';
 
 /** Phones write these with the server's clock, so their times are timestamps. */
-type Stamped<T> = Omit<T, 'createdAt' | 'editedAt' | 'lastAt'> & { createdAt: Timestamp };
+type Stamped<T> = Omit<T, 'createdAt' | 'editedAt' | 'lastAt'> & {
+  createdAt: Timestamp;
+  editedAt?: Timestamp | null;
+};
 
 export type StoredPost = (Stamped<MessagePost> | Stamped<EventPost>) & {
   lastAt: Timestamp;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, Card, Column, IconButton, Row, Touchable } from '../../components';
+import { Badge, Button, Card, Chip, Column, IconButton, Row, Touchable } from '../../components';
 import type { MaybePending } from '../../domain/feed/changes';
 import type { Post } from '../../domain/feed/post';
 import type { People } from '../../hooks/usePeople';
@@ -38,7 +38,15 @@ export function PostCard({ post, people, isNew, onMenu, onComments }: PostCardPr
             isNew={isNew}
             onMenu={() => onMenu({ postId: post.id, commentId: null, text: post.text })}
           />
-          {!!post.attachmentId && <Attachment id={post.attachmentId} />}
+          {/* A row of the feed only points at its file, which would take a listener to show. */}
+          {!!post.attachmentId &&
+            (onComments ? (
+              <Row>
+                <Chip icon="paperclip" label={t('feed.attachment')} onPress={onComments} />
+              </Row>
+            ) : (
+              <Attachment id={post.attachmentId} />
+            ))}
         </Column>
       ) : (
         <Row gap="none">
