@@ -1,2 +1,2 @@
 export type CustomersError =
-  'alreadyAdded' | 'alreadyArchived' | 'hasInvoices' | 'vatPayerNeedsCode';
+  'alreadyAdded' | 'alreadyArchived' | 'hasInvoices' | 'nothingUnpaid' | 'vatPayerNeedsCode';

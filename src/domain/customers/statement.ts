@@ -10,10 +10,7 @@ export interface StatementLine extends Pick<Posting, 'id' | 'kind' | 'date' | 's
   createdAt: Instant;
 }
 
-export function statementLineOf(
-  posting: Posting & { customerId?: string },
-  createdAt: Instant,
-): StatementLine | null {
+export function statementLineOf(posting: Posting, createdAt: Instant): StatementLine | null {
   const { id, kind, date, source, label, customerId, isReversal = false } = posting;
   if (!customerId) {
     return null;

@@ -45,11 +45,10 @@ export const customers: Translation<typeof romanian> = {
     intro: 'Our records show that on {{date}} {{customer}} has yet to pay:',
     due: 'invoice {{number}} of {{date}}: {{amount}}, due on {{dueDate}}',
     overdue: 'invoice {{number}} of {{date}}: {{amount}}, overdue (due on {{dueDate}})',
-    others: 'other invoices: {{amount}}',
+    others: 'There are also older invoices, which did not fit in this message.',
     total: 'Total to pay: {{amount}}',
     payInto: 'You can pay into:',
     closing: 'If you have paid in the meantime, please ignore this message. Thank you!',
-    nothingOpen: 'This customer has no unpaid invoices.',
   },
   audit: {
     create: 'Added the customer',
@@ -64,5 +63,6 @@ export const customersErrors: Record<CustomersError, string> = {
   alreadyAdded: 'You already have a customer with this fiscal code: {{name}}.',
   alreadyArchived: '{{name}} has this fiscal code. Look among your archived customers.',
   hasInvoices: 'A customer with invoices cannot be deleted. You can archive them.',
+  nothingUnpaid: 'This customer has no unpaid invoices.',
   vatPayerNeedsCode: 'A VAT payer needs a fiscal code.',
 };

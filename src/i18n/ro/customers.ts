@@ -43,11 +43,10 @@ export const customers = {
     intro: 'În evidența noastră, la {{date}}, {{customer}} are de achitat:',
     due: 'factura {{number}} din {{date}}: {{amount}}, scadentă la {{dueDate}}',
     overdue: 'factura {{number}} din {{date}}: {{amount}}, restantă (scadența: {{dueDate}})',
-    others: 'alte facturi: {{amount}}',
+    others: 'La acestea se adaugă facturi mai vechi, care nu au încăput în mesaj.',
     total: 'Total de plată: {{amount}}',
     payInto: 'Plata se poate face în contul:',
     closing: 'Dacă ați plătit între timp, vă rugăm să ignorați acest mesaj. Vă mulțumim!',
-    nothingOpen: 'Clientul nu are facturi neîncasate.',
   },
   audit: {
     create: 'A adăugat clientul',
@@ -62,5 +61,6 @@ export const customersErrors: Record<CustomersError, string> = {
   alreadyAdded: 'Ai deja un client cu acest cod fiscal: {{name}}.',
   alreadyArchived: '{{name}} are acest cod fiscal. Îl găsești printre clienții arhivați.',
   hasInvoices: 'Un client cu facturi nu poate fi șters. Îl poți arhiva.',
+  nothingUnpaid: 'Clientul nu are facturi neîncasate.',
   vatPayerNeedsCode: 'Un plătitor de TVA trebuie să aibă cod fiscal.',
 };

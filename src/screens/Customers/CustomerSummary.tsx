@@ -4,6 +4,7 @@ import { Amount, Card, Column, DetailRow, Notice, Section, Text } from '../../co
 import type { Customer } from '../../domain/customers/customer';
 import { formatIban } from '../../domain/identifiers/iban';
 import { formatAddress, isCompleteAddress } from '../../domain/parties/address';
+import { ReminderButton } from './ReminderButton';
 
 interface CustomerSummaryProps {
   customer: Customer;
@@ -26,6 +27,7 @@ export function CustomerSummary({ customer, onEdit }: CustomerSummaryProps): Rea
           </Text>
           <Amount size="large" value={Math.abs(balance)} />
         </Column>
+        {balance > 0 && <ReminderButton customer={customer} />}
       </Card>
       <Card>
         {regNumber !== '' && <DetailRow label={t('companies.regNumber')} value={regNumber} />}
