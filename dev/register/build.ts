@@ -29,10 +29,12 @@ async function writeSet(files: OfficialFiles, folder: string): Promise<BuildRepo
   const shards = Math.ceil(statSync(files.firms).size / BYTES_A_SHARD);
   const writer = shardWriter(folder, shards);
 
-  function add(listing: Listing | null): void {
-    if (listing && isValidFiscalCode(listing.fiscalCode)) {
-      writer.add(listing);
+  function add(listing: Listing | null): boolean {
+    if (!listing?.name || !isValidFiscalCode(listing.fiscalCode)) {
+      return false;
     }
+    writer.add(listing);
+    return true;
   }
 
   const statuses = await readStatuses(files.statuses);

@@ -26,10 +26,10 @@ function filesFromArguments(): OfficialFiles {
 
 async function main(): Promise<void> {
   const { tallies, companies } = await buildRegister(filesFromArguments(), FULL_SET);
-  for (const { path, rows, broken } of tallies) {
-    console.log(`${path}: ${rows} rows read, ${broken} left out for a wrong number of values`);
+  for (const { path, used, unused, broken } of tallies) {
+    console.log(`${path}: ${used} rows used, ${unused} not used, ${broken} broken`);
   }
-  console.log(`${companies} companies with a valid fiscal code written to ${FULL_SET}`);
+  console.log(`${companies} companies written to ${FULL_SET}`);
 }
 
 main().catch(error => {

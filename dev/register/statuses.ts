@@ -36,6 +36,7 @@ export async function readStatuses(path: string): Promise<Statuses> {
     if (rank >= 0 && rank < rankOf(row.COD_INMATRICULARE)) {
       ranks.set(row.COD_INMATRICULARE.toUpperCase(), rank);
     }
+    return rank >= 0;
   });
   return { tally, standingOf: regNumber => STANDINGS.at(rankOf(regNumber))?.[1] ?? UNKNOWN };
 }

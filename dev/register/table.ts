@@ -12,10 +12,12 @@ export interface TextFile {
   encoding?: string;
 }
 
-/** How many of a file's rows were read, and how many had too few or too many values to be. */
+/** What became of a file's rows. */
 export interface Tally {
   path: string;
-  rows: number;
+  used: number;
+  unused: number;
+  /** With too few or too many values. */
   broken: number;
 }
 
@@ -60,13 +62,13 @@ function tidied(line: string): string {
     .replace(/\s{2,}|\u00a0/g, ' ');
 }
 
-/** Streams a file of any size, and finds its columns by name. */
+/** Streams a file of any size, and finds its columns by name. `take` says if it used the row. */
 export async function readTable<Column extends string>(
   file: TextFile,
   columns: readonly Column[],
-  onRow: (row: Record<Column, string>) => void,
+  take: (row: Record<Column, string>) => boolean,
 ): Promise<Tally> {
-  const tally = { path: file.path, rows: 0, broken: 0 };
+  const tally = { path: file.path, used: 0, unused: 0, broken: 0 };
   let readRow: ReturnType<typeof rowReader<Column>> = null;
   let linesAboveHeader = 0;
 
@@ -82,15 +84,19 @@ export async function readTable<Column extends string>(
       continue;
     }
     const row = readRow(tidied(line));
-    tally[row ? 'rows' : 'broken']++;
     if (row) {
-      onRow(row);
+      tally[take(row) ? 'used' : 'unused']++;
+    } else {
+      tally.broken++;
     }
   }
 
-  if (tally.rows === 0) {
-    const wanted = `${columns.join(', ')}, separated by ${SEPARATORS.join(' or ')}`;
-    throw new Error(`${file.path}: found no rows under a header with the columns ${wanted}`);
+  if (!readRow) {
+    const wanted = `${columns.join(', ')}, unquoted and separated by ${SEPARATORS.join(' or ')}`;
+    throw new Error(`${file.path}: no header has the columns ${wanted}`);
+  }
+  if (tally.used === 0) {
+    throw new Error(`${file.path}: no whole row has a valid code. Use the file as published.`);
   }
   return tally;
 }

@@ -5,6 +5,7 @@ import type { BalancedLine } from '../../domain/customers/statement';
 import { formatDay } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { dotted } from '../../domain/text/dotted';
+import { describePosting } from '../../i18n/describePosting';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 
 export function StatementRow({ line }: { line: BalancedLine }): ReactElement {
@@ -14,7 +15,7 @@ export function StatementRow({ line }: { line: BalancedLine }): ReactElement {
   const [invoiceNumber] = line.label.split(' · ');
   return (
     <ListCard
-      title={dotted(t(`reports.kinds.${line.kind}`), line.isReversal && t('reports.reversal'))}
+      title={dotted(describePosting(t, line.kind), line.isReversal && t('reports.reversal'))}
       subtitle={dotted(invoiceNumber, formatDay(line.date))}
       trailing={
         <Column gap="xs" align="end">

@@ -5,13 +5,15 @@ const LATE = {
   fullNumber: 'GOR 0001',
   issueDate: '2027-01-04',
   dueDate: '2027-01-19',
-  balance: 13_800, isOpen: true,
+  balance: 13_800,
+  isOpen: true,
 };
 const DUE_TODAY = {
   fullNumber: 'GOR 0002',
   issueDate: '2027-01-05',
   dueDate: '2027-01-20',
-  balance: 100_000, isOpen: true,
+  balance: 100_000,
+  isOpen: true,
 };
 
 function reminderOf(invoices) {

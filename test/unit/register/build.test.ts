@@ -112,7 +112,7 @@ test.each([
   [[1049, 1084, 1052], 'inactive', 'struckOff'],
   [[2069], null, null],
 ])('the codes %j mean status %s with remark %s', async (codes, expected, remark) => {
-  const statuses = table(...codes.map(code => status(code)));
+  const statuses = table(status(1048, 'J01/1/2001'), ...codes.map(code => status(code)));
   expect(await entryBuiltFrom({ statuses })).toMatchObject({ status: expected, remark });
 });
 
@@ -163,12 +163,19 @@ test('rows with no code are left out, and broken ones are counted', async () => 
   const firms = `${table(FIRM, { ...FIRM, CUI: '0' }, { ...FIRM, CUI: '' })}\nRUPT SRL^19`;
   const { companies, tallies } = await build({ firms });
   expect(companies).toBe(1);
-  expect(tallies[1]).toMatchObject({ rows: 3, broken: 1 });
+  expect(tallies[1]).toMatchObject({ used: 1, unused: 2, broken: 1 });
 });
 
-test('a file with other columns is refused, and the earlier set stays', async () => {
+test.each([
+  ['other columns', table(TAXPAYER), /firms\.csv.*DENUMIRE, CUI/],
+  [
+    'codes that a spreadsheet rewrote',
+    table({ ...FIRM, CUI: '8.1E+07' }),
+    /firms\.csv.*valid code/,
+  ],
+])('a file with %s is refused, and the earlier set stays', async (_, firms, reason) => {
   await build();
-  await expect(build({ firms: table(TAXPAYER) })).rejects.toThrow(/firms\.csv.*DENUMIRE, CUI/);
+  await expect(build({ firms })).rejects.toThrow(reason);
   expect((await lookUp()).entry.fiscalCode).toBe(CODE);
 });
 
