@@ -71,11 +71,11 @@ export function given(records) {
 }
 
 /** Firestore as that member of the cast sees it. */
-export function as(who) {
+export function as(who, claims = {}) {
   const context =
     who === 'signedOut'
       ? environment.unauthenticatedContext()
-      : environment.authenticatedContext(who);
+      : environment.authenticatedContext(who, claims);
   return context.firestore();
 }
 
