@@ -8,7 +8,7 @@ import type { Company } from './company';
 import { companySettingsSchema, seriesSettingsSchema } from './settings';
 
 /** Reads the typed digits, then applies the number's own rule. */
-function typedWhole(rule: z.ZodType<number, number>): z.ZodType<number, string> {
+export function typedWhole(rule: z.ZodType<number, number>): z.ZodType<number, string> {
   return requiredText(15)
     .regex(/^\d+$/, message('companies.notWhole'))
     .transform(Number)

@@ -147,7 +147,7 @@ test.each([
   ['is left out when it is a private person', { TIP_CONTRIB: 'PF' }, null],
 ])('a taxpayer that the trade register lacks %s', async (_, facts, expected) => {
   const COD_FISCAL = inventedFiscalCode(501);
-  const taxpayers = table({ ...TAXPAYER, COD_FISCAL, ...facts });
+  const taxpayers = table(TAXPAYER, { ...TAXPAYER, COD_FISCAL, ...facts });
   expect(await entryBuiltFrom({ taxpayers }, COD_FISCAL)).toEqual(expected);
 });
 
