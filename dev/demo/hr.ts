@@ -1,3 +1,86 @@
-import type { Demo } from './cast';
+import { composeIBAN } from 'ibantools';
+import { refreshStatuses } from '../../functions/src/hr/refreshStatuses';
+import { addDays, type Day } from '../../src/domain/dates/days';
+import { addMonths, firstDayOf, lastDayOf, monthOf } from '../../src/domain/dates/months';
+import { addWorkingDays } from '../../src/domain/dates/workingDays';
+import { type EmployeeDetails, USUAL_TERMS } from '../../src/domain/hr/schemas';
+import type { Actor } from '../actors';
+import type { Demo, Trade } from './cast';
+import { inventedCnp } from './inventedCnp';
+import { type DemoDate, type DemoEmployee, STAFF } from './staff';
 
-export async function addHr(_demo: Demo): Promise<void> {}
+const HOMES: Record<Trade, { town: string; idSeries: string }> = {
+  workshop: { town: 'Brașov', idSeries: 'BV' },
+  shop: { town: 'Sibiu', idSeries: 'SB' },
+  studio: { town: 'București', idSeries: 'RK' },
+};
+
+/** The first working day on or after that date. */
+function dayOf([monthsAgo, dayOfMonth]: DemoDate, today: Day): Day {
+  const date = addDays(firstDayOf(addMonths(monthOf(today), -monthsAgo)), dayOfMonth - 1);
+  return addWorkingDays(addDays(date, -1), 1);
+}
+
+function inventedDetails(person: DemoEmployee, trade: Trade, today: Day): EmployeeDetails {
+  const serial = STAFF[trade].indexOf(person) + 1;
+  const { town, idSeries } = HOMES[trade];
+  return {
+    name: person.name,
+    nationalId: inventedCnp(...person.born),
+    idCard: `${idSeries} ${String(serial * 111).padStart(6, '0')}`,
+    address: `Str. Teilor nr. ${serial * 7}, ${town}`,
+    iban: composeIBAN({ countryCode: 'RO', bban: `DEMO${String(serial).padStart(16, '0')}` }),
+    jobTitle: person.jobTitle,
+    contractNumber: String(serial),
+    hireDate: dayOf(person.hired, today),
+    lastDay: person.left ? dayOf(person.left, today) : null,
+    carriedVacationDays: 0,
+  };
+}
+
+async function hire(user: Actor, person: DemoEmployee, trade: Trade, today: Day): Promise<void> {
+  const details = inventedDetails(person, trade, today);
+  const terms = { ...USUAL_TERMS, ...person.terms };
+  const { id: employeeId } = await user.call('hr', 'addEmployee', { details, terms, leave: null });
+  const unchanged = { employeeId, details: null, terms: null, leave: null };
+
+  if (person.raise) {
+    const { monthsAgo, grossSalary } = person.raise;
+    const from = firstDayOf(addMonths(monthOf(today), -monthsAgo));
+    await user
+      .on(from)
+      .call('hr', 'editEmployee', { ...unchanged, terms: { ...terms, grossSalary, from } });
+  }
+  for (const [status, start, workingDays] of person.leaves ?? []) {
+    const from = dayOf(start, today);
+    const after = { status, from, to: addWorkingDays(from, workingDays - 1) };
+    await user.call('hr', 'editEmployee', { ...unchanged, leave: { before: null, after } });
+  }
+  if (person.absent) {
+    const day = dayOf(person.absent, today);
+    const mark = { employeeId, from: day, to: day, code: 'A' as const };
+    await user.on(day).call('hr', 'markDays', { month: monthOf(day), marks: [mark] });
+  }
+}
+
+async function addStaff(demo: Demo, trade: Trade): Promise<void> {
+  const { owner, accountant } = demo[trade];
+  for (const person of STAFF[trade]) {
+    await hire(accountant.on(demo.firstDay), person, trade, demo.today);
+  }
+  for (
+    let month = monthOf(demo.firstDay);
+    month < monthOf(demo.today);
+    month = addMonths(month, 1)
+  ) {
+    const atMonthEnd = owner.on(lastDayOf(month));
+    await atMonthEnd.call('hr', 'fillMonth', { month });
+    await atMonthEnd.call('hr', 'closeMonth', { month });
+  }
+}
+
+/** Every past month is closed. The current one is open, and waits to be filled in. */
+export async function addHr(demo: Demo): Promise<void> {
+  await Promise.all([addStaff(demo, 'workshop'), addStaff(demo, 'shop'), addStaff(demo, 'studio')]);
+  await refreshStatuses(Date.now());
+}

@@ -1,6 +1,6 @@
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Month } from '../../../src/domain/dates/months';
-import { type Attendance, attendanceOf } from '../../../src/domain/hr/attendance';
+import { type Attendance, attendanceOf, isOnTheRoll } from '../../../src/domain/hr/attendance';
 import {
   type Employee,
   type EmployeeWithFile,
@@ -66,7 +66,6 @@ export async function withFiles(
   return employees.map((employee, index) => ({ employee, file: found(files[index]) }));
 }
 
-/** Someone entered after a month was closed has no sheet in it, and is left out. */
 export async function withAttendance(
   companyId: string,
   month: Month,
@@ -79,7 +78,9 @@ export async function withAttendance(
   ]);
   return staff.flatMap(({ employee, file }, index) => {
     const sheet = sheets[index].data();
-    return isClosed && !sheet ? [] : { ...attendanceOf(employee, month, sheet?.cells), file };
+    return isOnTheRoll(isClosed, sheet)
+      ? { ...attendanceOf(employee, month, sheet?.cells), file }
+      : [];
   });
 }
 

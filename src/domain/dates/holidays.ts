@@ -1,5 +1,6 @@
 import { addDays, type Day } from './days';
 import { type Month, monthOf } from './months';
+import { yearOf } from './years';
 
 // Labour Code art. 139, right for 2018 and later. No holiday moves off a weekend.
 const FIXED_DATES = [
@@ -27,7 +28,7 @@ function orthodoxEaster(year: number): Day {
 }
 
 export function holidaysOf(month: Month): Day[] {
-  const year = Number(month.slice(0, 4));
+  const year = yearOf(month);
   const easter = orthodoxEaster(year);
   const fixed = year >= 2024 ? FIXED_DATES_SINCE_2024 : FIXED_DATES;
   return [

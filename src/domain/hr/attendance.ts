@@ -123,3 +123,8 @@ export function filled(attendance: Attendance): Attendance {
   const worked: Cells = Object.fromEntries(contractDaysOf(employee, month).map(day => [day, 'W']));
   return { employee, month, cells: { ...worked, ...cells } };
 }
+
+/** Closing gives everyone a sheet. Someone entered later has none, and is no part of that month. */
+export function isOnTheRoll(isClosed: boolean, sheet: AttendanceSheet | undefined): boolean {
+  return !isClosed || sheet !== undefined;
+}

@@ -4,8 +4,9 @@ import { monthOf } from '../dates/months';
 import { daySchema, monthSchema } from '../dates/schemas';
 import { message } from '../errors/validation';
 import { idSchema } from '../identifiers/schemas';
+import { PERIOD_KINDS } from '../reports/periods';
 import { EMPLOYED_STATUSES } from './employee';
-import { type HrReport, MOST_REPORT_MONTHS } from './report';
+import type { HrReport } from './report';
 import { employeeEditSchema, markSchema, newEmployeeSchema } from './schemas';
 import type { Timesheet } from './timesheet';
 
@@ -57,8 +58,9 @@ export const hrCalls = {
   report: {
     access: 'member',
     input: companyQuery.extend({
-      lastMonth: monthSchema,
-      monthCount: z.int().min(1).max(MOST_REPORT_MONTHS),
+      kind: z.enum(PERIOD_KINDS),
+      /** Any month of the period. */
+      month: monthSchema,
       status: z.enum(EMPLOYED_STATUSES).nullable(),
     }),
     output: z.custom<HrReport>(),

@@ -1,4 +1,4 @@
-import { addDays, type Day } from '../dates/days';
+import type { Day } from '../dates/days';
 import { addWorkingDays } from '../dates/workingDays';
 import type { Leave, Span } from './employee';
 
@@ -43,9 +43,4 @@ export function withLeave(leaves: readonly Leave[], added: Leave): Leave[] {
     later.shift();
   }
   return [...earlier, joined, ...later];
-}
-
-/** What remains of a leave when its holder is back at work on that day. */
-export function cutShort(leave: Leave, backOn: Day): Leave | null {
-  return leave.from < backOn ? { ...leave, to: addDays(backOn, -1) } : null;
 }

@@ -1,4 +1,5 @@
 import type { Day } from '../dates/days';
+import { yearOf } from '../dates/years';
 import { AppError } from '../errors/AppError';
 import { fold } from '../text/fold';
 import { searchKeysOf } from '../text/searchKeys';
@@ -74,7 +75,7 @@ export function newEmployeeRecords(
       details,
       terms: [{ ...terms, from: details.hireDate }],
       leaves: changedLeaves([], { before: null, after: leave }, details),
-      firstYear: Number(today.slice(0, 4)),
+      firstYear: yearOf(today),
     },
     today,
   );

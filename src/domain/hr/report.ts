@@ -1,7 +1,8 @@
 import type { Day } from '../dates/days';
-import { lastDayOf, type Month } from '../dates/months';
+import { addMonths, firstDayOf, type Month, monthOf } from '../dates/months';
 import { workingDaysOf } from '../dates/workingDays';
 import { type Bani, shareOf, sumOf } from '../money/bani';
+import type { Period } from '../reports/periods';
 import {
   contractDaysOf,
   type EmployedStatus,
@@ -13,10 +14,7 @@ import {
 import { statusOn } from './status';
 import { termsOn } from './terms';
 
-export const MOST_REPORT_MONTHS = 12;
-
-/** Medical and childcare leave bring an allowance, which is not salary. */
-const SALARIED: EmployeeStatus[] = ['active', 'vacation'];
+const CHARTED_MONTHS = 12;
 
 export interface MonthFigures {
   month: Month;
@@ -27,17 +25,25 @@ export interface MonthFigures {
 }
 
 export interface HrReport {
+  period: Period;
   /** When set, the months count only the days spent in this status, and those who spent them. */
   status: EmployedStatus | null;
+  /** The twelve that lead up to `asOf`. */
   months: MonthFigures[];
-  /** The day that `breakdown` describes. */
+  /** The period's last day, or today while it runs. */
   asOf: Day;
+  /** The period's employees, by their status on `asOf`. */
   breakdown: Record<EmployeeStatus, number>;
+}
+
+/** Medical and childcare leave bring an allowance, which is not salary. */
+export function isSalaried(status: EmployeeStatus): boolean {
+  return status === 'active' || status === 'vacation';
 }
 
 /** Each working day costs its share of the salary in force on that day. */
 function salaryCostOf({ employee, file }: EmployeeWithFile, month: Month, days: Day[]): Bani {
-  const salaried = days.filter(day => SALARIED.includes(statusOn(employee, day)));
+  const salaried = days.filter(day => isSalaried(statusOn(employee, day)));
   const salaries = sumOf(salaried, day => termsOn(file.terms, day).grossSalary);
   return shareOf(salaries, 1, workingDaysOf(month).length);
 }
@@ -67,12 +73,17 @@ function addToMonth(
   };
 }
 
-export function emptyReport(months: Month[], status: EmployedStatus | null, today: Day): HrReport {
-  const end = lastDayOf(months[months.length - 1]);
+export function emptyReport(period: Period, status: EmployedStatus | null, today: Day): HrReport {
+  const { from, to } = spanOfMonths(period.first, period.last);
+  const asOf = from <= today && today < to ? today : to;
+  const months = Array.from({ length: CHARTED_MONTHS }, (_, index) =>
+    addMonths(monthOf(asOf), index + 1 - CHARTED_MONTHS),
+  );
   return {
+    period,
     status,
     months: months.map(month => ({ month, salaryCost: 0, headcount: 0, days: 0 })),
-    asOf: end < today ? end : today,
+    asOf,
     breakdown: { active: 0, vacation: 0, medical_leave: 0, childcare_leave: 0, terminated: 0 },
   };
 }
@@ -80,11 +91,26 @@ export function emptyReport(months: Month[], status: EmployedStatus | null, toda
 /** Counts more people in, so that a large company can be added up a page at a time. */
 export function addToReport(report: HrReport, staff: EmployeeWithFile[]): HrReport {
   const breakdown = { ...report.breakdown };
+  const soFar = { from: firstDayOf(report.period.first), to: report.asOf };
   for (const { employee } of staff) {
-    if (employee.hireDate <= report.asOf) {
+    if (isEmployedDuring(employee, soFar)) {
       breakdown[statusOn(employee, report.asOf)]++;
     }
   }
   const months = report.months.map(figures => addToMonth(figures, staff, report.status));
   return { ...report, months, breakdown };
+}
+
+export function periodMonthsOf({ period, months }: HrReport): MonthFigures[] {
+  return months.filter(({ month }) => month >= period.first);
+}
+
+/** The cost and the days of the whole period, and the headcount of its last month. */
+export function periodFiguresOf(report: HrReport): MonthFigures {
+  const own = periodMonthsOf(report);
+  return {
+    ...own[own.length - 1],
+    salaryCost: sumOf(own, ({ salaryCost }) => salaryCost),
+    days: sumOf(own, ({ days }) => days),
+  };
 }

@@ -25,7 +25,7 @@ const endsAfterStart = z.refine<Span>(({ from, to }) => from <= to, {
   error: message('hr.endsBeforeStart'),
 });
 
-export const leavesAfterHire = z.refine<ContractDates>(
+const leavesAfterHire = z.refine<ContractDates>(
   ({ hireDate, lastDay }) => lastDay === null || hireDate <= lastDay,
   { path: ['lastDay'], error: message('hr.beforeHire') },
 );

@@ -1,12 +1,28 @@
 import type { Day } from '../dates/days';
 import type { Month } from '../dates/months';
-import { type Attendance, type Cells, GRID_PAGE_SIZE } from './attendance';
+import { type Attendance, type AttendanceCode, type Cells, GRID_PAGE_SIZE } from './attendance';
 import type { PersonnelFile, Terms } from './employee';
 import { termsOn } from './terms';
 
 /** A phone prints a large company's month in parts, each of this many pages of the grid. */
 export const GRID_PAGES_PER_TIMESHEET = 10;
 export const TIMESHEET_SIZE = GRID_PAGES_PER_TIMESHEET * GRID_PAGE_SIZE;
+
+/** The printed sheet is in Romanian whatever the app's language, since inspectors read it. */
+export const ROMANIAN_CODES: Record<AttendanceCode, string> = {
+  W: 'P',
+  V: 'CO',
+  ML: 'CM',
+  CL: 'CIC',
+  A: 'A',
+};
+export const ROMANIAN_MEANINGS: Record<AttendanceCode, string> = {
+  W: 'prezent',
+  V: 'concediu de odihnă',
+  ML: 'concediu medical',
+  CL: 'îngrijire copil',
+  A: 'absent',
+};
 
 export type Shift = Pick<Terms, 'startTime' | 'hoursPerDay'>;
 

@@ -1,4 +1,5 @@
 import type { Day } from '../dates/days';
+import { yearOf } from '../dates/years';
 import { workingDaysBetween } from '../dates/workingDays';
 import { sumOf } from '../money/bani';
 import { type EmployeeWithFile, isEmployedOn } from './employee';
@@ -38,7 +39,7 @@ function balanceOf(
 export function vacationBalance(records: EmployeeWithFile, today: Day): VacationBalance {
   const { firstYear, carriedVacationDays } = records.file;
   let balance = balanceOf(records, firstYear, carriedVacationDays, today);
-  while (balance.year < Number(today.slice(0, 4))) {
+  while (balance.year < yearOf(today)) {
     balance = balanceOf(records, balance.year + 1, balance.left, today);
   }
   return balance;

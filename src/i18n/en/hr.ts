@@ -39,7 +39,6 @@ export const hr: Translation<typeof romanian> = {
     month: 'Month',
     salaryCost: 'Salary cost',
     headcount: 'Headcount',
-    headcountIn: 'Headcount in {{month}}',
     days: 'Working days',
     breakdown: 'Employees by status',
     asOf: 'on {{date}}',

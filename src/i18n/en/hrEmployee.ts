@@ -2,8 +2,8 @@ export const fields = {
   name: 'Full name',
   nationalId: 'National ID (CNP)',
   birthDate: 'Date of birth',
-  idCard: 'Identity card',
-  idCardHint: 'Series and number, for certificates. Optional.',
+  idCard: 'ID card series and no.',
+  optional: 'Optional',
   address: 'Home address',
   iban: 'IBAN for pay',
   jobTitle: 'Job title',
@@ -27,7 +27,6 @@ export const fields = {
   minimumBaseExemptHint:
     'CAS and CASS on actual pay: pupils and students up to 26, apprentices, pensioners, people with a disability or with several contracts.',
   termsFrom: 'The change applies from',
-  termsFromHint: 'The days before this date stay as they are.',
 };
 
 export const employee = {
@@ -45,12 +44,12 @@ export const employee = {
   privateOffline: 'The CNP and pay are not kept on the phone. They show once you are back online.',
   history: 'Salary history',
   since: 'From {{date}}',
-  onHiring: 'On hiring',
   removeTerms: 'Undo the change',
   removeTermsQuestion: 'Undo the change of {{date}}?',
   removeTermsWarning: 'The salary and terms from before it stay in force.',
   vacation: 'Vacation in {{year}}',
   vacationLeft: 'Days left',
+  vacationAhead: 'Taken in advance',
   vacationEarned: 'Earned',
   vacationCarried: 'Carried',
   vacationTaken: 'Taken',

@@ -39,7 +39,6 @@ export const hr = {
     month: 'Luna',
     salaryCost: 'Cost salarial',
     headcount: 'Număr de angajați',
-    headcountIn: 'Angajați în {{month}}',
     days: 'Zile lucrătoare',
     breakdown: 'Angajați după stare',
     asOf: 'la {{date}}',

@@ -1,12 +1,8 @@
+import { ROMANIAN_CODES, ROMANIAN_MEANINGS } from '../../domain/hr/timesheet';
+
 export const attendance = {
-  codes: { W: 'P', V: 'CO', ML: 'CM', CL: 'CIC', A: 'A' },
-  meanings: {
-    W: 'prezent',
-    V: 'concediu de odihnă',
-    ML: 'concediu medical',
-    CL: 'îngrijire copil',
-    A: 'absent',
-  },
+  codes: ROMANIAN_CODES,
+  meanings: ROMANIAN_MEANINGS,
   holiday: 'sărbătoare legală',
   dayOff: 'zi liberă',
   unmarked: 'nepontat',
@@ -17,7 +13,7 @@ export const attendance = {
   worked_one: '{{worked}} din {{count}} zi lucrată',
   worked_few: '{{worked}} din {{count}} zile lucrate',
   worked_other: '{{worked}} din {{count}} de zile lucrate',
-  hint: 'Atinge o zi ca să îi schimbi codul. Ține apăsat pentru mai multe zile.',
+  hint: 'Atinge o zi ca să îi schimbi codul. Pentru mai multe zile, ține apăsat sau atinge numele.',
   page: 'Angajații {{first}}–{{last}}',
   previousPage: 'Angajații anteriori',
   nextPage: 'Angajații următori',
@@ -33,10 +29,12 @@ export const attendance = {
   reopenQuestion: 'Redeschizi pontajul pe {{month}}?',
   reopenWarning: 'Va putea fi modificat din nou, iar redeschiderea apare în flux.',
   export: 'Foaia de prezență (PDF)',
+  partial:
+    'Foaia se oprește la angajatul {{last}}. Pe următoarea o exporți de pe paginile de după el.',
   goToDate: 'Mergi la o dată',
   range: 'Pontează mai multe zile',
   rangeHint: 'Weekendurile și sărbătorile din interval rămân libere.',
-  monthTotals: 'În această lună: {{totals}}',
+  monthTotals: 'Zile în această lună',
   reminder: 'Închide pontajul',
   stillOpen: 'Luna {{month}} este încă deschisă',
 };

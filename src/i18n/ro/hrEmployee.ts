@@ -2,8 +2,8 @@ export const fields = {
   name: 'Nume și prenume',
   nationalId: 'CNP',
   birthDate: 'Data nașterii',
-  idCard: 'Act de identitate',
-  idCardHint: 'Seria și numărul, pentru adeverințe. Opțional.',
+  idCard: 'Serie și număr CI',
+  optional: 'Opțional',
   address: 'Domiciliu',
   iban: 'IBAN pentru salariu',
   jobTitle: 'Funcție',
@@ -27,7 +27,6 @@ export const fields = {
   minimumBaseExemptHint:
     'CAS și CASS la venitul realizat: elevi și studenți până la 26 de ani, ucenici, pensionari, persoane cu dizabilități sau cu mai multe contracte.',
   termsFrom: 'Modificarea se aplică de la',
-  termsFromHint: 'Zilele dinaintea acestei date rămân neschimbate.',
 };
 
 export const employee = {
@@ -45,12 +44,12 @@ export const employee = {
   privateOffline: 'CNP-ul și salariul nu se păstrează pe telefon. Le vezi când revine conexiunea.',
   history: 'Istoricul salariului',
   since: 'Din {{date}}',
-  onHiring: 'La angajare',
   removeTerms: 'Anulează modificarea',
   removeTermsQuestion: 'Anulezi modificarea din {{date}}?',
   removeTermsWarning: 'Rămân valabile salariul și condițiile dinaintea ei.',
   vacation: 'Concediu de odihnă în {{year}}',
   vacationLeft: 'Zile rămase',
+  vacationAhead: 'Luate în avans',
   vacationEarned: 'Cuvenite',
   vacationCarried: 'Reportate',
   vacationTaken: 'Efectuate',

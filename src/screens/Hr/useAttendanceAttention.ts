@@ -8,18 +8,10 @@ import { useLiveList } from '../../hooks/useLiveList';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useToday } from '../../hooks/useToday';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
-import type { IconName, Tone } from '../../theme';
-
-interface Reminder {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  subtitle: string;
-  onPress(): void;
-}
+import type { AttentionItem } from '../Reports/AttentionItem';
 
 /** The dashboard's row, for as long as last month has employees and is not closed. */
-export function useAttendanceReminder(): Reminder | null {
+export function useAttendanceAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const language = useLanguage();
   const openRecord = useOpenRecord();
@@ -29,13 +21,16 @@ export function useAttendanceReminder(): Reminder | null {
   const isOpen = record.status === 'ready' && !record.value?.closed;
   const staff = useLiveList(isOpen ? { ...monthStaffSource(id, month), pageSize: 1 } : null);
   if (staff.items.length === 0) {
-    return null;
+    return [];
   }
-  return {
-    icon: 'calendar-clock-outline',
-    tone: 'warning',
-    title: t('hr.attendance.reminder'),
-    subtitle: t('hr.attendance.stillOpen', { month: formatMonth(month, language) }),
-    onPress: () => openRecord({ type: 'attendance', id: month }),
-  };
+  return [
+    {
+      id: `attendance-${month}`,
+      icon: 'calendar-clock-outline',
+      tone: 'warning',
+      title: t('hr.attendance.reminder'),
+      subtitle: t('hr.attendance.stillOpen', { month: formatMonth(month, language) }),
+      onPress: () => openRecord({ type: 'attendance', id: month }),
+    },
+  ];
 }
