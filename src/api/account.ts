@@ -1,13 +1,16 @@
 import {
   createUserWithEmailAndPassword,
+  EmailAuthProvider,
   onAuthStateChanged,
+  reauthenticateWithCredential,
   sendPasswordResetEmail,
   signInWithEmailAndPassword,
 } from 'firebase/auth';
 import type { Profile, User } from '../domain/account/profile';
 import type { Credentials } from '../domain/account/registration';
+import { AppError } from '../domain/errors/AppError';
 import type { Language } from '../domain/text/language';
-import { rethrowAsAppError } from './errors';
+import { rethrowAsAppError, toAppError } from './errors';
 import type { Firebase } from './firebase';
 import type { RecordSource } from './sources';
 
@@ -30,6 +33,19 @@ export async function createUser(
 
 export async function signIn({ auth }: Firebase, { email, password }: Credentials): Promise<void> {
   await signInWithEmailAndPassword(auth, email, password).catch(rethrowAsAppError);
+}
+
+/** Renews the time of sign-in, which the rules check before an account can be deleted. */
+export async function confirmPassword({ auth }: Firebase, password: string): Promise<void> {
+  const user = auth.currentUser;
+  if (!user?.email) {
+    throw new AppError('common.signedOut');
+  }
+  const credential = EmailAuthProvider.credential(user.email, password);
+  await reauthenticateWithCredential(user, credential).catch(error => {
+    const refusal = toAppError(error);
+    throw refusal.code === 'account.wrongPassword' ? new AppError('account.notYourPassword') : refusal;
+  });
 }
 
 export function signOut({ auth }: Firebase): Promise<void> {

@@ -1,3 +1,9 @@
 import type { Handlers } from '../core/context';
+import { removeAccountant, setAdmin } from './accountants';
+import { bringCompany, partWays } from './engagement';
+import { inviteMember, inviteToFirm, revoke } from './invite';
+import { join, preview } from './join';
+import { nameOwner, removeMember } from './members';
+import { companyTeam, firmTeam } from './teams';
 
-export const handlers: Handlers<'firms'> = {};
+export const handlers: Handlers<'firms'> = { bringCompany, companyTeam, firmTeam, inviteMember, inviteToFirm, join, nameOwner, partWays, preview, removeAccountant, removeMember, revoke, setAdmin };

@@ -1,3 +1,9 @@
 import { callable } from '../core/callable';
+import { daily } from '../core/daily';
 
 export const firms = callable('firms');
+
+export const expireInvitations = daily('03:30', async now => {
+  const { deleteExpiredInvitations } = await import('./invitations');
+  await deleteExpiredInvitations(now);
+});

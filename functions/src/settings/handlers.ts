@@ -1,3 +1,4 @@
 import type { Handlers } from '../core/context';
+import { deletionEffects } from './deletionEffects';
 
-export const handlers: Handlers<'settings'> = {};
+export const handlers: Handlers<'settings'> = { deletionEffects };

@@ -1,2 +1,2 @@
 export type AccountError =
-  'disabled' | 'emailTaken' | 'tooManyAttempts' | 'weakPassword' | 'wrongPassword';
+  'disabled' | 'emailTaken' | 'notYourPassword' | 'tooManyAttempts' | 'weakPassword' | 'wrongPassword';

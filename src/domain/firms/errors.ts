@@ -1,1 +1,2 @@
-export type FirmsError = never;
+export type FirmsError =
+  | 'alreadyClient' | 'alreadyInside' | 'lastAdmin' | 'malformedCode' | 'ownerStays' | 'tooManyTries' | 'unknownCode';

@@ -38,6 +38,7 @@ export const account: Translation<typeof romanian> = {
 export const accountErrors: Record<AccountError, string> = {
   disabled: 'This account has been disabled.',
   emailTaken: 'This address already has an account. Sign in or reset the password.',
+  notYourPassword: 'The password is wrong.',
   tooManyAttempts: 'Too many attempts. Wait a few minutes or reset your password.',
   weakPassword: 'Choose a stronger password, of at least 8 characters.',
   wrongPassword: 'The e-mail or the password is wrong.',

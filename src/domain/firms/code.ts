@@ -1,0 +1,25 @@
+import { message } from '../errors/validation';
+import { requiredText } from '../text/schemas';
+
+/** Crockford's base 32, which leaves out the letters that look like digits. */
+export const CODE_ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
+
+/** Sixty bits. */
+export const CODE_LENGTH = 12;
+
+function normaliseCode(typed: string): string {
+  return typed
+    .toUpperCase()
+    .replace(/[^A-Z0-9]/g, '')
+    .replace(/O/g, '0')
+    .replace(/[IL]/g, '1');
+}
+
+export const codeSchema = requiredText(60)
+  .overwrite(normaliseCode)
+  .length(CODE_LENGTH, message('firms.malformedCode', { length: CODE_LENGTH }));
+
+/** `7K2M-9QXD-4HTB` */
+export function formatCode(code: string): string {
+  return code.replace(/(.{4})(?=.)/g, '$1-');
+}

@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { signOut } from '../../api/account';
+import { useConfirm } from '../../components';
+import { useFirebase } from '../../context/ServicesContext';
+import { useUserScope } from '../../context/UserContext';
+
+/** Asks first, and names what the outbox has not sent yet. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const firebase = useFirebase();
+  const { outbox } = useUserScope();
+  return async () => {
+    const count = outbox.getState().items.length;
+    const agreed = await confirm({
+      title: t('settings.signOut.question'),
+      message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.means'),
+      confirmLabel: t('account.signOut'),
+    });
+    if (agreed) {
+      await signOut(firebase);
+    }
+  };
+}
