@@ -1,8 +1,8 @@
-import { companies, found, users } from '../../functions/src/core/firestore';
 import type { Role } from '../../src/domain/account/profile';
 import type { CompanyIdentity } from '../../src/domain/companies/company';
 import type { Day } from '../../src/domain/dates/days';
 import { type Actor, signUp } from '../actors';
+import { addColleague, addOwner } from '../invitations';
 import { inventedFiscalCode } from './invented';
 import { DEMO_LOGINS, DEMO_PASSWORD } from './logins';
 
@@ -60,15 +60,13 @@ function person(login: keyof typeof DEMO_LOGINS, role: Role): Promise<Actor> {
 
 export async function createCast(firstDay: Day, today: Day): Promise<Demo> {
   const admin = await person('admin', 'accountant');
-  const colleague = await person('accountant', 'entrepreneur');
-  const { firmId } = found(await users.doc(admin.userId).get());
-  await users.doc(colleague.userId).update({ role: 'accountant', firmId });
+  await addColleague(admin, await person('accountant', 'entrepreneur'));
 
   async function client(trade: Trade): Promise<Client> {
     const { id } = await admin.on(firstDay).call('companies', 'create', COMPANIES[trade]);
-    const owner = await person(trade, 'entrepreneur');
-    await companies.doc(id).update({ ownerUserId: owner.userId, memberUserIds: [owner.userId] });
-    return { owner: owner.in(id), accountant: admin.in(id) };
+    const accountant = admin.in(id);
+    const owner = await addOwner(accountant.on(firstDay), await person(trade, 'entrepreneur'));
+    return { owner, accountant };
   }
 
   return {

@@ -44,7 +44,9 @@ export async function confirmPassword({ auth }: Firebase, password: string): Pro
   const credential = EmailAuthProvider.credential(user.email, password);
   await reauthenticateWithCredential(user, credential).catch(error => {
     const refusal = toAppError(error);
-    throw refusal.code === 'account.wrongPassword' ? new AppError('account.notYourPassword') : refusal;
+    throw refusal.code === 'account.wrongPassword'
+      ? new AppError('account.notYourPassword')
+      : refusal;
   });
 }
 

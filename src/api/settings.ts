@@ -1,4 +1,11 @@
-import { arrayRemove, arrayUnion, doc, runTransaction, serverTimestamp, updateDoc } from 'firebase/firestore';
+import {
+  arrayRemove,
+  arrayUnion,
+  doc,
+  runTransaction,
+  serverTimestamp,
+  updateDoc,
+} from 'firebase/firestore';
 import type { Profile } from '../domain/account/profile';
 import type { NotificationKind } from '../domain/notifications/kinds';
 import type { AuditLine } from '../domain/records/audit';
@@ -19,18 +26,31 @@ export function deletionRequestSource(userId: string): RecordSource<DeletionRequ
   return { path: `deletionRequests/${userId}`, saved: true };
 }
 
-export function updateProfile({ db }: Firebase, userId: string, change: ProfileChange): Promise<void> {
+export function updateProfile(
+  { db }: Firebase,
+  userId: string,
+  change: ProfileChange,
+): Promise<void> {
   return updateDoc(doc(db, profileSource(userId).path), change).catch(rethrowAsAppError);
 }
 
-export function setMuted({ db }: Firebase, userId: string, kind: NotificationKind, isMuted: boolean): Promise<void> {
+export function setMuted(
+  { db }: Firebase,
+  userId: string,
+  kind: NotificationKind,
+  isMuted: boolean,
+): Promise<void> {
   const mutedKinds = isMuted ? arrayUnion(kind) : arrayRemove(kind);
   return updateDoc(doc(db, profileSource(userId).path), { mutedKinds }).catch(rethrowAsAppError);
 }
 
 // These two are transactions, which fail without a connection where a plain write would wait.
 
-export async function requestDeletion(firebase: Firebase, userId: string, password: string): Promise<void> {
+export async function requestDeletion(
+  firebase: Firebase,
+  userId: string,
+  password: string,
+): Promise<void> {
   await confirmPassword(firebase, password);
   const request = doc(firebase.db, deletionRequestSource(userId).path);
   await runTransaction(firebase.db, async tx => {
@@ -42,5 +62,7 @@ export async function requestDeletion(firebase: Firebase, userId: string, passwo
 
 export async function withdrawDeletion({ db }: Firebase, userId: string): Promise<void> {
   const request = doc(db, deletionRequestSource(userId).path);
-  await runTransaction(db, async tx => tx.delete(request), { maxAttempts: 1 }).catch(rethrowAsAppError);
+  await runTransaction(db, async tx => tx.delete(request), { maxAttempts: 1 }).catch(
+    rethrowAsAppError,
+  );
 }

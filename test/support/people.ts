@@ -1,7 +1,6 @@
-import { FieldValue } from 'firebase-admin/firestore';
 import { signUp } from '../../dev/actors';
 import { inventedFiscalCode } from '../../dev/demo/invented';
-import { companies } from '../../functions/src/core/firestore';
+import { addColleague, addMember, addOwner } from '../../dev/invitations';
 import { newId } from '../../src/domain/identifiers/ids';
 
 // Each test makes people and companies of its own, so that tests can share the emulators.
@@ -52,12 +51,25 @@ export async function anOwner(details = {}) {
   return owner.in(company.id);
 }
 
-/** A firm's admin and their client, both acting in the client's company. */
+/** A firm's admin, acting in a company that the firm added and nobody has joined. */
+export async function anAccountantWithCompany(details = {}) {
+  const accountant = await anAccountant();
+  const company = await accountant.call('companies', 'create', companyDetails(details));
+  return accountant.in(company.id);
+}
+
+/** A firm's admin and their client, both acting in the company that the client owns. */
 export async function anAccountantAndClient(details = {}) {
-  const [accountant, client] = await Promise.all([anAccountant(), anEntrepreneur()]);
-  const { id } = await accountant.call('companies', 'create', companyDetails(details));
-  await companies
-    .doc(id)
-    .update({ ownerUserId: client.userId, memberUserIds: FieldValue.arrayUnion(client.userId) });
-  return { accountant: accountant.in(id), client: client.in(id) };
+  const [accountant, guest] = await Promise.all([anAccountantWithCompany(details), anEntrepreneur()]);
+  return { accountant, client: await addOwner(accountant, guest) };
+}
+
+/** A plain member of the company that the inviter acts in. */
+export async function aMemberOf(inviter, details = {}) {
+  return addMember(inviter, await anEntrepreneur({ displayName: 'Vlad Ene', ...details }));
+}
+
+/** An accountant of the admin's firm who is no admin. */
+export async function aColleagueOf(admin, details = {}) {
+  return addColleague(admin, await anEntrepreneur({ displayName: 'Irina Sas', ...details }));
 }

@@ -1,5 +1,7 @@
+import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
 import { db, firms, users } from '../core/firestore';
+import { deletionRequests } from '../settings/deletionRequests';
 
 /** Gives a new user their profile and role. A second call changes nothing. */
 export const register: Handler<'account', 'register'> = (input, { userId, email, now }) =>
@@ -7,6 +9,10 @@ export const register: Handler<'account', 'register'> = (input, { userId, email,
     const profile = await tx.get(users.doc(userId));
     if (profile.exists) {
       return;
+    }
+    // A token stays valid for up to an hour after its account is deleted.
+    if ((await tx.get(deletionRequests.doc(userId))).data()?.startedAt) {
+      throw new AppError('common.signedOut');
     }
     const firm = input.role === 'accountant' ? firms.doc() : null;
     if (firm) {

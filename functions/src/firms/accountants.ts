@@ -6,6 +6,7 @@ import type { Handler } from '../core/context';
 import { db, firms, users } from '../core/firestore';
 import { invitationsWith, revokeAll } from './invitations';
 import { accountantsOf, allowIf, clientsOf, readOwnFirm } from './rights';
+import { draftsBy, handOverStranded } from './strandedDrafts';
 
 async function worksIn(tx: Transaction, userId: string, firm: Firm): Promise<boolean> {
   return (await tx.get(users.doc(userId))).data()?.firmId === firm.id;
@@ -17,7 +18,7 @@ async function unmakeAdmin(tx: Transaction, userId: string, firm: Firm): Promise
     throw new AppError('firms.lastAdmin', { name: firm.name });
   }
   if (isAdmin(userId, firm)) {
-    revokeAll(tx, await tx.get(invitationsWith('invitedBy', userId)));
+    revokeAll(tx, await tx.get(invitationsWith('invitedBy', userId).where('firmId', '==', firm.id)));
     tx.update(firms.doc(firm.id), { adminUserIds: FieldValue.arrayRemove(userId) });
   }
 }
@@ -39,14 +40,16 @@ export async function leaveFirm(tx: Transaction, userId: string, firm: Firm): Pr
     .forEach(({ ref }) => tx.update(ref, { memberUserIds: FieldValue.arrayRemove(userId) }));
 }
 
-export const removeAccountant: Handler<'firms', 'removeAccountant'> = ({ userId }, caller) =>
-  db.runTransaction(async tx => {
+export const removeAccountant: Handler<'firms', 'removeAccountant'> = async ({ userId }, caller) => {
+ await db.runTransaction(async tx => {
     const firm = await readOwnFirm(tx, caller.userId);
     allowIf(userId === caller.userId || isAdmin(caller.userId, firm));
     allowIf(await worksIn(tx, userId, firm));
     await leaveFirm(tx, userId, firm);
     tx.update(users.doc(userId), { role: 'entrepreneur', firmId: null });
   });
+ await handOverStranded(draftsBy(userId));
+};
 
 export const setAdmin: Handler<'firms', 'setAdmin'> = (input, caller) =>
   db.runTransaction(async tx => {

@@ -6,6 +6,7 @@ import { type Change, once } from '../core/once';
 import { invitationFor, invitationsWith, revokeAll } from './invitations';
 import { countTry, readInvitation } from './redeem';
 import { allowIf, clientsOf, readStanding } from './rights';
+import { draftsIn, handOverStranded } from './strandedDrafts';
 
 /** Somebody else invites to the company from now on, so its open invitations end. */
 async function moveCompany({ tx, company }: Change, firmId: string | null): Promise<void> {
@@ -22,7 +23,9 @@ export const bringCompany: Handler<'firms', 'bringCompany'> = async (input, cont
     if (invitation.kind !== 'company') {
       throw new AppError('firms.unknownCode');
     }
-    const twins = await tx.get(clientsOf(firm.id).where('fiscalCode', '==', company.fiscalCode).limit(1));
+    const twins = await tx.get(
+      clientsOf(firm.id).where('fiscalCode', '==', company.fiscalCode).limit(1),
+    );
     if (!twins.empty) {
       throw new AppError('firms.alreadyClient', { name: firm.name });
     }
@@ -32,10 +35,12 @@ export const bringCompany: Handler<'firms', 'bringCompany'> = async (input, cont
   });
 };
 
-export const partWays: Handler<'firms', 'partWays'> = (input, context) =>
-  once(input, context, async change => {
+export const partWays: Handler<'firms', 'partWays'> = async (input, context) => {
+ await once(input, context, async change => {
     const standing = await readStanding(change);
     allowIf(standing.firm !== null && mayPartWays(standing));
     await moveCompany(change, null);
     return { subject: null, label: standing.firm.name };
   });
+ await handOverStranded(draftsIn(input.companyId));
+};

@@ -6,4 +6,18 @@ import { join, preview } from './join';
 import { nameOwner, removeMember } from './members';
 import { companyTeam, firmTeam } from './teams';
 
-export const handlers: Handlers<'firms'> = { bringCompany, companyTeam, firmTeam, inviteMember, inviteToFirm, join, nameOwner, partWays, preview, removeAccountant, removeMember, revoke, setAdmin };
+export const handlers: Handlers<'firms'> = {
+  bringCompany,
+  companyTeam,
+  firmTeam,
+  inviteMember,
+  inviteToFirm,
+  join,
+  nameOwner,
+  partWays,
+  preview,
+  removeAccountant,
+  removeMember,
+  revoke,
+  setAdmin,
+};

@@ -1,11 +1,17 @@
 import { createHash } from 'node:crypto';
-import type { DocumentReference, Query, QuerySnapshot, Transaction } from 'firebase-admin/firestore';
+import type {
+  DocumentReference,
+  Query,
+  QuerySnapshot,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { Instant } from '../../../src/domain/dates/days';
 import type { Destination, OpenInvitation } from '../../../src/domain/firms/invitation';
 import { deleteAll } from '../core/deleteAll';
 import { collection } from '../core/firestore';
 
-export type Invitation = OpenInvitation & Destination & { invitedBy: string; usedBy: string | null };
+export type Invitation = OpenInvitation &
+  Destination & { invitedBy: string; usedBy: string | null };
 
 export const invitations = collection<Invitation>('invitations');
 
@@ -14,7 +20,10 @@ export function invitationFor(code: string): DocumentReference<Invitation> {
   return invitations.doc(createHash('sha256').update(code).digest('hex'));
 }
 
-export function invitationsWith(field: 'firmId' | 'companyId' | 'invitedBy' | 'usedBy', id: string): Query<Invitation> {
+export function invitationsWith(
+  field: 'firmId' | 'companyId' | 'invitedBy' | 'usedBy',
+  id: string,
+): Query<Invitation> {
   return invitations.where(field, '==', id);
 }
 

@@ -1,7 +1,11 @@
 import { randomInt } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
 import { CODE_ALPHABET, CODE_LENGTH, formatCode } from '../../../src/domain/firms/code';
-import { type Destination, INVITATION_LIFE_MS, type NewInvitation } from '../../../src/domain/firms/invitation';
+import {
+  type Destination,
+  INVITATION_LIFE_MS,
+  type NewInvitation,
+} from '../../../src/domain/firms/invitation';
 import type { Context, Handler } from '../core/context';
 import { db } from '../core/firestore';
 import { invitationFor, invitations } from './invitations';
@@ -12,7 +16,11 @@ function newCode(): string {
   return Array.from({ length: CODE_LENGTH }, character).join('');
 }
 
-async function invite(tx: Transaction, destination: Destination, { userId, now }: Context): Promise<NewInvitation> {
+async function invite(
+  tx: Transaction,
+  destination: Destination,
+  { userId, now }: Context,
+): Promise<NewInvitation> {
   const host = await readAsInviter(tx, userId, destination);
   allowIf(host !== null);
   const code = newCode();
@@ -36,7 +44,7 @@ export const inviteToFirm: Handler<'firms', 'inviteToFirm'> = ({ kind }, context
   });
 
 export const inviteMember: Handler<'firms', 'inviteMember'> = ({ companyId }, context) =>
-  db.runTransaction(tx => invite(tx, { kind: 'member', companyId }, context));
+  db.runTransaction(tx => invite(tx, { kind: 'member', companyId, firmId: context.company.firmId }, context));
 
 export const revoke: Handler<'firms', 'revoke'> = ({ invitationId }, { userId }) =>
   db.runTransaction(async tx => {

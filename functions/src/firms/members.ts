@@ -6,12 +6,13 @@ import { companies } from '../core/firestore';
 import { once } from '../core/once';
 import { invitationsWith, revokeAll } from './invitations';
 import { allowIf, readStanding } from './rights';
+import { draftsBy, handOverStranded } from './strandedDrafts';
 
 /** The audit trail holds nobody's name. */
 const UNNAMED = { subject: null, label: '' };
 
-export const removeMember: Handler<'firms', 'removeMember'> = (input, context) =>
-  once(input, context, async change => {
+export const removeMember: Handler<'firms', 'removeMember'> = async (input, context) => {
+ await once(input, context, async change => {
     const { tx, company } = change;
     if (input.userId === company.ownerUserId) {
       throw new AppError('firms.ownerStays');
@@ -21,6 +22,8 @@ export const removeMember: Handler<'firms', 'removeMember'> = (input, context) =
     tx.update(companies.doc(company.id), { memberUserIds: FieldValue.arrayRemove(input.userId) });
     return UNNAMED;
   });
+ await handOverStranded(draftsBy(input.userId));
+};
 
 export const nameOwner: Handler<'firms', 'nameOwner'> = (input, context) =>
   once(input, context, async change => {

@@ -28,7 +28,11 @@ export async function readOwnFirm(tx: Transaction, userId: string): Promise<Firm
   return found(await tx.get(firms.doc(firmId)));
 }
 
-export async function readStanding({ tx, userId, company }: Omit<Change, 'now'>): Promise<Standing> {
+export async function readStanding({
+  tx,
+  userId,
+  company,
+}: Omit<Change, 'now'>): Promise<Standing> {
   const firm = company.firmId ? found(await tx.get(firms.doc(company.firmId))) : null;
   return { userId, company, firm };
 }

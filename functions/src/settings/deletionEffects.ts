@@ -1,7 +1,11 @@
 import type { Profile } from '../../../src/domain/account/profile';
 import type { Company } from '../../../src/domain/companies/company';
 import { isLastAdmin } from '../../../src/domain/firms/team';
-import { type DeletionEffect, holdersWithout, nextAdmin } from '../../../src/domain/settings/deletion';
+import {
+  type DeletionEffect,
+  holdersWithout,
+  nextAdmin,
+} from '../../../src/domain/settings/deletion';
 import type { Handler } from '../core/context';
 import { companies, firms, found, recordsOf, users } from '../core/firestore';
 import { accountantsOf } from '../firms/rights';
@@ -13,7 +17,12 @@ async function effectOnFirm({ id: userId, firmId }: Profile): Promise<DeletionEf
   }
   const { id, name } = firm;
   const heir = nextAdmin(userId, recordsOf(await accountantsOf(id).get()));
-  return { id, name, fate: heir ? 'firmPasses' : 'firmCloses', heirName: heir?.displayName ?? null };
+  return {
+    id,
+    name,
+    fate: heir ? 'firmPasses' : 'firmCloses',
+    heirName: heir?.displayName ?? null,
+  };
 }
 
 async function effectOnCompany(userId: string, company: Company): Promise<DeletionEffect> {

@@ -1,3 +1,9 @@
 import { callable } from '../core/callable';
+import { daily } from '../core/daily';
 
 export const settings = callable('settings');
+
+export const deleteAccounts = daily('02:00', async now => {
+  const { deleteDueAccounts } = await import('./deleteAccounts');
+  await deleteDueAccounts(now);
+});

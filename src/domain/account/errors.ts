@@ -1,2 +1,7 @@
 export type AccountError =
-  'disabled' | 'emailTaken' | 'notYourPassword' | 'tooManyAttempts' | 'weakPassword' | 'wrongPassword';
+  | 'disabled'
+  | 'emailTaken'
+  | 'notYourPassword'
+  | 'tooManyAttempts'
+  | 'weakPassword'
+  | 'wrongPassword';

@@ -10,7 +10,11 @@ const person = { userId: idSchema };
 
 export const firmsCalls = {
   firmTeam: { access: 'user', input: z.object({}), output: z.custom<FirmTeam>() },
-  setAdmin: { access: 'user', input: z.object({ ...person, isAdmin: z.boolean() }), output: z.void() },
+  setAdmin: {
+    access: 'user',
+    input: z.object({ ...person, isAdmin: z.boolean() }),
+    output: z.void(),
+  },
   removeAccountant: { access: 'user', input: z.object(person), output: z.void() },
 
   companyTeam: { access: 'member', input: companyQuery, output: z.custom<CompanyTeam>() },

@@ -1,2 +1,8 @@
 export type FirmsError =
-  | 'alreadyClient' | 'alreadyInside' | 'lastAdmin' | 'malformedCode' | 'ownerStays' | 'tooManyTries' | 'unknownCode';
+  | 'alreadyClient'
+  | 'alreadyInside'
+  | 'lastAdmin'
+  | 'malformedCode'
+  | 'ownerStays'
+  | 'tooManyTries'
+  | 'unknownCode';

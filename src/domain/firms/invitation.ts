@@ -9,7 +9,7 @@ export const FIRM_INVITATION_KINDS = ['accountant', 'company'] as const;
 /** Where a code leads. No code makes an owner or an admin: that is a later, separate step. */
 export type Destination =
   | { kind: (typeof FIRM_INVITATION_KINDS)[number]; firmId: string }
-  | { kind: 'member'; companyId: string };
+  | { kind: 'member'; companyId: string; firmId: string | null };
 
 export type InvitationKind = Destination['kind'];
 

@@ -29,7 +29,7 @@ export function FinishSignUpScreen(): ReactElement {
   }, []);
 
   return (
-    <Welcome heading={t('account.almostThere')}>
+    <Welcome>
       <FormProvider {...form}>
         <RegistrationFields />
       </FormProvider>

@@ -1,9 +1,10 @@
 import { type ReactElement, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, SegmentsField, Text, TextField } from '../../components';
+import { Card, Section, TextField } from '../../components';
 import { ROLES } from '../../domain/account/profile';
 import type { Registration } from '../../domain/account/registration';
+import { RoleChoice } from './RoleChoice';
 
 export const BLANK_REGISTRATION: Registration = {
   displayName: '',
@@ -25,15 +26,9 @@ export function RegistrationFields(): ReactElement {
   }, [role, setValue]);
 
   return (
-    <Card>
-      <SegmentsField
-        control={control}
-        name="role"
-        options={ROLES.map(value => ({ value, label: t(`account.roles.${value}`) }))}
-      />
-      <Text variant="detail" muted>
-        {t(`account.roleHints.${role}`)}
-      </Text>
+<>
+<RoleChoice value={role} onChange={chosen => setValue('role', chosen)} />
+<Section title={t('account.aboutYou')}><Card>
       <TextField control={control} name="displayName" kind="name" label={t('account.yourName')} />
       {role === 'accountant' && (
         <>
@@ -46,6 +41,6 @@ export function RegistrationFields(): ReactElement {
           />
         </>
       )}
-    </Card>
+</Card></Section></>
   );
 }

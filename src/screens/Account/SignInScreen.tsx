@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { signIn } from '../../api/account';
-import { Button, Card, Column, Text, TextField } from '../../components';
+import { Button, Card, Column, Row, Text, TextField } from '../../components';
 import { useFirebase } from '../../context/ServicesContext';
 import { signInSchema } from '../../domain/account/registration';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTask } from '../../hooks/useTask';
 import type { AuthScreenProps } from '../../navigation/types';
+import { radii, shadows, spacing } from '../../theme';
 import { Welcome } from './Welcome';
 
 const afterAnyFailure = (): boolean => true;
@@ -22,39 +24,29 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
   const submit = handleSubmit(credentials => task.run(() => signIn(firebase, credentials)));
 
   return (
-    <Welcome heading={t('account.welcome')}>
-      <Card>
-        <TextField
-          control={control}
-          name="email"
-          kind="email"
-          label={t('account.email')}
-          onSubmit={() => setFocus('password')}
-        />
-        <TextField
-          control={control}
-          name="password"
-          kind="password"
-          label={t('account.password')}
-          onSubmit={submit}
-        />
-        <Button label={t('account.signIn')} busy={task.busy} onPress={submit} />
-        <Button
-          variant="text"
-          label={t('account.forgotPassword')}
-          onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
-        />
+    <Welcome>
+      <Card gap="md" style={styles.card}>
+        <Column gap="none">
+          <Text role="heading" variant="title">{t('account.welcome')}</Text>
+          <Text variant="detail" muted>{t('account.welcomeHint')}</Text>
+        </Column>
+        <TextField control={control} name="email" kind="email" label={t('account.email')} onSubmit={() => setFocus('password')} />
+        <Column gap="none">
+          <TextField control={control} name="password" kind="password" label={t('account.password')} onSubmit={submit} />
+          <Row justify="end">
+            <Button variant="text" label={t('account.forgotPassword')} onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })} />
+          </Row>
+          <Button label={t('account.signIn')} busy={task.busy} onPress={submit} />
+        </Column>
       </Card>
-      <Column>
-        <Text muted align="center">
-          {t('account.newHere')}
-        </Text>
-        <Button
-          variant="tonal"
-          label={t('account.startSignUp')}
-          onPress={() => navigation.navigate('SignUp')}
-        />
+      <Column flex={1} justify="end">
+        <Text variant="detail" muted align="center">{t('account.newHere')}</Text>
+        <Button variant="tonal" label={t('account.startSignUp')} onPress={() => navigation.navigate('SignUp')} />
       </Column>
     </Welcome>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { padding: spacing.lg, borderWidth: 0, borderRadius: radii.xl, boxShadow: shadows.high },
+});

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createUser } from '../../api/account';
-import { Button, Card, Screen, TextField, useLeaveGuard } from '../../components';
+import { Button, Card, Notice, Screen, Section, TextField, useLeaveGuard } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { signUpSchema } from '../../domain/account/registration';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -27,11 +27,12 @@ export function SignUpScreen(): ReactElement {
       title={t('account.newAccount')}
       footer={<Button label={t('account.signUp')} busy={task.busy} onPress={submit} />}
     >
-      <FormProvider {...form}>
+<Section title={t('account.yourRole')} />
+<FormProvider {...form}>
         <RegistrationFields />
       </FormProvider>
-      <Card>
-        <TextField control={form.control} name="email" kind="email" label={t('account.email')} />
+      <Section title={t('account.credentials')}><Card>
+        <TextField control={form.control} name="email" kind="email" label={t('account.email')} onSubmit={() => form.setFocus('password')} />
         <TextField
           control={form.control}
           name="password"
@@ -40,7 +41,8 @@ export function SignUpScreen(): ReactElement {
           hint={t('account.passwordHint')}
           onSubmit={submit}
         />
-      </Card>
+      </Card></Section>
+<Notice icon="ticket-confirmation-outline" tone="primary" message={t('account.invited')} />
     </Screen>
   );
 }

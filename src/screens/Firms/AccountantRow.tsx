@@ -27,10 +27,18 @@ export function AccountantRow({ person, firm, onChange }: AccountantRowProps): R
 
   const actions = [
     mayManage &&
-      asked(runsFirm ? 'unmakeAdmin' : 'makeAdmin', displayName, () => setAdmin.run({ userId, isAdmin: !runsFirm }, onChange)),
+      asked(runsFirm ? 'unmakeAdmin' : 'makeAdmin', displayName, () =>
+        setAdmin.run({ userId, isAdmin: !runsFirm }, onChange),
+      ),
     userId === ownId
       ? asked('leaveFirm', firm.name, () => remove.run({ userId }, () => navigation.goBack()))
       : mayManage && asked('removeAccountant', displayName, () => remove.run({ userId }, onChange)),
   ];
-  return <PersonRow person={person} badge={runsFirm && t('firms.admin')} actions={isLastAdmin(userId, firm) ? [] : actions} />;
+  return (
+    <PersonRow
+      person={person}
+      badge={runsFirm && t('firms.admin')}
+      actions={isLastAdmin(userId, firm) ? [] : actions}
+    />
+  );
 }

@@ -17,7 +17,12 @@ export function CodeSheet({ invitation, onClose }: CodeSheetProps): ReactElement
   const device = useDevice();
   const task = useTask();
   const validity = t('firms.code.validity', { until: formatDayAndTime(invitation.expiresAt) });
-  const message = [t(`firms.code.greeting.${kind}`, { name }), t('firms.code.steps'), code, validity].join('\n\n');
+  const message = [
+    t(`firms.code.greeting.${kind}`, { name }),
+    t('firms.code.steps'),
+    code,
+    validity,
+  ].join('\n\n');
   const share = (): Promise<void> => task.run(() => device.shareText(message));
 
   return (
@@ -29,11 +34,19 @@ export function CodeSheet({ invitation, onClose }: CodeSheetProps): ReactElement
     >
       <Card>
         <Column padding="sm">
-          <Text selectable variant="headline" tone="primary" align="center">{code}</Text>
-          <Text variant="caption" muted align="center">{validity}</Text>
+          <Text selectable variant="headline" tone="primary" align="center">
+            {code}
+          </Text>
+          <Text variant="caption" muted align="center">
+            {validity}
+          </Text>
         </Column>
       </Card>
-      <Notice icon="shield-key-outline" title={t('firms.code.shownOnce')} message={t(`firms.code.opens.${kind}`, { name })} />
+      <Notice
+        icon="shield-key-outline"
+        title={t('firms.code.shownOnce')}
+        message={t(`firms.code.opens.${kind}`, { name })}
+      />
     </Sheet>
   );
 }

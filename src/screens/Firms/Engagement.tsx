@@ -24,7 +24,10 @@ export function Engagement({ standing, accountants }: EngagementProps): ReactEle
     const join = { label: t('firms.join.title'), onPress: () => navigation.navigate('Join') };
     return (
       <Section title={t('firms.firm.accountants')}>
-        <Notice message={t('firms.members.noFirm')} action={company.ownerUserId === userId ? join : undefined} />
+        <Notice
+          message={t('firms.members.noFirm')}
+          action={company.ownerUserId === userId ? join : undefined}
+        />
       </Section>
     );
   }
@@ -32,12 +35,23 @@ export function Engagement({ standing, accountants }: EngagementProps): ReactEle
     <Section title={t('firms.firm.accountants')} note={firm.name}>
       <Card divided>
         {accountants.map(person => (
-          <PersonRow key={person.id} person={person} badge={isAdmin(person.id, firm) && t('firms.admin')} />
+          <PersonRow
+            key={person.id}
+            person={person}
+            badge={isAdmin(person.id, firm) && t('firms.admin')}
+          />
         ))}
       </Card>
-      <Text variant="caption" muted>{t('firms.members.firmInvites')}</Text>
+      <Text variant="caption" muted>
+        {t('firms.members.firmInvites')}
+      </Text>
       {mayPartWays(standing) && (
-        <Button {...asked('partWays', firm.name, () => partWays.run({}))} variant="text" tone="negative" busy={partWays.busy} />
+        <Button
+          {...asked('partWays', firm.name, () => partWays.run({}))}
+          variant="text"
+          tone="negative"
+          busy={partWays.busy}
+        />
       )}
     </Section>
   );

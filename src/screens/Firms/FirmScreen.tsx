@@ -28,10 +28,17 @@ export function FirmScreen(): ReactElement {
             <Section title={t('firms.firm.accountants')}>
               <Card divided>
                 {accountants.map(person => (
-                  <AccountantRow key={person.id} person={person} firm={firm} onChange={team.retry} />
+                  <AccountantRow
+                    key={person.id}
+                    person={person}
+                    firm={firm}
+                    onChange={team.retry}
+                  />
                 ))}
               </Card>
-              <Text variant="caption" muted>{t('firms.firm.rights')}</Text>
+              <Text variant="caption" muted>
+                {t('firms.firm.rights')}
+              </Text>
             </Section>
             {isAdmin(userId, firm) && (
               <Section title={t('firms.firm.invite')}>
@@ -47,7 +54,9 @@ export function FirmScreen(): ReactElement {
                     />
                   ))}
                 </Card>
-                <Text variant="caption" muted>{t('firms.firm.otherClients')}</Text>
+                <Text variant="caption" muted>
+                  {t('firms.firm.otherClients')}
+                </Text>
               </Section>
             )}
             <OpenInvitations invitations={invitations} onChange={team.retry} />

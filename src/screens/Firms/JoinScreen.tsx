@@ -11,7 +11,9 @@ export function JoinScreen(): ReactElement {
   const preview = useCall('firms', 'preview');
   const [offer, setOffer] = useState<Offer | null>(null);
   const { control, handleSubmit } = useSchemaForm(firmsCalls.preview.input, { code: '' });
-  const submit = handleSubmit(({ code }) => preview.run({ code }, found => setOffer({ ...found, code })));
+  const submit = handleSubmit(({ code }) =>
+    preview.run({ code }, found => setOffer({ ...found, code })),
+  );
 
   return (
     <Screen
@@ -19,7 +21,15 @@ export function JoinScreen(): ReactElement {
       footer={<Button label={t('firms.join.check')} busy={preview.busy} onPress={submit} />}
     >
       <Card>
-        <TextField control={control} name="code" kind="code" label={t('firms.join.code')} placeholder="XXXX-XXXX-XXXX" autoFocus onSubmit={submit} />
+        <TextField
+          control={control}
+          name="code"
+          kind="code"
+          label={t('firms.join.code')}
+          placeholder="XXXX-XXXX-XXXX"
+          autoFocus
+          onSubmit={submit}
+        />
       </Card>
       <EmptyState icon="ticket-confirmation-outline" message={t('firms.join.intro')} />
       {offer && <OfferSheet offer={offer} onClose={() => setOffer(null)} />}

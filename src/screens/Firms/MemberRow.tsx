@@ -29,7 +29,9 @@ export function MemberRow({ person, standing }: MemberRowProps): ReactElement {
       person={person}
       badge={isOwner && t('firms.owner')}
       actions={[
-        !isOwner && mayNameOwner(standing) && asked('nameOwner', displayName, () => nameOwner.run({ userId })),
+        !isOwner &&
+          mayNameOwner(standing) &&
+          asked('nameOwner', displayName, () => nameOwner.run({ userId })),
         mayRemove(standing, userId) && removal,
       ]}
     />

@@ -28,7 +28,12 @@ export function MembersScreen(): ReactElement {
       subtitle={company.name}
       footer={
         canInvite && (
-          <Button icon="account-plus-outline" label={t('firms.members.invite')} busy={invite.busy} onPress={() => invite.run({}, setInvitation)} />
+          <Button
+            icon="account-plus-outline"
+            label={t('firms.members.invite')}
+            busy={invite.busy}
+            onPress={() => invite.run({}, setInvitation)}
+          />
         )
       }
     >
@@ -45,7 +50,9 @@ export function MembersScreen(): ReactElement {
                   ))}
                 </Card>
               )}
-              {members.length > 0 && company.ownerUserId === null && <Notice message={t('firms.members.noOwner')} />}
+              {members.length > 0 && company.ownerUserId === null && (
+                <Notice message={t('firms.members.noOwner')} />
+              )}
             </Section>
             <OpenInvitations invitations={invitations} onChange={team.retry} />
             <Engagement standing={standing} accountants={accountants} />

@@ -1,6 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Button, Card, Column, DetailRow, Notice, SelectInput, Sheet, Text, useToast } from '../../components';
+import {
+  Avatar,
+  Button,
+  Card,
+  Column,
+  DetailRow,
+  Notice,
+  SelectInput,
+  Sheet,
+  Text,
+  useToast,
+} from '../../components';
 import { useCompanyIfAny } from '../../context/CompanyContext';
 import { useProfile } from '../../context/ProfileContext';
 import type { InvitationPreview } from '../../domain/firms/invitation';
@@ -56,19 +67,28 @@ export function OfferSheet({ offer, onClose }: OfferSheetProps): ReactElement {
       title={t('firms.join.offer')}
       onClose={onClose}
       footer={
-        <Button label={t(`firms.join.accept.${kind}`)} busy={join.busy || bring.busy} disabled={isForCompany && !brought} onPress={accept} />
+        <Button
+          label={t(`firms.join.accept.${kind}`)}
+          busy={join.busy || bring.busy}
+          disabled={isForCompany && !brought}
+          onPress={accept}
+        />
       }
     >
       <Card gap="md">
         <Column align="center">
           <Avatar name={name} size="large" />
-          <Text variant="title" align="center">{name}</Text>
+          <Text variant="title" align="center">
+            {name}
+          </Text>
         </Column>
         <DetailRow label={t('firms.join.fiscalCode')} value={offer.fiscalCode} />
         <DetailRow label={t('firms.join.inviter')} value={offer.inviterName} />
       </Card>
       <Text muted>{t(`firms.join.means.${kind}`)}</Text>
-      {kind === 'accountant' && profile.firmId !== null && <Notice tone="warning" message={t('firms.join.leavesFirm')} />}
+      {kind === 'accountant' && profile.firmId !== null && (
+        <Notice tone="warning" message={t('firms.join.leavesFirm')} />
+      )}
       {isForCompany && brought && (
         <Card>
           <SelectInput

@@ -11,7 +11,10 @@ interface OpenInvitationsProps {
   onChange(): void;
 }
 
-export function OpenInvitations({ invitations, onChange }: OpenInvitationsProps): ReactElement | null {
+export function OpenInvitations({
+  invitations,
+  onChange,
+}: OpenInvitationsProps): ReactElement | null {
   const { t } = useTranslation();
   const asked = useAskedAction();
   const revoke = useCall('firms', 'revoke');
@@ -22,7 +25,9 @@ export function OpenInvitations({ invitations, onChange }: OpenInvitationsProps)
     <Section title={t('firms.openInvitations')}>
       <Card divided>
         {invitations.map(({ id, kind, codeEnding, expiresAt }) => {
-          const { icon, onPress } = asked('revoke', codeEnding, () => revoke.run({ invitationId: id }, onChange));
+          const { icon, onPress } = asked('revoke', codeEnding, () =>
+            revoke.run({ invitationId: id }, onChange),
+          );
           return (
             <ActionRow
               key={id}
@@ -30,7 +35,15 @@ export function OpenInvitations({ invitations, onChange }: OpenInvitationsProps)
               tone="warning"
               title={t(`firms.kinds.${kind}`)}
               subtitle={t('firms.codeUntil', { codeEnding, until: formatDayAndTime(expiresAt) })}
-              trailing={<IconButton plain tone="negative" icon={icon} label={t('firms.revokeCode', { codeEnding })} onPress={onPress} />}
+              trailing={
+                <IconButton
+                  plain
+                  tone="negative"
+                  icon={icon}
+                  label={t('firms.revokeCode', { codeEnding })}
+                  onPress={onPress}
+                />
+              }
             />
           );
         })}

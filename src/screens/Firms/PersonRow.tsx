@@ -1,6 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, ActionSheet, Avatar, Badge, Icon, Row, type SheetAction } from '../../components';
+import {
+  ActionRow,
+  ActionSheet,
+  Avatar,
+  Badge,
+  Icon,
+  Row,
+  type SheetAction,
+} from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import type { Teammate } from '../../domain/firms/team';
 
@@ -31,7 +39,12 @@ export function PersonRow({ person, badge, actions = [] }: PersonRowProps): Reac
         }
         onPress={hasMenu ? () => setMenuOpen(true) : undefined}
       />
-      <ActionSheet visible={isMenuOpen} title={name} actions={actions} onClose={() => setMenuOpen(false)} />
+      <ActionSheet
+        visible={isMenuOpen}
+        title={name}
+        actions={actions}
+        onClose={() => setMenuOpen(false)}
+      />
     </>
   );
 }

@@ -14,7 +14,11 @@ const ACTIONS = {
   revoke: { icon: 'close-circle-outline', destructive: true },
 } as const;
 
-type Asked = (action: keyof typeof ACTIONS, name: string, run: () => void) => SheetAction & { icon: IconName };
+type Asked = (
+  action: keyof typeof ACTIONS,
+  name: string,
+  run: () => void,
+) => SheetAction & { icon: IconName };
 
 /** Words a change of access about `name`. It runs once the user has agreed to what it means. */
 export function useAskedAction(): Asked {

@@ -6,8 +6,11 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 /** Each row is worded under `settings.rows`, by its route. */
 const ROWS = [
+  { route: 'CompanySettings', icon: 'domain' },
   { route: 'Members', icon: 'account-multiple-outline' },
+  { route: 'BooksLock', icon: 'lock-outline' },
   { route: 'Audit', icon: 'history' },
+  { route: 'CompanyCheck', icon: 'text-box-search-outline' },
 ] as const;
 
 export function CompanySection(): ReactElement {

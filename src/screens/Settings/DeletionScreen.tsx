@@ -40,15 +40,29 @@ export function DeletionScreen(): ReactElement {
       title={t('settings.deletion.title')}
       footer={
         !request && (
-          <Button variant="danger" label={t('settings.deletion.request')} disabled={effects.value === null} onPress={() => setAsking(true)} />
+          <Button
+            variant="danger"
+            label={t('settings.deletion.request')}
+            disabled={effects.value === null}
+            onPress={() => setAsking(true)}
+          />
         )
       }
     >
-      {request ? <PendingDeletion request={request} /> : <Text muted>{t('settings.deletion.intro', { days: DAYS_TO_WITHDRAW })}</Text>}
+      {request ? (
+        <PendingDeletion request={request} />
+      ) : (
+        <Text muted>{t('settings.deletion.intro', { days: DAYS_TO_WITHDRAW })}</Text>
+      )}
       <Loaded live={effects}>
         {all =>
           all.map(({ id, name, fate, heirName }) => (
-            <Notice key={id} tone="warning" title={name} message={t(`settings.deletion.fates.${fate}`, { heirName })} />
+            <Notice
+              key={id}
+              tone="warning"
+              title={name}
+              message={t(`settings.deletion.fates.${fate}`, { heirName })}
+            />
           ))
         }
       </Loaded>
@@ -56,7 +70,13 @@ export function DeletionScreen(): ReactElement {
         <Section key={name} title={t(`settings.deletion.${name}`)}>
           <Card divided>
             {items.map(([item, icon]) => (
-              <ActionRow key={item} icon={icon} tone={tone} title={t(`settings.deletion.items.${item}.title`)} subtitle={t(`settings.deletion.items.${item}.hint`)} />
+              <ActionRow
+                key={item}
+                icon={icon}
+                tone={tone}
+                title={t(`settings.deletion.items.${item}.title`)}
+                subtitle={t(`settings.deletion.items.${item}.hint`)}
+              />
             ))}
           </Card>
         </Section>

@@ -17,12 +17,28 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
   const { id, displayName } = useProfile();
   const write = useWrite();
   const { control, handleSubmit, formState } = useSchemaForm(schema, { displayName });
-  const submit = handleSubmit(change => write(() => updateProfile(firebase, id, change)) && onClose());
+  const submit = handleSubmit(
+    change => write(() => updateProfile(firebase, id, change)) && onClose(),
+  );
 
   return (
-    <Sheet visible title={t('settings.editName')} dirty={formState.isDirty} onClose={onClose} footer={<Button label={t('common.save')} onPress={submit} />}>
+    <Sheet
+      visible
+      title={t('settings.editName')}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('common.save')} onPress={submit} />}
+    >
       <Card>
-        <TextField control={control} name="displayName" kind="name" label={t('account.yourName')} hint={t('settings.nameHint')} autoFocus onSubmit={submit} />
+        <TextField
+          control={control}
+          name="displayName"
+          kind="name"
+          label={t('account.yourName')}
+          hint={t('settings.nameHint')}
+          autoFocus
+          onSubmit={submit}
+        />
       </Card>
     </Sheet>
   );

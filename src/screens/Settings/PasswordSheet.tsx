@@ -17,18 +17,34 @@ export function PasswordSheet({ onClose }: { onClose(): void }): ReactElement {
   const { id, email } = useProfile();
   const task = useTask();
   const { control, handleSubmit } = useSchemaForm(schema, { password: '' });
-  const submit = handleSubmit(({ password }) => task.run(() => requestDeletion(firebase, id, password), onClose));
+  const submit = handleSubmit(({ password }) =>
+    task.run(() => requestDeletion(firebase, id, password), onClose),
+  );
 
   return (
     <Sheet
       visible
       title={t('settings.deletion.confirmTitle')}
       onClose={onClose}
-      footer={<Button variant="danger" label={t('settings.deletion.send')} busy={task.busy} onPress={submit} />}
+      footer={
+        <Button
+          variant="danger"
+          label={t('settings.deletion.send')}
+          busy={task.busy}
+          onPress={submit}
+        />
+      }
     >
       <Card>
         <Text muted>{t('settings.deletion.confirmIntro', { email })}</Text>
-        <TextField control={control} name="password" kind="password" label={t('account.password')} autoFocus onSubmit={submit} />
+        <TextField
+          control={control}
+          name="password"
+          kind="password"
+          label={t('account.password')}
+          autoFocus
+          onSubmit={submit}
+        />
       </Card>
     </Sheet>
   );

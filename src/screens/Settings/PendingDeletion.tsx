@@ -21,8 +21,19 @@ export function PendingDeletion({ request }: { request: DeletionRequest }): Reac
 
   return (
     <Column>
-      <Notice tone="negative" icon="delete-clock-outline" title={t('settings.deletion.pending')} message={t('settings.deletion.pendingUntil', { date })} />
-      <Button variant="tonal" icon="undo" label={t('settings.deletion.withdraw')} busy={task.busy} onPress={() => task.run(withdraw)} />
+      <Notice
+        tone="negative"
+        icon="delete-clock-outline"
+        title={t('settings.deletion.pending')}
+        message={t('settings.deletion.pendingUntil', { date })}
+      />
+      <Button
+        variant="tonal"
+        icon="undo"
+        label={t('settings.deletion.withdraw')}
+        busy={task.busy}
+        onPress={() => task.run(withdraw)}
+      />
     </Column>
   );
 }

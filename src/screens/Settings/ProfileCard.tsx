@@ -14,9 +14,15 @@ export function ProfileCard(): ReactElement {
         <Avatar name={displayName} size="large" />
         <Column flex={1} gap="none">
           <Text variant="title">{displayName}</Text>
-          <Text variant="detail" muted>{email}</Text>
+          <Text variant="detail" muted>
+            {email}
+          </Text>
         </Column>
-        <IconButton icon="pencil-outline" label={t('settings.editName')} onPress={() => setEditing(true)} />
+        <IconButton
+          icon="pencil-outline"
+          label={t('settings.editName')}
+          onPress={() => setEditing(true)}
+        />
       </Row>
       {isEditing && <NameSheet onClose={() => setEditing(false)} />}
     </HeroCard>

@@ -29,16 +29,37 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <Section title={t('settings.together')}>
         <Card divided>
           {firmId !== null && (
-            <ActionRow icon="briefcase-outline" title={t('firms.firm.title')} subtitle={firm?.name} onPress={() => navigation.navigate('Firm')} />
+            <ActionRow
+              icon="briefcase-outline"
+              title={t('firms.firm.title')}
+              subtitle={firm?.name}
+              onPress={() => navigation.navigate('Firm')}
+            />
           )}
-          <ActionRow icon="ticket-confirmation-outline" title={t('firms.join.title')} subtitle={t('settings.joinHint')} onPress={() => navigation.navigate('Join')} />
+          <ActionRow
+            icon="ticket-confirmation-outline"
+            title={t('firms.join.title')}
+            subtitle={t('settings.joinHint')}
+            onPress={() => navigation.navigate('Join')}
+          />
         </Card>
       </Section>
       <Preferences />
       <Section title={t('settings.account')}>
         <Card divided>
-          <ActionRow icon="logout" tone="neutral" title={t('account.signOut')} trailing={null} onPress={signOut} />
-          <ActionRow icon="delete-outline" tone="negative" title={t('settings.deletion.title')} onPress={() => navigation.navigate('Deletion')} />
+          <ActionRow
+            icon="logout"
+            tone="neutral"
+            title={t('account.signOut')}
+            trailing={null}
+            onPress={signOut}
+          />
+          <ActionRow
+            icon="delete-outline"
+            tone="negative"
+            title={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('Deletion')}
+          />
         </Card>
       </Section>
     </Screen>
