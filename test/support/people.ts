@@ -60,7 +60,10 @@ export async function anAccountantWithCompany(details = {}) {
 
 /** A firm's admin and their client, both acting in the company that the client owns. */
 export async function anAccountantAndClient(details = {}) {
-  const [accountant, guest] = await Promise.all([anAccountantWithCompany(details), anEntrepreneur()]);
+  const [accountant, guest] = await Promise.all([
+    anAccountantWithCompany(details),
+    anEntrepreneur(),
+  ]);
   return { accountant, client: await addOwner(accountant, guest) };
 }
 

@@ -18,7 +18,10 @@ async function unmakeAdmin(tx: Transaction, userId: string, firm: Firm): Promise
     throw new AppError('firms.lastAdmin', { name: firm.name });
   }
   if (isAdmin(userId, firm)) {
-    revokeAll(tx, await tx.get(invitationsWith('invitedBy', userId).where('firmId', '==', firm.id)));
+    revokeAll(
+      tx,
+      await tx.get(invitationsWith('invitedBy', userId).where('firmId', '==', firm.id)),
+    );
     tx.update(firms.doc(firm.id), { adminUserIds: FieldValue.arrayRemove(userId) });
   }
 }
@@ -40,15 +43,18 @@ export async function leaveFirm(tx: Transaction, userId: string, firm: Firm): Pr
     .forEach(({ ref }) => tx.update(ref, { memberUserIds: FieldValue.arrayRemove(userId) }));
 }
 
-export const removeAccountant: Handler<'firms', 'removeAccountant'> = async ({ userId }, caller) => {
- await db.runTransaction(async tx => {
+export const removeAccountant: Handler<'firms', 'removeAccountant'> = async (
+  { userId },
+  caller,
+) => {
+  await db.runTransaction(async tx => {
     const firm = await readOwnFirm(tx, caller.userId);
     allowIf(userId === caller.userId || isAdmin(caller.userId, firm));
     allowIf(await worksIn(tx, userId, firm));
     await leaveFirm(tx, userId, firm);
     tx.update(users.doc(userId), { role: 'entrepreneur', firmId: null });
   });
- await handOverStranded(draftsBy(userId));
+  await handOverStranded(draftsBy(userId));
 };
 
 export const setAdmin: Handler<'firms', 'setAdmin'> = (input, caller) =>

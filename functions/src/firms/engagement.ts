@@ -36,11 +36,11 @@ export const bringCompany: Handler<'firms', 'bringCompany'> = async (input, cont
 };
 
 export const partWays: Handler<'firms', 'partWays'> = async (input, context) => {
- await once(input, context, async change => {
+  await once(input, context, async change => {
     const standing = await readStanding(change);
     allowIf(standing.firm !== null && mayPartWays(standing));
     await moveCompany(change, null);
     return { subject: null, label: standing.firm.name };
   });
- await handOverStranded(draftsIn(input.companyId));
+  await handOverStranded(draftsIn(input.companyId));
 };

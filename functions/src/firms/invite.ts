@@ -44,7 +44,9 @@ export const inviteToFirm: Handler<'firms', 'inviteToFirm'> = ({ kind }, context
   });
 
 export const inviteMember: Handler<'firms', 'inviteMember'> = ({ companyId }, context) =>
-  db.runTransaction(tx => invite(tx, { kind: 'member', companyId, firmId: context.company.firmId }, context));
+  db.runTransaction(tx =>
+    invite(tx, { kind: 'member', companyId, firmId: context.company.firmId }, context),
+  );
 
 export const revoke: Handler<'firms', 'revoke'> = ({ invitationId }, { userId }) =>
   db.runTransaction(async tx => {

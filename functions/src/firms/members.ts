@@ -12,7 +12,7 @@ import { draftsBy, handOverStranded } from './strandedDrafts';
 const UNNAMED = { subject: null, label: '' };
 
 export const removeMember: Handler<'firms', 'removeMember'> = async (input, context) => {
- await once(input, context, async change => {
+  await once(input, context, async change => {
     const { tx, company } = change;
     if (input.userId === company.ownerUserId) {
       throw new AppError('firms.ownerStays');
@@ -22,7 +22,7 @@ export const removeMember: Handler<'firms', 'removeMember'> = async (input, cont
     tx.update(companies.doc(company.id), { memberUserIds: FieldValue.arrayRemove(input.userId) });
     return UNNAMED;
   });
- await handOverStranded(draftsBy(input.userId));
+  await handOverStranded(draftsBy(input.userId));
 };
 
 export const nameOwner: Handler<'firms', 'nameOwner'> = (input, context) =>

@@ -2,7 +2,14 @@ import type { Query } from 'firebase-admin/firestore';
 import { canOpen } from '../../../src/domain/companies/access';
 import type { Company } from '../../../src/domain/companies/company';
 import type { Draft } from '../../../src/domain/invoices/draft';
-import { acrossCompanies, companies, companyCollection, firms, found, users } from '../core/firestore';
+import {
+  acrossCompanies,
+  companies,
+  companyCollection,
+  firms,
+  found,
+  users,
+} from '../core/firestore';
 import { pagesOf } from '../core/pages';
 
 export function draftsBy(userId: string): Query<Draft> {

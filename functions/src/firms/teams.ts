@@ -36,9 +36,7 @@ export const firmTeam: Handler<'firms', 'firmTeam'> = (_, { userId, now }) =>
     return {
       firm,
       accountants: teammatesOf(recordsOf(await tx.get(accountantsOf(firm.id)))),
-      invitations: isAdmin(userId, firm)
-        ? await readOpen(tx, toFirm, now)
-        : [],
+      invitations: isAdmin(userId, firm) ? await readOpen(tx, toFirm, now) : [],
     };
   }, READ_ONLY);
 

@@ -25,11 +25,13 @@ function startIfDue(userId: string, now: Instant): Promise<boolean> {
 }
 
 async function deleteSignIn(userId: string): Promise<void> {
-  await getAuth().deleteUser(userId).catch((error: { code?: string }) => {
-    if (error.code !== 'auth/user-not-found') {
-      throw error;
-    }
-  });
+  await getAuth()
+    .deleteUser(userId)
+    .catch((error: { code?: string }) => {
+      if (error.code !== 'auth/user-not-found') {
+        throw error;
+      }
+    });
 }
 
 /** Every step bears a repeat. Access ends first, so that nothing is written behind the job. */

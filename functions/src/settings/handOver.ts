@@ -16,7 +16,9 @@ export function handOverFirm(userId: string): Promise<void> {
       tx.update(firm, { adminUserIds: otherAdmins.length > 0 ? otherAdmins : [heir.id] });
     } else {
       const clients = await tx.get(clientsOf(firmId));
-      clients.forEach(client => tx.update(client.ref, holdersWithout(userId, { ...client.data(), firmId: null })));
+      clients.forEach(client =>
+        tx.update(client.ref, holdersWithout(userId, { ...client.data(), firmId: null })),
+      );
       tx.delete(firm);
     }
     tx.update(users.doc(userId), { firmId: null });

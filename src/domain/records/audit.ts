@@ -10,7 +10,7 @@ type ChangesOf<A extends Area> = {
 
 /** Every call that changes a company, and the changes that are no such call. */
 export type AuditAction =
-  { [A in Area]: ChangesOf<A> }[Area] | 'companies.create' | 'receipts.record';
+  { [A in Area]: ChangesOf<A> }[Area] | 'companies.create' | 'firms.join' | 'receipts.record';
 
 export interface AuditLine {
   id: string;

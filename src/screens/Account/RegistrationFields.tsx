@@ -2,7 +2,6 @@ import { type ReactElement, useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Section, TextField } from '../../components';
-import { ROLES } from '../../domain/account/profile';
 import type { Registration } from '../../domain/account/registration';
 import { RoleChoice } from './RoleChoice';
 
@@ -26,21 +25,34 @@ export function RegistrationFields(): ReactElement {
   }, [role, setValue]);
 
   return (
-<>
-<RoleChoice value={role} onChange={chosen => setValue('role', chosen)} />
-<Section title={t('account.aboutYou')}><Card>
-      <TextField control={control} name="displayName" kind="name" label={t('account.yourName')} />
-      {role === 'accountant' && (
-        <>
-          <TextField control={control} name="firmName" kind="name" label={t('account.firmName')} />
+    <>
+      <RoleChoice value={role} onChange={chosen => setValue('role', chosen)} />
+      <Section title={t('account.aboutYou')}>
+        <Card>
           <TextField
             control={control}
-            name="firmFiscalCode"
-            kind="code"
-            label={t('account.firmFiscalCode')}
+            name="displayName"
+            kind="name"
+            label={t('account.yourName')}
           />
-        </>
-      )}
-</Card></Section></>
+          {role === 'accountant' && (
+            <>
+              <TextField
+                control={control}
+                name="firmName"
+                kind="name"
+                label={t('account.firmName')}
+              />
+              <TextField
+                control={control}
+                name="firmFiscalCode"
+                kind="code"
+                label={t('account.firmFiscalCode')}
+              />
+            </>
+          )}
+        </Card>
+      </Section>
+    </>
   );
 }

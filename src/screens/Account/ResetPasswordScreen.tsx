@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { sendPasswordReset } from '../../api/account';
-import { Button, Column, HeroCard, IconTile, Notice, Screen, Text, TextField } from '../../components';
+import {
+  Button,
+  Column,
+  HeroCard,
+  IconTile,
+  Notice,
+  Screen,
+  Text,
+  TextField,
+} from '../../components';
 import { useFirebase } from '../../context/ServicesContext';
 import { signInSchema } from '../../domain/account/registration';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -30,7 +39,13 @@ export function ResetPasswordScreen({ route }: AuthScreenProps<'ResetPassword'>)
       title={t('account.reset.title')}
       footer={<Button label={t('account.reset.send')} busy={task.busy} onPress={submit} />}
     >
-      <HeroCard><Column align="center" gap="md" padding="sm"><IconTile icon="lock-reset" size="large" /><Text muted align="center">{t('account.reset.intro')}</Text></Column>
+      <HeroCard>
+        <Column align="center" gap="md" padding="sm">
+          <IconTile icon="lock-reset" size="large" />
+          <Text muted align="center">
+            {t('account.reset.intro')}
+          </Text>
+        </Column>
         <TextField
           control={control}
           name="email"

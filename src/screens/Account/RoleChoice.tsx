@@ -28,7 +28,13 @@ export function RoleChoice({ value, onChange }: RoleChoiceProps): ReactElement {
               hint={t(`account.roleHints.${role}`)}
               value={isChosen}
               leading={<IconTile icon={ICONS[role]} tone={tone} size="medium" />}
-              trailing={<Icon name={isChosen ? 'radiobox-marked' : 'radiobox-blank'} size={24} tone={tone} />}
+              trailing={
+                <Icon
+                  name={isChosen ? 'radiobox-marked' : 'radiobox-blank'}
+                  size={24}
+                  tone={tone}
+                />
+              }
               onChange={() => onChange(role)}
             />
           );

@@ -27,21 +27,47 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
     <Welcome>
       <Card gap="md" style={styles.card}>
         <Column gap="none">
-          <Text role="heading" variant="title">{t('account.welcome')}</Text>
-          <Text variant="detail" muted>{t('account.welcomeHint')}</Text>
+          <Text role="heading" variant="title">
+            {t('account.welcome')}
+          </Text>
+          <Text variant="detail" muted>
+            {t('account.welcomeHint')}
+          </Text>
         </Column>
-        <TextField control={control} name="email" kind="email" label={t('account.email')} onSubmit={() => setFocus('password')} />
+        <TextField
+          control={control}
+          name="email"
+          kind="email"
+          label={t('account.email')}
+          onSubmit={() => setFocus('password')}
+        />
         <Column gap="none">
-          <TextField control={control} name="password" kind="password" label={t('account.password')} onSubmit={submit} />
+          <TextField
+            control={control}
+            name="password"
+            kind="password"
+            label={t('account.password')}
+            onSubmit={submit}
+          />
           <Row justify="end">
-            <Button variant="text" label={t('account.forgotPassword')} onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })} />
+            <Button
+              variant="text"
+              label={t('account.forgotPassword')}
+              onPress={() => navigation.navigate('ResetPassword', { email: getValues('email') })}
+            />
           </Row>
           <Button label={t('account.signIn')} busy={task.busy} onPress={submit} />
         </Column>
       </Card>
       <Column flex={1} justify="end">
-        <Text variant="detail" muted align="center">{t('account.newHere')}</Text>
-        <Button variant="tonal" label={t('account.startSignUp')} onPress={() => navigation.navigate('SignUp')} />
+        <Text variant="detail" muted align="center">
+          {t('account.newHere')}
+        </Text>
+        <Button
+          variant="tonal"
+          label={t('account.startSignUp')}
+          onPress={() => navigation.navigate('SignUp')}
+        />
       </Column>
     </Welcome>
   );

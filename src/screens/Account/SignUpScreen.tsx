@@ -27,22 +27,30 @@ export function SignUpScreen(): ReactElement {
       title={t('account.newAccount')}
       footer={<Button label={t('account.signUp')} busy={task.busy} onPress={submit} />}
     >
-<Section title={t('account.yourRole')} />
-<FormProvider {...form}>
+      <Section title={t('account.yourRole')} />
+      <FormProvider {...form}>
         <RegistrationFields />
       </FormProvider>
-      <Section title={t('account.credentials')}><Card>
-        <TextField control={form.control} name="email" kind="email" label={t('account.email')} onSubmit={() => form.setFocus('password')} />
-        <TextField
-          control={form.control}
-          name="password"
-          kind="newPassword"
-          label={t('account.password')}
-          hint={t('account.passwordHint')}
-          onSubmit={submit}
-        />
-      </Card></Section>
-<Notice icon="ticket-confirmation-outline" tone="primary" message={t('account.invited')} />
+      <Section title={t('account.credentials')}>
+        <Card>
+          <TextField
+            control={form.control}
+            name="email"
+            kind="email"
+            label={t('account.email')}
+            onSubmit={() => form.setFocus('password')}
+          />
+          <TextField
+            control={form.control}
+            name="password"
+            kind="newPassword"
+            label={t('account.password')}
+            hint={t('account.passwordHint')}
+            onSubmit={submit}
+          />
+        </Card>
+      </Section>
+      <Notice icon="ticket-confirmation-outline" tone="primary" message={t('account.invited')} />
     </Screen>
   );
 }
