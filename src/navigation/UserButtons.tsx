@@ -19,7 +19,11 @@ export function UserButtons(): ReactElement {
         count={unread}
         onPress={() => navigation.navigate('Notifications')}
       />
-      <Avatar name={displayName} />
+      <Avatar
+        name={displayName}
+        label={t('settings.title')}
+        onPress={() => navigation.navigate('Settings')}
+      />
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  Button,
   FloatingButton,
   type Option,
   PagedList,
@@ -32,7 +33,14 @@ export function CompaniesScreen({ navigation }: ScreenProps<'Companies'>): React
     { value: 'activity', label: t('feed.activity') },
   ];
   const add = { label: t('companies.add'), onPress: () => navigation.navigate('AddCompany') };
-  const join = <></>;
+  const join = (
+    <Button
+      variant="text"
+      icon="ticket-confirmation-outline"
+      label={t('firms.join.title')}
+      onPress={() => navigation.navigate('Join')}
+    />
+  );
 
   function open(companyId: string, record?: RecordRef): void {
     if (companyId === openId) {
