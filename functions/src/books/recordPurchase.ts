@@ -10,8 +10,9 @@ import { formatDay } from '../../../src/domain/dates/format';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { searchKeysOf } from '../../../src/domain/text/searchKeys';
 import type { Handler } from '../core/context';
-import { companyCollection, found, recordsOf } from '../core/firestore';
+import { recordsOf } from '../core/firestore';
 import { type Change, once } from '../core/once';
+import { findDocument } from '../documents/records';
 import { post } from '../ledger/post';
 import { bookPayment } from './payPurchase';
 import { aboutPurchase, purchasesOf, savePurchase } from './purchases';
@@ -28,8 +29,9 @@ export const recordPurchase: Handler<'books', 'recordPurchase'> = (input, contex
     return { ...aboutPurchase(purchase), reply: { id: purchase.id } };
   });
 
-async function refuseBookedDocument({ tx, company }: Change, documentId: string): Promise<void> {
-  found(await tx.get(companyCollection(company.id, 'documents').doc(documentId)));
+async function refuseBookedDocument(change: Change, documentId: string): Promise<void> {
+  const { tx, company } = change;
+  await findDocument(change, documentId);
   const booked = purchasesOf(company.id)
     .where('documentId', '==', documentId)
     .where('reversal', '==', null);

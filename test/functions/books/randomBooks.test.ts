@@ -26,8 +26,10 @@ import { anOwner } from '../../support/people';
 const TODAY = '2026-03-10';
 const ROUNDS = 4;
 
-const all = async (collectionOf, owner) =>
-  recordsOf(await collectionOf(owner.companyId).orderBy('createdAt').get());
+const madeAt = record => record.createdAt ?? record.issuedAt;
+
+/** Oldest first, since ids differ from run to run. */
+const all = async (collectionOf, owner) => recordsOf(await collectionOf(owner.companyId).get()).sort((a, b) => madeAt(a) - madeAt(b));
 
 const partOf = (total, { amount }) => (amount % 3 === 0 ? total : 1 + (amount % total));
 const linesOf = ({ amount }) => [aLine({ qty: '3', unitPrice: String((amount + 100) / 100) })];
