@@ -115,7 +115,9 @@ async function ringUp(books: Books, month: Month): Promise<void> {
       note,
     });
     const inNotes = Math.floor((gross - byCard) / 100_00) * 100_00;
-    await record(books, 'cashDeposited', date === today ? addDays(date, 1) : date, inNotes);
+    if (date < today) {
+      await record(books, 'cashDeposited', date, inNotes);
+    }
   }
 }
 

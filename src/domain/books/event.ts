@@ -37,7 +37,7 @@ const EXTRAS = ['vat', 'byCard', 'wageMonth'] as const;
 interface EventShape {
   /** The accounts that it can name; the first is the usual one. */
   accounts: readonly EventAccount[];
-  /** What it has besides a date, an amount and a note. */
+  /** What it has besides a date and an amount. */
   extras: readonly (typeof EXTRAS)[number][];
 }
 
@@ -84,7 +84,7 @@ const fields = z.object({
 export type EventDetails = z.infer<typeof fields>;
 
 function checkAcross(event: EventDetails, context: z.RefinementCtx): void {
-  const { kind, date, amount, account, vat, byCard, wageMonth } = event;
+  const { kind, date, amount, account, vat, byCard, wageMonth, note } = event;
   const { accounts, extras } = EVENT_SHAPES[kind];
   const isOverdraft = kind === 'openingBalance' && account === 'bank' && amount < 0;
 
@@ -103,6 +103,8 @@ function checkAcross(event: EventDetails, context: z.RefinementCtx): void {
   demand(isPartOf(byCard, amount), 'byCard', 'books.cardOverTotal');
   demand(wageMonth !== null || !extras.includes('wageMonth'), 'wageMonth', 'common.required');
   demand(wageMonth === null || wageMonth <= monthOf(date), 'wageMonth', 'books.futureMonth');
+  // A note on wages could name an employee, and the books hold nobody's pay.
+  demand(wageMonth === null || note === '', 'note', 'common.invalidValue');
 }
 
 export const eventSchema = fields.superRefine(checkAcross);

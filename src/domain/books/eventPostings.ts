@@ -40,8 +40,7 @@ export function eventPostings(event: BookEvent, wages: WageMonth | null): Postin
     kind,
     date,
     source: { type: 'bookEvent', id },
-    // A note on wages may name an employee, and the ledger holds nobody's pay.
-    label: wages ? '' : event.note,
+    label: event.note,
     movements: movementsOf(event),
   };
   if (costDate === null || wages?.payrollCost !== null) {

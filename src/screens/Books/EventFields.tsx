@@ -77,15 +77,16 @@ export function EventFields({
         />
       )}
       <DateField control={control} name="date" label={t('books.date')} {...openDays} />
-      {extras.includes('wageMonth') && (
+      {extras.includes('wageMonth') ? (
         <SelectField
           control={control}
           name="wageMonth"
           label={t('books.event.wageMonth')}
           options={wageMonthOptions(date, language)}
         />
+      ) : (
+        <TextField control={control} name="note" label={t('books.event.note')} />
       )}
-      <TextField control={control} name="note" label={t('books.event.note')} />
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { Loaded, Page } from '../../components';
 import { monthOf } from '../../domain/dates/months';
 import { periodAround } from '../../domain/reports/periods';
 import { useToday } from '../../hooks/useToday';
+import { ActivityStrip } from '../Feed/ActivityStrip';
 import { BooksLinks } from './BooksLinks';
 import { DashboardFigures } from './DashboardFigures';
 import { FirstSteps } from './FirstSteps';
@@ -23,6 +24,7 @@ export function DashboardScreen(): ReactElement {
           </>
         )}
       </Loaded>
+      <ActivityStrip />
       <BooksLinks />
     </Page>
   );

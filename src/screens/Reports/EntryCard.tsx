@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListCard } from '../../components';
-import { isEventKind } from '../../domain/books/event';
 import { formatShortDay } from '../../domain/dates/format';
 import type { LedgerEntry } from '../../domain/ledger/posting';
 import { effectOn, type Figure } from '../../domain/reports/metrics';
 import { dotted } from '../../domain/text/dotted';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
+import { describePosting } from '../../i18n/describePosting';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 
 /** An entry, with the sign that it has in the figure shown. */
@@ -15,9 +15,7 @@ export function EntryCard({ entry, figure }: { entry: LedgerEntry; figure: Figur
   const { t } = useTranslation();
   const openRecord = useOpenRecord();
   const { kind, label, account, amount } = entry;
-  const what = isEventKind(kind)
-    ? t(`books.events.kinds.${kind}.name`)
-    : t(`reports.sources.${kind}`);
+  const what = describePosting(t, kind);
   const where =
     figure === 'funds' && t(account === 'cash' ? 'books.accounts.cash' : 'books.accounts.bank');
   return (

@@ -5,6 +5,7 @@ import { valueOf } from '../../domain/reports/metrics';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePurchasesAttention } from '../Books/usePurchasesAttention';
 import { useDocumentsToConfirm } from '../Documents/useDocumentsToConfirm';
+import { useAttendanceAttention } from '../Hr/useAttendanceAttention';
 import type { AttentionItem } from './AttentionItem';
 import type { FiguresProps } from './DashboardFigures';
 import { METRIC_LOOKS } from './metricLook';
@@ -29,6 +30,7 @@ export function NeedsAttention(figures: FiguresProps): ReactElement | null {
   const items = [
     ...usePurchasesAttention(),
     ...useDocumentsToConfirm(),
+    ...useAttendanceAttention(),
     ...useBalancesAttention(figures),
   ];
   if (items.length === 0) {

@@ -7,6 +7,7 @@ import { ledgerOf } from '../../../functions/src/ledger/post';
 import { EVENT_KINDS } from '../../../src/domain/books/event';
 import { leftToSettle, standingPayments } from '../../../src/domain/books/purchase';
 import { AppError } from '../../../src/domain/errors/AppError';
+import { awaitsConversion, canBeCredited } from '../../../src/domain/invoices/state';
 import { totalsOf } from '../../../src/domain/ledger/totals';
 import { sumOf } from '../../../src/domain/money/bani';
 import { anyAmount, anyEventOf, anyMoneyAccount, anyPurchase } from '../../support/anyBooks';
@@ -29,7 +30,8 @@ const ROUNDS = 4;
 const madeAt = record => record.createdAt ?? record.issuedAt;
 
 /** Oldest first, since ids differ from run to run. */
-const all = async (collectionOf, owner) => recordsOf(await collectionOf(owner.companyId).get()).sort((a, b) => madeAt(a) - madeAt(b));
+const all = async (collectionOf, owner) =>
+  recordsOf(await collectionOf(owner.companyId).get()).sort((a, b) => madeAt(a) - madeAt(b));
 
 const partOf = (total, { amount }) => (amount % 3 === 0 ? total : 1 + (amount % total));
 const linesOf = ({ amount }) => [aLine({ qty: '3', unitPrice: String((amount + 100) / 100) })];
@@ -42,8 +44,6 @@ const onOne = (collectionOf, suits, move) => async (owner, luck) => {
   }
   return move(owner, records[luck.amount % records.length], luck);
 };
-
-const isFiscal = invoice => invoice.type === 'fiscal' && invoice.status !== 'cancelled';
 
 const MOVES = {
   ...Object.fromEntries(
@@ -89,21 +89,15 @@ const MOVES = {
       dueDate: '2025-10-31',
       amount,
     }),
-  convert: onOne(
-    invoicesOf,
-    invoice => invoice.type === 'proforma',
-    (owner, { id }) => owner.call('invoices', 'convert', { invoiceId: id, series: 'GOR' }),
+  convert: onOne(invoicesOf, awaitsConversion, (owner, { id }) =>
+    owner.call('invoices', 'convert', { invoiceId: id, series: 'GOR' }),
   ),
   cancel: onOne(
     invoicesOf,
     invoice => invoice.paidTotal === 0,
     (owner, { id }) => owner.call('invoices', 'cancel', { invoiceId: id }),
   ),
-  storno: onOne(
-    invoicesOf,
-    invoice => isFiscal(invoice) && invoice.grossTotal > 0,
-    (owner, invoice) => aStorno(owner, invoice),
-  ),
+  storno: onOne(invoicesOf, canBeCredited, (owner, invoice) => aStorno(owner, invoice)),
   stornoOfPaid: onOne(
     invoicesOf,
     invoice => invoice.paidTotal > 0,
