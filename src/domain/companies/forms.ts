@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { message } from '../errors/validation';
+import { formatIban } from '../identifiers/iban';
 import { amountAsTyped } from '../money/bani';
 import { typedAmount } from '../money/schemas';
 import { partyOf } from '../parties/party';
@@ -27,7 +28,7 @@ export function settingsAsTyped(company: Company): TypedSettings {
   return {
     ...partyOf(company),
     fiscalCode,
-    bankAccounts,
+    bankAccounts: bankAccounts.map(({ iban, bank }) => ({ iban: formatIban(iban), bank })),
     shareCapital: shareCapital === null ? '' : amountAsTyped(shareCapital),
     paymentTermDays: String(paymentTermDays),
   };

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isValidFiscalCode, normaliseFiscalCode } from '../identifiers/fiscalCode';
+import { formatIban } from '../identifiers/iban';
 import { fiscalCodeSchema } from '../identifiers/schemas';
 import { BLANK_PARTY } from '../parties/party';
 import { type CustomerDetails, customerSchema } from './customer';
@@ -29,7 +30,7 @@ export function customerAsTyped(known: Partial<CustomerDetails>): TypedCustomer 
   return {
     ...party,
     isPerson: fiscalCode === null,
-    iban: known.iban ?? '',
+    iban: formatIban(known.iban ?? ''),
     email: known.email ?? '',
   };
 }

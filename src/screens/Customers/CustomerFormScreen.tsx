@@ -14,11 +14,11 @@ import { CustomerForm } from './CustomerForm';
 
 export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): ReactElement {
   const { t } = useTranslation();
-  const { id, prefill = {} } = route.params ?? {};
+  const { id, fiscalCode = '' } = route.params ?? {};
   const companyId = useCompany().id;
   const customer = useLiveRecord(id ? customerSource(companyId, id) : null);
   if (!id) {
-    return <Editor known={prefill} />;
+    return <Editor known={{ fiscalCode }} />;
   }
   return (
     <Loaded live={customer} screenTitle={t('customers.edit')}>

@@ -24,6 +24,7 @@ interface Prefill {
 export function usePrefill(): Prefill {
   const { control, getValues, setValue, setError, clearErrors } = useFormContext<Party>();
   const code = normaliseFiscalCode(useWatch({ control, name: 'fiscalCode' }) ?? '');
+  const [givenCode] = useState(code);
   const check = useCall('register', 'check');
   const [last, setLast] = useState<{ code: string; answer: RegisterAnswer } | null>(null);
 
@@ -61,7 +62,7 @@ export function usePrefill(): Prefill {
 
   const onCodeChange = useEffectEvent(() => {
     clearErrors('fiscalCode');
-    if (code.length >= LONGEST_CODE) {
+    if (code.length >= LONGEST_CODE || code === givenCode) {
       lookUpIfUnnamed();
     }
   });

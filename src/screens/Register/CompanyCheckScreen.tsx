@@ -34,7 +34,7 @@ export function CompanyCheckScreen({ route }: ScreenProps<'CompanyCheck'>): Reac
   return (
     <Screen
       title={t('register.title')}
-      footer={result && <SaveAsCustomer fiscalCode={result.fiscalCode} entry={result.entry} />}
+      footer={result && <SaveAsCustomer fiscalCode={result.fiscalCode} isFound={!!result.entry} />}
     >
       <Card>
         <TextField

@@ -4,18 +4,16 @@ import { customerWithCodeSource } from '../../api/customers';
 import { Button } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import type { FiscalCode } from '../../domain/identifiers/fiscalCode';
-import { BLANK_PARTY } from '../../domain/parties/party';
-import { partyFrom, type RegisterEntry } from '../../domain/register/entry';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 interface SaveAsCustomerProps {
   fiscalCode: FiscalCode;
-  entry: RegisterEntry | null;
+  isFound: boolean;
 }
 
 /** Goes through the form, where the user adds what the register lacks. */
-export function SaveAsCustomer({ fiscalCode, entry }: SaveAsCustomerProps): ReactElement {
+export function SaveAsCustomer({ fiscalCode, isFound }: SaveAsCustomerProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const [customer] = useLiveList(customerWithCodeSource(useCompany().id, fiscalCode)).items;
@@ -30,12 +28,8 @@ export function SaveAsCustomer({ fiscalCode, entry }: SaveAsCustomerProps): Reac
   return (
     <Button
       icon="account-plus-outline"
-      label={t(entry ? 'register.saveAsCustomer' : 'register.typeIn')}
-      onPress={() =>
-        navigation.navigate('CustomerForm', {
-          prefill: entry ? partyFrom(entry, BLANK_PARTY) : { fiscalCode },
-        })
-      }
+      label={t(isFound ? 'register.saveAsCustomer' : 'register.typeIn')}
+      onPress={() => navigation.navigate('CustomerForm', { fiscalCode })}
     />
   );
 }

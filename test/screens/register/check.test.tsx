@@ -34,6 +34,7 @@ test('a checked company is saved as a customer, and the check then leads to them
   await check('1973096');
   await see(/Date din \d\d\.\d\d\.\d{4}\. Sursa: ONRC/);
   await press('Salvează la clienți');
+  await see(/Am completat din registru/);
   await press('Salvează clientul');
   await see('Fișa clientului');
   await see('RO1973096');
