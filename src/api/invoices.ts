@@ -62,7 +62,7 @@ export function invoicesSource(
   return {
     path: companyPath(companyId, 'invoices'),
     where: [...quick, ...narrowing].filter(condition => condition !== false),
-    orderBy: isAllOverdue ? [['dueDate', 'asc']] : [],
+    orderBy: isAllOverdue ? [['dueDate', 'asc']] : undefined,
     saved: !isNarrowed,
   };
 }

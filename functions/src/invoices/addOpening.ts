@@ -2,7 +2,7 @@ import { formatNumber } from '../../../src/domain/companies/series';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { newId } from '../../../src/domain/identifiers/ids';
 import { composeOpening, numbered } from '../../../src/domain/invoices/compose';
-import type { Opening } from '../../../src/domain/invoices/content';
+import type { Opening } from '../../../src/domain/invoices/opening';
 import { invoicePosting } from '../../../src/domain/invoices/postings';
 import { seriesOf } from '../companies/series';
 import type { Handler } from '../core/context';

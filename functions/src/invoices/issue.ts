@@ -45,7 +45,7 @@ export const issue: Handler<'invoices', 'issue'> = (input, context) =>
       await refuseIssuedDraft(change, input.draftId);
     }
     const invoice = await issueContent(change, input, null);
-    rememberItems(change, invoice.lines);
+    rememberItems(change, invoice);
     if (input.draftId) {
       retireDraft(change, input.draftId, invoice);
     }

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { type CallGroup, companyChange } from '../calls/definition';
 import { idSchema } from '../identifiers/schemas';
-import { checkDates, contentSchema, openingSchema } from './content';
+import { checkDates, contentSchema } from './content';
 import type { Invoice } from './invoice';
 import { linesOf, quantitySchema } from './lines';
+import { openingSchema } from './opening';
 import type { Verification } from './verification';
 
 export type Issued = Pick<Invoice, 'id' | 'fullNumber'>;

@@ -10,11 +10,10 @@ import {
   checkZeroVat,
   contentSchema,
   hasExemptLine,
-  type InvoiceContent,
-  type Opening,
-} from './content';
+  type InvoiceContent } from './content';
 import type { Invoice } from './invoice';
 import { keysOf } from './keys';
+import type { Opening } from './opening';
 import { isClaim, settled } from './state';
 import { priceLine, totalOf, type Totals } from './totals';
 

@@ -3,10 +3,8 @@ import type { Day } from '../dates/days';
 import { daySchema } from '../dates/schemas';
 import { message } from '../errors/validation';
 import { idSchema } from '../identifiers/schemas';
-import { positiveAmountSchema } from '../money/schemas';
-import { optionalText, requiredText } from '../text/schemas';
+import { optionalText } from '../text/schemas';
 import { INVOICE_TYPES } from './invoice';
-import { MAX_NUMBER } from './keys';
 import { type Line, lineSchema, linesOf } from './lines';
 
 /** What the user says of an invoice. The lengths are those that e-Factura allows. */
@@ -23,20 +21,6 @@ export const contentSchema = z.object({
 });
 
 export type InvoiceContent = z.infer<typeof contentSchema>;
-
-/** An invoice from before the app, of which `amount` is still unpaid. */
-export const openingSchema = z.object({
-  customerId: idSchema,
-  series: requiredText(12)
-    .toUpperCase()
-    .regex(/^[A-Z0-9][A-Z0-9-]*$/, message('invoices.invalidSeries')),
-  number: z.int().min(1).max(MAX_NUMBER),
-  issueDate: daySchema,
-  dueDate: daySchema,
-  amount: positiveAmountSchema,
-});
-
-export type Opening = z.infer<typeof openingSchema>;
 
 interface Dates {
   issueDate: Day;

@@ -9,7 +9,6 @@ export type InvoicesError =
   | 'emptyStorno'
   | 'hasReceipts'
   | 'incompleteAddress'
-  | 'invalidSeries'
   | 'noExemptionGround'
   | 'noLines'
   | 'notCreditable'

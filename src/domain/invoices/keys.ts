@@ -6,7 +6,7 @@ import type { Invoice } from './invoice';
 // Firestore combines equality filters freely, and with a range of ids, but wants an index for each
 // combination with any other range. So the id carries the date, and amounts become yes-or-no steps.
 
-export const MAX_NUMBER = 999_999_999;
+const MAX_NUMBER = 999_999_999;
 
 /** 10, 20 … 90, 100, 200 … 900,000 lei. */
 export const AMOUNT_STEPS: Bani[] = [1e3, 1e4, 1e5, 1e6, 1e7].flatMap(unit =>

@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import { z } from 'zod';
 import type { Company } from '../companies/company';
 import { addDays, type Day } from '../dates/days';
 import { movedTo } from './compose';
@@ -6,13 +6,13 @@ import { checkDates, checkZeroVat, contentSchema, type InvoiceContent } from './
 import type { Invoice } from './invoice';
 import { linesOf } from './lines';
 import { blankLine, lineAsTyped, typedLineSchema } from './typedLine';
-import { standardVatRate } from './vat';
+import { rateAfterMove, standardVatRate } from './vat';
 
 const typedSchema = contentSchema
-  .extend({ lines: linesOf(typedLineSchema) })
+  .extend({ lines: linesOf(typedLineSchema), customerName: z.string() })
   .superRefine(checkDates);
 
-/** An invoice as the form holds it. */
+/** An invoice as the form holds it. The customer's name is for the list of drafts. */
 export type TypedInvoice = z.input<typeof typedSchema>;
 
 export function typedInvoiceSchema(
@@ -21,11 +21,12 @@ export function typedInvoiceSchema(
   return sellerPaysVat ? typedSchema.superRefine(checkZeroVat) : typedSchema;
 }
 
-export function blankInvoice(company: Company, series: string, today: Day): TypedInvoice {
+export function blankInvoice(company: Company, today: Day, customerId = ''): TypedInvoice {
   return {
     type: 'fiscal',
-    customerId: '',
-    series,
+    customerId,
+    customerName: '',
+    series: '',
     issueDate: today,
     dueDate: addDays(today, company.paymentTermDays),
     supplyDate: null,
@@ -35,39 +36,12 @@ export function blankInvoice(company: Company, series: string, today: Day): Type
   };
 }
 
-/** The form's fields of a record that has more. */
-export function typedFieldsOf(record: TypedInvoice): TypedInvoice {
-  const {
-    type,
-    customerId,
-    series,
-    issueDate,
-    dueDate,
-    supplyDate,
-    lines,
-    exemptionGround,
-    notes,
-  } = record;
-  return {
-    type,
-    customerId,
-    series,
-    issueDate,
-    dueDate,
-    supplyDate,
-    lines,
-    exemptionGround,
-    notes,
-  };
-}
-
-/** The same sale made today: a line at the standard rate of its time takes today's. */
+/** The same sale, made today. */
 export function duplicateOf(invoice: Invoice, today: Day): TypedInvoice {
-  const standardThen = standardVatRate(invoice.supplyDate ?? invoice.issueDate);
+  const suppliedOn = invoice.supplyDate ?? invoice.issueDate;
   const lines = invoice.lines.map(line =>
-    lineAsTyped(
-      line.vatRate === standardThen ? { ...line, vatRate: standardVatRate(today) } : line,
-    ),
+    lineAsTyped({ ...line, vatRate: rateAfterMove(line.vatRate, suppliedOn, today) }),
   );
-  return { ...typedFieldsOf(invoice), ...movedTo(today, invoice), supplyDate: null, lines };
+  const { type, customerId, buyer, series, exemptionGround, notes } = invoice;
+  return { ...movedTo(today, invoice), type, customerId, customerName: buyer.name, series, supplyDate: null, lines, exemptionGround, notes };
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
+import type { Day } from '../dates/days';
 import { readWith } from '../errors/validation';
 import { MAX_BANI } from '../money/bani';
 import { type Decimal, decimalAsTyped, parseDecimal } from '../money/decimals';
+import type { Item } from './item';
 import { DECIMALS, type InvoiceLine, type Line, lineSchema } from './lines';
 import { priceLine } from './totals';
 import { PIECE } from './units';
-import type { VatRate } from './vat';
+import { rateAfterMove, type VatRate } from './vat';
 
 function typedFigure(field: keyof typeof DECIMALS, ifBlank = ''): z.ZodType<Decimal, string> {
   return z
@@ -50,9 +52,18 @@ export function lineAsTyped(line: Line): TypedLine {
   };
 }
 
-/** Null while one of its figures cannot be read. */
-export function priceTypedLine(typed: TypedLine, sellerPaysVat: boolean): InvoiceLine | null {
-  const { data: figures } = typedFiguresSchema.safeParse(typed);
-  const line = figures && priceLine({ ...typed, ...figures }, sellerPaysVat);
-  return line && line.net <= MAX_BANI ? line : null;
+/** Prices the lines whose figures can be read so far. */
+export function readableLines(lines: TypedLine[], sellerPaysVat: boolean): InvoiceLine[] {
+  return lines.flatMap(typed => {
+    const { data: figures } = typedFiguresSchema.safeParse(typed);
+    const line = figures && priceLine({ ...typed, ...figures }, sellerPaysVat);
+    return line && line.net <= MAX_BANI ? line : [];
+  });
+}
+
+/** Fills a line in from an earlier one. Its quantity and its discount stay. */
+export function lineFromItem(typed: TypedLine, item: Item, suppliedOn: Day): TypedLine {
+  const { description, unit, zeroVatReason } = item;
+  const vatRate = rateAfterMove(item.vatRate, item.suppliedOn, suppliedOn);
+  return { ...typed, description, unit, unitPrice: decimalAsTyped(item.unitPrice), vatRate, zeroVatReason };
 }

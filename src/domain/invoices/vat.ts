@@ -37,6 +37,11 @@ export function standardVatRate(supplyDate: Day): VatRate {
   return lawOn(supplyDate).standard;
 }
 
+/** A line at the standard rate stays at the standard rate when its supply date moves. */
+export function rateAfterMove(rate: VatRate, from: Day, to: Day): VatRate {
+  return rate === standardVatRate(from) ? standardVatRate(to) : rate;
+}
+
 /** Another rate may still be right, as under transitional rules, so it is only pointed out. */
 export function isRateInForce(rate: VatRate, supplyDate: Day): boolean {
   const { standard, reduced } = lawOn(supplyDate);

@@ -1,6 +1,7 @@
 import { type Day, daysBetween } from '../dates/days';
 import type { Month } from '../dates/months';
 import { type Bani, sumOf } from '../money/bani';
+import type { Period } from '../reports/periods';
 import type { Method } from './receipt';
 
 export interface OpenInvoices {
@@ -53,11 +54,9 @@ export function allOverdue(totals: CollectionTotals, today: Day): OpenInvoices {
   return together(openByAge(totals, today).filter(({ age }) => age !== 'notDue'));
 }
 
-export function collectedIn(
-  { collected = {} }: CollectionTotals,
-  months: Month[],
-): Record<Method | 'total', Bani> {
-  const cash = sumOf(months, month => collected[month]?.cash ?? 0);
-  const bank = sumOf(months, month => collected[month]?.bank ?? 0);
+export function collectedIn({ collected = {} }: CollectionTotals, { first, last }: Period): Record<Method | 'total', Bani> {
+  const months = Object.keys(collected).filter(month => month >= first && month <= last);
+  const cash = sumOf(months, month => collected[month].cash ?? 0);
+  const bank = sumOf(months, month => collected[month].bank ?? 0);
   return { cash, bank, total: cash + bank };
 }

@@ -12,7 +12,6 @@ export const invoicesErrors: Record<InvoicesError, string> = {
   hasReceipts: 'An invoice with receipts or stornos cannot be cancelled.',
   incompleteAddress:
     'The address of {{name}} is incomplete. An invoice needs the street, the town (in Bucharest, the sector) and the county.',
-  invalidSeries: 'Use only letters, digits and hyphens.',
   noExemptionGround: 'Name the article of law that grants the exemption.',
   noLines: 'Add at least one product or service.',
   notCreditable: 'This document has nothing left to take back.',

@@ -12,7 +12,6 @@ export const invoicesErrors: Record<InvoicesError, string> = {
   hasReceipts: 'O factură cu încasări sau stornări nu se mai anulează.',
   incompleteAddress:
     'Adresa pentru {{name}} este incompletă. Pe factură trebuie să apară strada, localitatea (în București, sectorul) și județul.',
-  invalidSeries: 'Folosește doar litere, cifre și cratimă.',
   noExemptionGround: 'Scrie articolul de lege care dă scutirea.',
   noLines: 'Adaugă cel puțin un produs sau serviciu.',
   notCreditable: 'Din acest document nu mai este nimic de stornat.',

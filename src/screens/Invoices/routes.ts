@@ -1,5 +1,22 @@
+import type { Draft } from '../../domain/invoices/draft';
+import type { Invoice } from '../../domain/invoices/invoice';
 import type { Screens } from '../../navigation/types';
+import { InvoiceFormScreen } from './form/InvoiceFormScreen';
+import { InvoiceScreen } from './InvoiceScreen';
+import { OpeningInvoiceScreen } from './OpeningInvoiceScreen';
+import { StornoScreen } from './StornoScreen';
 
-export type InvoicesRoutes = {};
+export type InvoicesRoutes = {
+  /** With `collect`, it opens on the form for a payment. */
+  Invoice: { id: string; collect?: boolean };
+  InvoiceForm: { customerId?: string; draft?: Draft; copyOf?: Invoice } | undefined;
+  OpeningInvoice: undefined;
+  Storno: { invoice: Invoice };
+};
 
-export const invoicesScreens: Screens<InvoicesRoutes> = {};
+export const invoicesScreens: Screens<InvoicesRoutes> = {
+  Invoice: () => InvoiceScreen,
+  InvoiceForm: () => InvoiceFormScreen,
+  OpeningInvoice: () => OpeningInvoiceScreen,
+  Storno: () => StornoScreen,
+};

@@ -1,5 +1,10 @@
 import type { Screens } from '../../navigation/types';
+import { ReceiptsReportScreen } from './ReceiptsReportScreen';
 
-export type ReceiptsRoutes = {};
+export type ReceiptsRoutes = {
+  ReceiptsReport: undefined;
+};
 
-export const receiptsScreens: Screens<ReceiptsRoutes> = {};
+export const receiptsScreens: Screens<ReceiptsRoutes> = {
+  ReceiptsReport: () => ReceiptsReportScreen,
+};

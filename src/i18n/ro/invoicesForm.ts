@@ -1,0 +1,40 @@
+export const invoicesForm = {
+  "title": "Factură nouă",
+  "numberedOnIssue": "numărul se alocă la emitere",
+  "description": "Descriere",
+  "qty": "Cantitate",
+  "unit": "U.M.",
+  "unitPrice": "Preț unitar",
+  "vat": "TVA",
+  "discount": "Reducere",
+  "rateNotInForce": "Cota de {{rate}}% nu este în vigoare la {{date}}. Verifică data livrării.",
+  "zeroVatReason": "De ce nu se aplică TVA?",
+  "zeroVatChoices": {
+    "exempt": "Este scutit de TVA",
+    "reverse_charge": "Taxare inversă: îl declară clientul"
+  },
+  "line": "Linia {{position}}",
+  "unfinished": "De completat",
+  "addLine": "Adaugă o linie",
+  "full": "O factură are cel mult {{max}} de linii",
+  "removeLine": "Șterge linia",
+  "closeLine": "Restrânge linia",
+  "more": "Alte detalii",
+  "supplyDateHint": "Doar dacă ai livrat înainte de data emiterii.",
+  "exemptionGroundHint": "De exemplu: art. 292 alin. (1) lit. a) Cod fiscal.",
+  "notesHint": "Apar pe factură: contractul, comanda, avizul",
+  "completeAddress": "Completează adresa",
+  "hasMistakes": "Mai sunt câmpuri de completat sau de corectat.",
+  "issue": {
+    "fiscal": "Emite factura",
+    "proforma": "Emite proforma"
+  },
+  "question": "Emiți factura?",
+  "effect": "Primește următorul număr din serie și nu mai poate fi modificată.",
+  "confirm": "Emite",
+  "saveDraft": "Salvează ciorna",
+  "saveCopy": "Salvează o copie",
+  "anothersDraft": "Ciorna este a altcuiva. O poți emite sau poți salva o copie a ta.",
+  "discard": "Șterge ciorna",
+  "discardQuestion": "Ștergi ciorna?"
+};

@@ -1,0 +1,25 @@
+import { movedTo } from '../../../domain/invoices/compose';
+import type { TypedInvoice } from '../../../domain/invoices/typedInvoice';
+import { rateAfterMove } from '../../../domain/invoices/vat';
+import type { InvoiceForm } from './InvoiceForm';
+
+const AS_TYPED = { shouldDirty: true, shouldValidate: true };
+
+/** The due date keeps the payment term, and the standard rate of VAT follows the supply date. */
+export function changeDates(
+  { getValues, setValue }: InvoiceForm,
+  changed: Partial<Pick<TypedInvoice, 'issueDate' | 'supplyDate'>>,
+): void {
+  const before = { ...getValues() };
+  const { issueDate, supplyDate } = { ...before, ...changed };
+  setValue('issueDate', issueDate, AS_TYPED);
+  setValue('dueDate', movedTo(issueDate, before).dueDate, AS_TYPED);
+  setValue('supplyDate', supplyDate, AS_TYPED);
+
+  before.lines.forEach(({ vatRate }, index) => {
+    const rate = rateAfterMove(vatRate, before.supplyDate ?? before.issueDate, supplyDate ?? issueDate);
+    if (rate !== vatRate) {
+      setValue(`lines.${index}.vatRate`, rate);
+    }
+  });
+}
