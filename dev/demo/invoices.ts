@@ -21,7 +21,11 @@ const RHYTHMS: Record<Trade, { dates: number[]; lei: number }> = {
 const DAYS_AGO = { storno: 45, converted: 19, proforma: 4 };
 
 async function sell(demo: Demo, trade: Trade): Promise<void> {
-  const { firstDay, today, [trade]: { owner } } = demo;
+  const {
+    firstDay,
+    today,
+    [trade]: { owner },
+  } = demo;
   const { dates, lei } = RHYTHMS[trade];
   const series = DEMO_SERIES[trade];
   const dice = seededDice(lei);
@@ -36,7 +40,8 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
 
   const issue = (content: InvoiceContent): Promise<Issued> =>
     owner.on(content.issueDate).call('invoices', 'issue', { ...content, draftId: null });
-  const offer = (day: Day): Promise<Issued> => issue({ ...saleOn(day, 40), type: 'proforma', series: 'PRO' });
+  const offer = (day: Day): Promise<Issued> =>
+    issue({ ...saleOn(day, 40), type: 'proforma', series: 'PRO' });
 
   for (let day = firstDay; day <= today; day = addDays(day, 1)) {
     const daysAgo = daysBetween(day, today);
@@ -45,7 +50,13 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
     }
     if (daysAgo === DAYS_AGO.storno) {
       const { id } = await issue(saleOn(day, 40));
-      await owner.on(day).call('invoices', 'storno', { invoiceId: id, quantities: ['1'], notes: 'Comandă modificată de client.' });
+      await owner
+        .on(day)
+        .call('invoices', 'storno', {
+          invoiceId: id,
+          quantities: ['1'],
+          notes: 'Comandă modificată de client.',
+        });
     }
     if (daysAgo === DAYS_AGO.converted) {
       const { id } = await offer(addDays(day, -2));
@@ -56,7 +67,11 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
 
   const unfinished = saleOn(today, 60);
   const mark = { id: 'demo', ownerId: owner.userId, savedAt: Date.now() };
-  const draft = draftOf({ ...unfinished, lines: unfinished.lines.map(lineAsTyped) }, company.vatPayer, mark);
+  const draft = draftOf(
+    { ...unfinished, lines: unfinished.lines.map(lineAsTyped) },
+    company.vatPayer,
+    mark,
+  );
   await companyCollection<Draft>(company.id, 'drafts').doc(draft.id).set(draft);
 }
 

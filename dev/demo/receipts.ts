@@ -13,8 +13,11 @@ const LARGEST_IN_CASH = 200_000;
 /** Most customers pay within the term. Two are late, and one has paid half. */
 async function collect(owner: Actor, today: Day): Promise<void> {
   const dice = seededDice(7);
-  const newestFirst = recordsOf(await invoicesOf(owner.companyId).where('isOpen', '==', true).get());
-  const dueBefore = (day: Day): Invoice | undefined => newestFirst.find(({ dueDate }) => dueDate < day);
+  const newestFirst = recordsOf(
+    await invoicesOf(owner.companyId).where('isOpen', '==', true).get(),
+  );
+  const dueBefore = (day: Day): Invoice | undefined =>
+    newestFirst.find(({ dueDate }) => dueDate < day);
   const late = [dueBefore(addDays(today, -8)), dueBefore(addDays(today, -40))];
   const halfPaid = newestFirst.filter(({ dueDate }) => dueDate >= today).pop();
 

@@ -1,5 +1,7 @@
 import { inventedFiscalCode } from '../../dev/demo/invented';
 import { compose, numbered } from '../../src/domain/invoices/compose';
+import { draftOf } from '../../src/domain/invoices/draft';
+import { duplicateOf } from '../../src/domain/invoices/typedInvoice';
 
 // Records made in memory, for tests that need no emulator.
 
@@ -51,4 +53,10 @@ export function anInvoiceRecord({ seller = {}, buyer = {}, ...details } = {}) {
   };
   const unnumbered = compose(content, { ...SELLER, ...seller }, { ...BUYER, ...buyer });
   return numbered(unnumbered, { number: 148, issuedBy: 'owner', issuedAt: 0 });
+}
+
+/** The same sale as a draft, saved on 12 January 2027. */
+export function aDraftRecord({ id = 'draft', ownerId = 'owner', ...details } = {}) {
+  const typed = { ...duplicateOf(anInvoiceRecord(), '2027-01-12'), ...details };
+  return draftOf(typed, true, { id, ownerId, savedAt: Date.parse('2027-01-12T10:00Z') });
 }

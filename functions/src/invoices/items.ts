@@ -6,7 +6,10 @@ import { searchKeysOf } from '../../../src/domain/text/searchKeys';
 import { companyCollection } from '../core/firestore';
 import type { Change } from '../core/once';
 
-export function rememberItems({ tx, company, now }: Change, { lines, supplyDate, issueDate }: Invoice): void {
+export function rememberItems(
+  { tx, company, now }: Change,
+  { lines, supplyDate, issueDate }: Invoice,
+): void {
   for (const { description, unit, unitPrice, vatRate, zeroVatReason } of lines) {
     const id = createHash('sha256').update(fold(description)).digest('hex');
     tx.set(companyCollection<Item>(company.id, 'items').doc(id), {

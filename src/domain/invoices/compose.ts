@@ -6,11 +6,7 @@ import { parseOrRefuse } from '../errors/validation';
 import { MAX_BANI } from '../money/bani';
 import { isCompleteAddress } from '../parties/address';
 import { type Party, partyOf } from '../parties/party';
-import {
-  checkZeroVat,
-  contentSchema,
-  hasExemptLine,
-  type InvoiceContent } from './content';
+import { checkZeroVat, contentSchema, hasExemptLine, type InvoiceContent } from './content';
 import type { Invoice } from './invoice';
 import { keysOf } from './keys';
 import type { Opening } from './opening';

@@ -38,9 +38,18 @@ const savedLinesSchema = z.array(
 );
 
 /** Any field may be unfinished, but none too long. */
-const savedSchema = contentSchema.extend({ customerId: z.string(), customerName: z.string(), series: z.string(), lines: savedLinesSchema });
+const savedSchema = contentSchema.extend({
+  customerId: z.string(),
+  customerName: z.string(),
+  series: z.string(),
+  lines: savedLinesSchema,
+});
 
-export function draftOf(typed: TypedInvoice, sellerPaysVat: boolean, mark: Pick<Draft, 'id' | 'ownerId' | 'savedAt'>): Draft {
+export function draftOf(
+  typed: TypedInvoice,
+  sellerPaysVat: boolean,
+  mark: Pick<Draft, 'id' | 'ownerId' | 'savedAt'>,
+): Draft {
   const { grossTotal } = totalOf(readableLines(typed.lines, sellerPaysVat));
   return { ...parseOrRefuse(savedSchema, typed), ...mark, grossTotal };
 }

@@ -1,13 +1,11 @@
 import Big from 'big.js';
-import { z } from 'zod';
 import type { Day } from '../dates/days';
 import { AppError } from '../errors/AppError';
-import { readWith } from '../errors/validation';
-import { type Decimal, formatDecimal, parseDecimal } from '../money/decimals';
+import { type Decimal, formatDecimal } from '../money/decimals';
 import type { Unnumbered } from './compose';
 import { hasExemptLine } from './content';
 import type { Invoice } from './invoice';
-import { DECIMALS, type InvoiceLine, type LineShare, quantitySchema } from './lines';
+import type { InvoiceLine, LineShare } from './lines';
 import { canBeCredited } from './state';
 import { priceLine, totalOf } from './totals';
 
@@ -30,25 +28,11 @@ export function uncreditedShares({ lines, creditedLines }: Invoice): LineShare[]
   return lines.map((line, index) => less(line, creditedLines[index]));
 }
 
-function refuseMoreThanLeft(qty: Decimal, left: LineShare): void {
+/** The last part of a line takes what rounding left over, so that the parts add up to the whole. */
+function partOf(line: InvoiceLine, qty: Decimal, left: LineShare): LineShare {
   if (new Big(qty).gt(left.qty)) {
     throw new AppError('invoices.stornoTooLarge', { max: formatDecimal(left.qty) });
   }
-}
-
-/** The form's field for how much of a line to take back. Blank means none. */
-export function typedStornoQuantity(left: LineShare): z.ZodType<Decimal, string> {
-  const read = (typed: string): Decimal => {
-    const qty = parseDecimal(typed.trim() || '0', DECIMALS.qty);
-    refuseMoreThanLeft(qty, left);
-    return qty;
-  };
-  return z.string().transform(readWith(read)).pipe(quantitySchema);
-}
-
-/** The last part of a line takes what rounding left over, so that the parts add up to the whole. */
-function partOf(line: InvoiceLine, qty: Decimal, left: LineShare): LineShare {
-  refuseMoreThanLeft(qty, left);
   if (new Big(qty).eq(left.qty)) {
     return left;
   }
@@ -66,7 +50,7 @@ export function stornoLines(original: Invoice, quantities: Decimal[]): InvoiceLi
   );
 }
 
-interface StornoRequest {
+export interface StornoRequest {
   quantities: Decimal[];
   notes: string;
 }

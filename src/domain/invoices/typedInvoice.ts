@@ -43,5 +43,15 @@ export function duplicateOf(invoice: Invoice, today: Day): TypedInvoice {
     lineAsTyped({ ...line, vatRate: rateAfterMove(line.vatRate, suppliedOn, today) }),
   );
   const { type, customerId, buyer, series, exemptionGround, notes } = invoice;
-  return { ...movedTo(today, invoice), type, customerId, customerName: buyer.name, series, supplyDate: null, lines, exemptionGround, notes };
+  return {
+    ...movedTo(today, invoice),
+    type,
+    customerId,
+    customerName: buyer.name,
+    series,
+    supplyDate: null,
+    lines,
+    exemptionGround,
+    notes,
+  };
 }

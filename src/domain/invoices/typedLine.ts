@@ -9,17 +9,17 @@ import { priceLine } from './totals';
 import { PIECE } from './units';
 import { rateAfterMove, type VatRate } from './vat';
 
-function typedFigure(field: keyof typeof DECIMALS, ifBlank = ''): z.ZodType<Decimal, string> {
+export function typedFigure(rule: z.ZodString, decimals: number, ifBlank = ''): z.ZodType<Decimal, string> {
   return z
     .string()
-    .transform(readWith((typed: string) => parseDecimal(typed.trim() || ifBlank, DECIMALS[field])))
-    .pipe(lineSchema.shape[field]);
+    .transform(readWith((typed: string) => parseDecimal(typed.trim() || ifBlank, decimals)))
+    .pipe(rule);
 }
 
 const typedFiguresSchema = z.object({
-  qty: typedFigure('qty'),
-  unitPrice: typedFigure('unitPrice'),
-  discountPercent: typedFigure('discountPercent', '0'),
+  qty: typedFigure(lineSchema.shape.qty, DECIMALS.qty),
+  unitPrice: typedFigure(lineSchema.shape.unitPrice, DECIMALS.unitPrice),
+  discountPercent: typedFigure(lineSchema.shape.discountPercent, DECIMALS.discountPercent, '0'),
 });
 
 export const typedLineSchema = lineSchema.extend(typedFiguresSchema.shape);
@@ -65,5 +65,12 @@ export function readableLines(lines: TypedLine[], sellerPaysVat: boolean): Invoi
 export function lineFromItem(typed: TypedLine, item: Item, suppliedOn: Day): TypedLine {
   const { description, unit, zeroVatReason } = item;
   const vatRate = rateAfterMove(item.vatRate, item.suppliedOn, suppliedOn);
-  return { ...typed, description, unit, unitPrice: decimalAsTyped(item.unitPrice), vatRate, zeroVatReason };
+  return {
+    ...typed,
+    description,
+    unit,
+    unitPrice: decimalAsTyped(item.unitPrice),
+    vatRate,
+    zeroVatReason,
+  };
 }

@@ -54,7 +54,10 @@ export function allOverdue(totals: CollectionTotals, today: Day): OpenInvoices {
   return together(openByAge(totals, today).filter(({ age }) => age !== 'notDue'));
 }
 
-export function collectedIn({ collected = {} }: CollectionTotals, { first, last }: Period): Record<Method | 'total', Bani> {
+export function collectedIn(
+  { collected = {} }: CollectionTotals,
+  { first, last }: Period,
+): Record<Method | 'total', Bani> {
   const months = Object.keys(collected).filter(month => month >= first && month <= last);
   const cash = sumOf(months, month => collected[month].cash ?? 0);
   const bank = sumOf(months, month => collected[month].bank ?? 0);

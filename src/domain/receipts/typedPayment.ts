@@ -15,7 +15,11 @@ export function typedPaymentSchema(
       refuseUnfit(payment);
     } catch (error) {
       const { code, params } = problemOf(error);
-      context.addIssue({ code: 'custom', path: [params?.field ?? 'amount'], message: message(code, params) });
+      context.addIssue({
+        code: 'custom',
+        path: [params?.field ?? 'amount'],
+        message: message(code, params),
+      });
     }
   });
 }

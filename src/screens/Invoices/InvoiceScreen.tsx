@@ -29,7 +29,11 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
           title={invoice.fullNumber}
           subtitle={t(`invoices.kinds.${kindOf(invoice)}`)}
           actions={<InvoiceMenu invoice={invoice} slots={slots} />}
-          footer={(invoice.isOpen || !invoice.isOpening) && <InvoiceButtons invoice={invoice} slots={slots} startsCollecting={collect} />}
+          footer={
+            (invoice.isOpen || !invoice.isOpening) && (
+              <InvoiceButtons invoice={invoice} slots={slots} startsCollecting={collect} />
+            )
+          }
         >
           <InvoiceSummary invoice={invoice} />
           <InvoiceLinks invoice={invoice} />

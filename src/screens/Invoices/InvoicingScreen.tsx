@@ -11,7 +11,10 @@ import { QUICK_FILTERS } from './list/QuickFilters';
 
 const PARTS = ['customers', 'invoices', 'receipts'] as const;
 
-export function InvoicingScreen({ route: { params }, navigation }: BottomTabScreenProps<TabRoutes, 'Invoicing'>): ReactElement {
+export function InvoicingScreen({
+  route: { params },
+  navigation,
+}: BottomTabScreenProps<TabRoutes, 'Invoicing'>): ReactElement {
   const { t } = useTranslation();
   const [part, setPart] = useState<(typeof PARTS)[number]>('invoices');
   const [filter, setFilter] = useState(NO_FILTER);
@@ -30,10 +33,16 @@ export function InvoicingScreen({ route: { params }, navigation }: BottomTabScre
   return (
     <Column flex={1} gap="none">
       <Toolbar>
-        <Segments options={PARTS.map(value => ({ value, label: t(`invoices.parts.${value}`) }))} value={part} onChange={setPart} />
+        <Segments
+          options={PARTS.map(value => ({ value, label: t(`invoices.parts.${value}`) }))}
+          value={part}
+          onChange={setPart}
+        />
       </Toolbar>
       {part === 'customers' && <CustomerList />}
-      {part === 'invoices' && <InvoiceList filter={filter} search={search} onFilter={setFilter} onSearch={setSearch} />}
+      {part === 'invoices' && (
+        <InvoiceList filter={filter} search={search} onFilter={setFilter} onSearch={setSearch} />
+      )}
       {part === 'receipts' && <ReceiptList />}
     </Column>
   );

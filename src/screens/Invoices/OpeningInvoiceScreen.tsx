@@ -1,6 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateField, Row, Screen, Text, TextField, useLeaveGuard, useToast } from '../../components';
+import {
+  Button,
+  Card,
+  DateField,
+  Row,
+  Screen,
+  Text,
+  TextField,
+  useLeaveGuard,
+  useToast,
+} from '../../components';
 import { typedOpeningSchema } from '../../domain/invoices/opening';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -25,19 +35,41 @@ export function OpeningInvoiceScreen({ navigation }: ScreenProps<'OpeningInvoice
   );
 
   return (
-    <Screen title={t('invoices.kinds.opening')} footer={<Button label={t('common.save')} busy={add.busy} onPress={submit} />}>
-      <Text variant="detail" muted>{t('invoices.opening.intro')}</Text>
+    <Screen
+      title={t('invoices.kinds.opening')}
+      footer={<Button label={t('common.save')} busy={add.busy} onPress={submit} />}
+    >
+      <Text variant="detail" muted>
+        {t('invoices.opening.intro')}
+      </Text>
       <Card>
         <CustomerField control={control} name="customerId" />
         <Row weights={[1, 1]}>
           <TextField control={control} name="series" kind="code" label={t('invoices.series')} />
-          <TextField control={control} name="number" kind="integer" label={t('invoices.opening.number')} />
+          <TextField
+            control={control}
+            name="number"
+            kind="integer"
+            label={t('invoices.opening.number')}
+          />
         </Row>
         <Row weights={[1, 1]}>
-          <DateField {...openDays} control={control} name="issueDate" label={t('invoices.issueDate')} />
+          <DateField
+            {...openDays}
+            control={control}
+            name="issueDate"
+            label={t('invoices.issueDate')}
+          />
           <DateField control={control} name="dueDate" label={t('invoices.dueDate')} />
         </Row>
-        <TextField control={control} name="amount" kind="decimal" suffix="lei" label={t('invoices.balance')} hint={t('invoices.opening.amountHint')} />
+        <TextField
+          control={control}
+          name="amount"
+          kind="decimal"
+          suffix="lei"
+          label={t('invoices.balance')}
+          hint={t('invoices.opening.amountHint')}
+        />
       </Card>
     </Screen>
   );

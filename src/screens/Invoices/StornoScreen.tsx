@@ -1,9 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
-import { Button, Card, Column, Row, Screen, Section, Text, TextField, useConfirm, useLeaveGuard, useToast } from '../../components';
+import {
+  Button,
+  Card,
+  Column,
+  Row,
+  Screen,
+  Section,
+  Text,
+  TextField,
+  useConfirm,
+  useLeaveGuard,
+  useToast,
+} from '../../components';
 import { contentSchema } from '../../domain/invoices/content';
-import { stornoLines, typedStornoQuantity, uncreditedShares } from '../../domain/invoices/storno';
+import { uncreditedShares } from '../../domain/invoices/storno';
+import { previewStorno, typedStornoSchema } from '../../domain/invoices/typedStorno';
 import { decimalAsTyped } from '../../domain/money/decimals';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
@@ -18,17 +30,22 @@ export function StornoScreen({ route, navigation }: ScreenProps<'Storno'>): Reac
   const confirm = useConfirm();
   const storno = useCall('invoices', 'storno');
   const left = uncreditedShares(invoice);
-  const fields = left.map(typedStornoQuantity);
   const { control, handleSubmit, formState, watch, setValue } = useSchemaForm(
-    z.object({ quantities: z.tuple([fields[0], ...fields.slice(1)]), notes: contentSchema.shape.notes }),
+    typedStornoSchema(invoice),
     { quantities: left.map(({ qty }) => decimalAsTyped(qty)), notes: '' },
   );
   const leave = useLeaveGuard(formState.isDirty);
-  const readable = watch('quantities').map((typed, index) => fields[index].safeParse(typed).data ?? '0');
-  const clear = { label: t('invoices.storno.clear'), onPress: () => left.forEach((_, index) => setValue(`quantities.${index}`, '')) };
+  const clear = {
+    label: t('invoices.storno.clear'),
+    onPress: () => left.forEach((_, index) => setValue(`quantities.${index}`, '')),
+  };
 
   const submit = handleSubmit(async request => {
-    const question = { title: t('invoices.storno.question'), message: t('invoices.form.effect'), confirmLabel: t('invoices.form.confirm') };
+    const question = {
+      title: t('invoices.storno.question'),
+      message: t('invoices.form.effect'),
+      confirmLabel: t('invoices.form.confirm'),
+    };
     if (await confirm(question)) {
       await storno.run({ ...request, invoiceId: invoice.id }, ({ id, fullNumber }) => {
         toast.success(t('invoices.issued', { number: fullNumber }));
@@ -43,23 +60,39 @@ export function StornoScreen({ route, navigation }: ScreenProps<'Storno'>): Reac
       subtitle={invoice.buyer.name}
       footer={
         <>
-          <TotalRows isStorno lines={stornoLines(invoice, readable)} sellerPaysVat={invoice.seller.vatPayer} />
+          <TotalRows
+            isStorno
+            lines={previewStorno(invoice, watch('quantities'))}
+            sellerPaysVat={invoice.seller.vatPayer}
+          />
           <Button label={t('invoices.storno.issue')} busy={storno.busy} onPress={submit} />
         </>
       }
     >
-      <Text variant="detail" muted>{t('invoices.storno.intro')}</Text>
+      <Text variant="detail" muted>
+        {t('invoices.storno.intro')}
+      </Text>
       <Section title={t('invoices.storno.lines')} action={left.length > 1 ? clear : undefined}>
         <Card divided>
-          {invoice.lines.map((line, index) => Number(left[index].qty) > 0 && (
-            <Row key={index} weights={[2, 1]} padding="md" align="center">
-              <Column gap="none">
-                <Text variant="label">{line.description}</Text>
-                <Text variant="caption" muted>{describeLine(t, { ...line, ...left[index] })}</Text>
-              </Column>
-              <TextField control={control} name={`quantities.${index}`} kind="decimal" label={t('invoices.form.qty')} />
-            </Row>
-          ))}
+          {invoice.lines.map(
+            (line, index) =>
+              Number(left[index].qty) > 0 && (
+                <Row key={index} weights={[2, 1]} padding="md" align="center">
+                  <Column gap="none">
+                    <Text variant="label">{line.description}</Text>
+                    <Text variant="caption" muted>
+                      {describeLine(t, { ...line, ...left[index] })}
+                    </Text>
+                  </Column>
+                  <TextField
+                    control={control}
+                    name={`quantities.${index}`}
+                    kind="decimal"
+                    label={t('invoices.form.qty')}
+                  />
+                </Row>
+              ),
+          )}
         </Card>
       </Section>
       <Card>

@@ -14,16 +14,24 @@ export function TotalRows({ lines, sellerPaysVat, isStorno }: TotalRowsProps): R
   const { t } = useTranslation();
   const { netTotal, vatTotal, grossTotal } = totalOf(lines);
   const groups = vatGroupsOf(lines);
-  const vatLabel = groups.length === 1 ? t('invoices.vatAt', { rate: groups[0].vatRate }) : t('invoices.vatTotal');
+  const vatLabel =
+    groups.length === 1 ? t('invoices.vatAt', { rate: groups[0].vatRate }) : t('invoices.vatTotal');
   return (
     <Column gap="xs">
       {sellerPaysVat && (
         <>
-          <DetailRow label={t('invoices.netTotal')} value={<Amount size="small" value={netTotal} />} />
+          <DetailRow
+            label={t('invoices.netTotal')}
+            value={<Amount size="small" value={netTotal} />}
+          />
           <DetailRow label={vatLabel} value={<Amount size="small" value={vatTotal} />} />
         </>
       )}
-      <DetailRow strong label={t(isStorno ? 'invoices.storno.total' : 'invoices.grossTotal')} value={<Amount size="large" fitTo={12} value={grossTotal} />} />
+      <DetailRow
+        strong
+        label={t(isStorno ? 'invoices.storno.total' : 'invoices.grossTotal')}
+        value={<Amount size="large" fitTo={12} value={grossTotal} />}
+      />
     </Column>
   );
 }

@@ -31,13 +31,16 @@ function useOverdueRows(): AttentionItem[] {
   const look = { icon: 'clock-alert-outline', tone: 'negative' } as const;
 
   if (count > MOST_ROWS) {
-    return [{
-      ...look,
-      id: 'overdueInvoices',
-      title: t('invoices.attention.manyOverdue', { count }),
-      subtitle: t('invoices.attention.toCollect', { amount: formatLei(amount) }),
-      onPress: () => navigation.navigate('Tabs', { screen: 'Invoicing', params: { show: 'overdue' } }),
-    }];
+    return [
+      {
+        ...look,
+        id: 'overdueInvoices',
+        title: t('invoices.attention.manyOverdue', { count }),
+        subtitle: t('invoices.attention.toCollect', { amount: formatLei(amount) }),
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Invoicing', params: { show: 'overdue' } }),
+      },
+    ];
   }
   return invoices.map(({ id, dueDate, buyer, balance }) => ({
     ...look,
@@ -55,13 +58,16 @@ function useProformaRows(): AttentionItem[] {
   const look = { icon: 'file-replace-outline', tone: 'special' } as const;
 
   if (proformas.length > MOST_ROWS) {
-    return [{
-      ...look,
-      id: 'waitingProformas',
-      title: t('invoices.attention.manyProformas'),
-      subtitle: `${proformas.map(({ fullNumber }) => fullNumber).join(', ')}…`,
-      onPress: () => navigation.navigate('Tabs', { screen: 'Invoicing', params: { show: 'proformas' } }),
-    }];
+    return [
+      {
+        ...look,
+        id: 'waitingProformas',
+        title: t('invoices.attention.manyProformas'),
+        subtitle: `${proformas.map(({ fullNumber }) => fullNumber).join(', ')}…`,
+        onPress: () =>
+          navigation.navigate('Tabs', { screen: 'Invoicing', params: { show: 'proformas' } }),
+      },
+    ];
   }
   return proformas.map(({ id, fullNumber, buyer, grossTotal }) => ({
     ...look,

@@ -6,7 +6,10 @@ import { usualSeries } from '../../domain/invoices/usualSeries';
 import { useLiveList } from '../../hooks/useLiveList';
 
 /** The series of a type, and the one to use: the usual one, unless one of them was picked. */
-export function useSeriesChoice(type: InvoiceType, picked: string): { options: Option<string>[]; series: string } {
+export function useSeriesChoice(
+  type: InvoiceType,
+  picked: string,
+): { options: Option<string>[]; series: string } {
   const { items } = useLiveList(seriesSource(useCompany().id));
   const names = items.filter(({ kind }) => kind === type).map(({ id }) => id);
   return {

@@ -11,11 +11,22 @@ import type { Tone } from '../../theme';
 type Standing = InvoiceStatus | 'overdue' | 'proforma' | 'storno';
 
 const TONES: Record<Standing, Tone> = {
-  issued: 'info', partially_paid: 'warning', paid: 'positive', overdue: 'negative', proforma: 'special',
-  storno: 'neutral', credited: 'neutral', converted: 'neutral', cancelled: 'neutral',
+  issued: 'info',
+  partially_paid: 'warning',
+  paid: 'positive',
+  overdue: 'negative',
+  proforma: 'special',
+  storno: 'neutral',
+  credited: 'neutral',
+  converted: 'neutral',
+  cancelled: 'neutral',
 };
 
-export function kindOf({ type, stornoOf, isOpening }: Invoice): Invoice['type'] | 'storno' | 'opening' {
+export function kindOf({
+  type,
+  stornoOf,
+  isOpening,
+}: Invoice): Invoice['type'] | 'storno' | 'opening' {
   if (stornoOf) {
     return 'storno';
   }
@@ -40,7 +51,8 @@ export function describeLine(t: TFunction, line: Line): string {
   const { qty, unit, unitPrice, discountPercent, vatRate, zeroVatReason } = line;
   return dotted(
     `${formatDecimal(qty)} ${t(`invoices.units.${unit}`)} × ${formatDecimal(unitPrice, 2)} lei`,
-    Number(discountPercent) > 0 && t('invoices.discountOf', { percent: formatDecimal(discountPercent) }),
+    Number(discountPercent) > 0 &&
+      t('invoices.discountOf', { percent: formatDecimal(discountPercent) }),
     vatRate > 0 && t('invoices.vatAt', { rate: vatRate }),
     zeroVatReason && t(`invoices.zeroVat.${zeroVatReason}`),
   );

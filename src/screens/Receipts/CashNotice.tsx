@@ -18,13 +18,20 @@ interface CashNoticeProps {
 /** It only warns: cash that has already changed hands belongs in the books. */
 export function CashNotice({ payment, settlement }: CashNoticeProps): ReactElement | null {
   const { t } = useTranslation();
-  const sameDay = useLiveList(customerDaySource(useCompany().id, settlement.invoice.customerId, payment.date));
+  const sameDay = useLiveList(
+    customerDaySource(useCompany().id, settlement.invoice.customerId, payment.date),
+  );
   const breach = findCeilingBreach(payment, settlement, sameDay.items);
-  return breach && (
-    <Notice
-      tone="warning"
-      title={t('receipts.ceiling.title')}
-      message={t(`receipts.ceiling.${breach.scope}`, { ceiling: formatLei(breach.ceiling), total: formatLei(breach.total) })}
-    />
+  return (
+    breach && (
+      <Notice
+        tone="warning"
+        title={t('receipts.ceiling.title')}
+        message={t(`receipts.ceiling.${breach.scope}`, {
+          ceiling: formatLei(breach.ceiling),
+          total: formatLei(breach.total),
+        })}
+      />
+    )
   );
 }

@@ -27,13 +27,29 @@ export function CollectedSection({ totals }: { totals: CollectionTotals }): Reac
 
   return (
     <Section title={t('invoices.paid')}>
-      <Segments options={periodOptions(t)} value={period.kind} onChange={kind => setPeriod(periodAround(monthOf(lastDaySoFar(period, today)), kind))} />
+      <Segments
+        options={periodOptions(t)}
+        value={period.kind}
+        onChange={kind => setPeriod(periodAround(monthOf(lastDaySoFar(period, today)), kind))}
+      />
       <PeriodStepper period={period} onChange={setPeriod} />
       <Card>
-        {METHODS.map(method => <DetailRow key={method} label={t(`receipts.methods.${method}`)} value={<Amount size="small" value={collected[method]} />} />)}
-        <DetailRow strong label={t('common.total')} value={<Amount size="large" value={collected.total} />} />
+        {METHODS.map(method => (
+          <DetailRow
+            key={method}
+            label={t(`receipts.methods.${method}`)}
+            value={<Amount size="small" value={collected[method]} />}
+          />
+        ))}
+        <DetailRow
+          strong
+          label={t('common.total')}
+          value={<Amount size="large" value={collected.total} />}
+        />
         <Divider />
-        {bars.map(bar => <ShareBar key={bar.label} {...bar} whole={highest} />)}
+        {bars.map(bar => (
+          <ShareBar key={bar.label} {...bar} whole={highest} />
+        ))}
       </Card>
     </Section>
   );

@@ -14,7 +14,9 @@ export function InvoiceReceipts({ invoice, slots }: Settlement): ReactElement | 
   return (
     <Section title={t('invoices.parts.receipts')}>
       <Card divided>
-        {receipts.map(receipt => <ReceiptRow key={receipt.id} invoice={invoice} receipt={receipt} />)}
+        {receipts.map(receipt => (
+          <ReceiptRow key={receipt.id} invoice={invoice} receipt={receipt} />
+        ))}
       </Card>
     </Section>
   );

@@ -29,13 +29,21 @@ export function ReceiptList(): ReactElement {
       header={
         <>
           <ReceiptsSummary />
-          <Chips<Method | null> options={[{ value: null, label: t('common.all') }, ...methods]} value={method} onChange={setMethod} />
+          <Chips<Method | null>
+            options={[{ value: null, label: t('common.all') }, ...methods]}
+            value={method}
+            onChange={setMethod}
+          />
         </>
       }
       renderItem={receipt => (
         <ListCard
           title={receipt.customerName}
-          subtitle={dotted(receipt.invoiceNumber, formatShortDay(receipt.date, today, language), describeMethod(t, receipt))}
+          subtitle={dotted(
+            receipt.invoiceNumber,
+            formatShortDay(receipt.date, today, language),
+            describeMethod(t, receipt),
+          )}
           amount={receipt.amount}
           badge={badgeOf(t, receipt)}
           onPress={() => navigation.navigate('Invoice', { id: receipt.invoiceId })}

@@ -1,6 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, ActionSheet, Amount, Badge, Column, Icon, Row, useConfirm } from '../../components';
+import {
+  ActionRow,
+  ActionSheet,
+  Amount,
+  Badge,
+  Column,
+  Icon,
+  Row,
+  useConfirm,
+} from '../../components';
 import { formatDay } from '../../domain/dates/format';
 import type { Invoice } from '../../domain/invoices/invoice';
 import { formatLei } from '../../domain/money/bani';
@@ -25,11 +34,20 @@ export function ReceiptRow({ invoice, receipt }: ReceiptRowProps): ReactElement 
   const { slot, kind, date, amount, method, cashReceipt } = receipt;
   const badge = badgeOf(t, receipt);
   const hasMenu = cashReceipt !== null || canBeReversed(receipt);
-  const reverseLabel = t(kind === 'refund' ? 'receipts.refund.reverse' : 'receipts.payment.reverse');
+  const reverseLabel = t(
+    kind === 'refund' ? 'receipts.refund.reverse' : 'receipts.payment.reverse',
+  );
 
   async function askThenReverse(): Promise<void> {
     const title = t('receipts.reverseQuestion', { amount: formatLei(Math.abs(amount)) });
-    if (await confirm({ title, message: t('receipts.reverseEffect'), confirmLabel: reverseLabel, destructive: true })) {
+    if (
+      await confirm({
+        title,
+        message: t('receipts.reverseEffect'),
+        confirmLabel: reverseLabel,
+        destructive: true,
+      })
+    ) {
       await reverse.run({ invoiceId: invoice.id, slot });
     }
   }
@@ -56,8 +74,17 @@ export function ReceiptRow({ invoice, receipt }: ReceiptRowProps): ReactElement 
         title={dotted(formatLei(amount), formatDay(date))}
         onClose={() => setOpen(false)}
         actions={[
-          cashReceipt !== null && { label: t('receipts.showCashReceipt'), icon: 'file-pdf-box', onPress: () => print.run(() => cashReceiptPaper(invoice, receipt, cashReceipt)) },
-          canBeReversed(receipt) && { label: reverseLabel, icon: 'undo-variant', destructive: true, onPress: askThenReverse },
+          cashReceipt !== null && {
+            label: t('receipts.showCashReceipt'),
+            icon: 'file-pdf-box',
+            onPress: () => print.run(() => cashReceiptPaper(invoice, receipt, cashReceipt)),
+          },
+          canBeReversed(receipt) && {
+            label: reverseLabel,
+            icon: 'undo-variant',
+            destructive: true,
+            onPress: askThenReverse,
+          },
         ]}
       />
     </>

@@ -17,11 +17,26 @@ export function ReceiptsSummary(): ReactElement {
     <Card divided>
       {totals && (
         <Row padding="md">
-          <Stat icon="cash-check" tone="positive" label={t('receipts.thisMonth')} amount={collectedIn(totals, periodAround(monthOf(today), 'month')).total} />
-          <Stat icon="clock-alert-outline" tone="negative" label={t('receipts.overdue')} amount={allOverdue(totals, today).amount} />
+          <Stat
+            icon="cash-check"
+            tone="positive"
+            label={t('receipts.thisMonth')}
+            amount={collectedIn(totals, periodAround(monthOf(today), 'month')).total}
+          />
+          <Stat
+            icon="clock-alert-outline"
+            tone="negative"
+            label={t('receipts.overdue')}
+            amount={allOverdue(totals, today).amount}
+          />
         </Row>
       )}
-      <ActionRow icon="chart-bar" title={t('receipts.report.title')} subtitle={t('receipts.report.hint')} onPress={() => navigation.navigate('ReceiptsReport')} />
+      <ActionRow
+        icon="chart-bar"
+        title={t('receipts.report.title')}
+        subtitle={t('receipts.report.hint')}
+        onPress={() => navigation.navigate('ReceiptsReport')}
+      />
     </Card>
   );
 }

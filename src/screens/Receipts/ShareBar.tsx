@@ -14,7 +14,10 @@ interface ShareBarProps {
 export function ShareBar({ label, amount, whole, tone }: ShareBarProps): ReactElement {
   return (
     <Column gap="xs">
-      <DetailRow label={label} value={<Amount size="small" value={amount} muted={amount === 0} />} />
+      <DetailRow
+        label={label}
+        value={<Amount size="small" value={amount} muted={amount === 0} />}
+      />
       <ProgressBar label={label} tone={tone} fraction={amount > 0 ? amount / whole : 0} />
     </Column>
   );

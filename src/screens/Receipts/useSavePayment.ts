@@ -13,7 +13,10 @@ import type { Payment } from '../../domain/receipts/receipt';
 export type Direction = 'payment' | 'refund';
 
 /** Saves one payment or refund: every try from the same form carries the same request id. */
-export function useSavePayment(kind: Direction, invoice: Invoice): (payment: Payment) => Promise<void> {
+export function useSavePayment(
+  kind: Direction,
+  invoice: Invoice,
+): (payment: Payment) => Promise<void> {
   const { firebase, session } = useServices();
   const company = useCompany();
   const authorId = useProfile().id;
@@ -26,6 +29,11 @@ export function useSavePayment(kind: Direction, invoice: Invoice): (payment: Pay
     refuseIfLocked(company, payment.date);
     return kind === 'payment'
       ? recordPayment(firebase, company.id, invoice, { ...payment, requestId, authorId })
-      : call(firebase, 'receipts', 'refund', { ...payment, requestId, companyId: company.id, invoiceId: invoice.id });
+      : call(firebase, 'receipts', 'refund', {
+          ...payment,
+          requestId,
+          companyId: company.id,
+          invoiceId: invoice.id,
+        });
   };
 }

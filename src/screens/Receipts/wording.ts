@@ -4,14 +4,19 @@ import { formatNumber } from '../../domain/companies/series';
 import type { Receipt } from '../../domain/receipts/receipt';
 
 /** An ordinary payment has none. */
-export function badgeOf(t: TFunction, { kind, isReversed, bookedAt }: Receipt): BadgeProps | undefined {
+export function badgeOf(
+  t: TFunction,
+  { kind, isReversed, bookedAt }: Receipt,
+): BadgeProps | undefined {
   if (bookedAt === null) {
     return { label: t('common.pending'), tone: 'warning' };
   }
   if (isReversed) {
     return { label: t('receipts.reversed'), tone: 'neutral' };
   }
-  return kind === 'refund' || kind === 'reversal' ? { label: t(`receipts.kinds.${kind}`), tone: 'info' } : undefined;
+  return kind === 'refund' || kind === 'reversal'
+    ? { label: t(`receipts.kinds.${kind}`), tone: 'info' }
+    : undefined;
 }
 
 export function describeMethod(t: TFunction, { method, cashReceipt }: Receipt): string {

@@ -1,6 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, CheckRow, DetailRow, SelectInput, Sheet, useToast } from '../../../components';
+import {
+  Button,
+  Card,
+  CheckRow,
+  DetailRow,
+  SelectInput,
+  Sheet,
+  useToast,
+} from '../../../components';
 import { formatDay } from '../../../domain/dates/format';
 import { movedTo } from '../../../domain/invoices/compose';
 import type { Invoice } from '../../../domain/invoices/invoice';
@@ -36,10 +44,22 @@ export function ConvertSheet({ proforma, onClose }: ConvertSheetProps): ReactEle
       visible
       title={t('invoices.convert.title', { number: proforma.fullNumber })}
       onClose={onClose}
-      footer={<Button label={t('invoices.steps.convert')} busy={convert.busy} disabled={series === ''} onPress={submit} />}
+      footer={
+        <Button
+          label={t('invoices.steps.convert')}
+          busy={convert.busy}
+          disabled={series === ''}
+          onPress={submit}
+        />
+      }
     >
       <Card>
-        <SelectInput label={t('invoices.series')} options={options} value={series} onChange={setPicked} />
+        <SelectInput
+          label={t('invoices.series')}
+          options={options}
+          value={series}
+          onChange={setPicked}
+        />
         <DetailRow label={t('invoices.issueDate')} value={formatDay(issueDate)} />
         <DetailRow label={t('invoices.dueDate')} value={formatDay(dueDate)} />
         <CheckRow label={t('invoices.convert.isPaid')} value={isPaid} onChange={setPaid} />

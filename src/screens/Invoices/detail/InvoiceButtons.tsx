@@ -20,7 +20,10 @@ function nextStepOf({ invoice, slots }: Settlement): Step | null {
   return invoice.isOpen && amountOpen({ invoice, slots }) > 0 ? 'payment' : null;
 }
 
-export function InvoiceButtons({ startsCollecting, ...settlement }: Settlement & { startsCollecting: boolean }): ReactElement {
+export function InvoiceButtons({
+  startsCollecting,
+  ...settlement
+}: Settlement & { startsCollecting: boolean }): ReactElement {
   const { t } = useTranslation();
   const print = usePrint();
   const [step, setStep] = useState<Step | null>(startsCollecting ? 'payment' : null);
@@ -32,12 +35,20 @@ export function InvoiceButtons({ startsCollecting, ...settlement }: Settlement &
     <>
       <Row weights={[2, 3]}>
         {!invoice.isOpening && (
-          <Button variant="tonal" icon="file-pdf-box" label={t('invoices.pdf')} busy={print.busy} onPress={() => print.run(() => invoicePaper(invoice))} />
+          <Button
+            variant="tonal"
+            icon="file-pdf-box"
+            label={t('invoices.pdf')}
+            busy={print.busy}
+            onPress={() => print.run(() => invoicePaper(invoice))}
+          />
         )}
         {next && <Button label={t(`invoices.steps.${next}`)} onPress={() => setStep(next)} />}
       </Row>
       {step === 'convert' && <ConvertSheet proforma={invoice} onClose={close} />}
-      {(step === 'payment' || step === 'refund') && <PaymentSheet kind={step} settlement={settlement} onClose={close} />}
+      {(step === 'payment' || step === 'refund') && (
+        <PaymentSheet kind={step} settlement={settlement} onClose={close} />
+      )}
     </>
   );
 }

@@ -20,7 +20,14 @@ export function InvoiceLinks({ invoice }: { invoice: Invoice }): ReactElement {
   const stornos = useLiveList(stornosSource(useCompany().id, invoice.id)).items;
 
   const link = (id: string, title: string, subtitle?: string): ReactElement => (
-    <ActionRow key={id} icon="link-variant" tone="neutral" title={title} subtitle={subtitle} onPress={() => openRecord({ type: 'invoice', id })} />
+    <ActionRow
+      key={id}
+      icon="link-variant"
+      tone="neutral"
+      title={title}
+      subtitle={subtitle}
+      onPress={() => openRecord({ type: 'invoice', id })}
+    />
   );
 
   return (
@@ -33,12 +40,21 @@ export function InvoiceLinks({ invoice }: { invoice: Invoice }): ReactElement {
       />
       {convertedFromId !== null && link(convertedFromId, t('invoices.links.proforma'))}
       {convertedToId !== null && link(convertedToId, t('invoices.links.invoice'))}
-      {stornoOf && link(stornoOf.id, t('invoices.links.original', { number: stornoOf.fullNumber }), formatDay(stornoOf.issueDate))}
+      {stornoOf &&
+        link(
+          stornoOf.id,
+          t('invoices.links.original', { number: stornoOf.fullNumber }),
+          formatDay(stornoOf.issueDate),
+        )}
       {stornos.map(({ id, fullNumber, issueDate, grossTotal, status }) =>
         link(
           id,
           t('invoices.links.storno', { number: fullNumber }),
-          dotted(formatDay(issueDate), formatLei(grossTotal), status === 'cancelled' && t('invoices.status.cancelled')),
+          dotted(
+            formatDay(issueDate),
+            formatLei(grossTotal),
+            status === 'cancelled' && t('invoices.status.cancelled'),
+          ),
         ),
       )}
     </Card>

@@ -17,7 +17,10 @@ export function InvoiceMenu({ invoice, slots }: Settlement): ReactElement {
   const [isOpen, setOpen] = useState(false);
   const [verification, setVerification] = useState<Verification | null>(null);
   const verify = useCall('invoices', 'verify');
-  const final = { markSent: useCall('invoices', 'markSent'), cancel: useCall('invoices', 'cancel') };
+  const final = {
+    markSent: useCall('invoices', 'markSent'),
+    cancel: useCall('invoices', 'cancel'),
+  };
   const { id: invoiceId, fullNumber: number, status, sentAt, stornoOf, isOpening } = invoice;
   const obstacle = obstacleToCancelling(invoice, slots, useCompany());
 
@@ -35,16 +38,42 @@ export function InvoiceMenu({ invoice, slots }: Settlement): ReactElement {
 
   return (
     <>
-      <HeaderButton icon="dots-vertical" label={t('common.moreActions')} onPress={() => setOpen(true)} />
+      <HeaderButton
+        icon="dots-vertical"
+        label={t('common.moreActions')}
+        onPress={() => setOpen(true)}
+      />
       <ActionSheet
         visible={isOpen}
         title={number}
         onClose={() => setOpen(false)}
         actions={[
-          { label: t('invoices.verify.label'), subtitle: t('invoices.verify.hint'), icon: 'shield-check-outline', onPress: () => verify.run({ invoiceId }, setVerification) },
-          sentAt === null && status !== 'cancelled' && !isOpening && { label: t('invoices.markSent.label'), icon: 'send-check-outline', onPress: () => askThenRun('markSent') },
-          !stornoOf && !isOpening && { label: t('invoices.duplicate'), subtitle: t('invoices.duplicateHint'), icon: 'content-copy', onPress: () => navigation.push('InvoiceForm', { copyOf: invoice }) },
-          canBeCredited(invoice) && { label: t('invoices.storno.label'), subtitle: t('invoices.storno.hint'), icon: 'file-undo-outline', onPress: () => navigation.push('Storno', { invoice }) },
+          {
+            label: t('invoices.verify.label'),
+            subtitle: t('invoices.verify.hint'),
+            icon: 'shield-check-outline',
+            onPress: () => verify.run({ invoiceId }, setVerification),
+          },
+          sentAt === null &&
+            status !== 'cancelled' &&
+            !isOpening && {
+              label: t('invoices.markSent.label'),
+              icon: 'send-check-outline',
+              onPress: () => askThenRun('markSent'),
+            },
+          !stornoOf &&
+            !isOpening && {
+              label: t('invoices.duplicate'),
+              subtitle: t('invoices.duplicateHint'),
+              icon: 'content-copy',
+              onPress: () => navigation.push('InvoiceForm', { copyOf: invoice }),
+            },
+          canBeCredited(invoice) && {
+            label: t('invoices.storno.label'),
+            subtitle: t('invoices.storno.hint'),
+            icon: 'file-undo-outline',
+            onPress: () => navigation.push('Storno', { invoice }),
+          },
           status !== 'cancelled' && {
             label: t('invoices.cancel.label'),
             subtitle: obstacle ? describeProblem(t, { code: obstacle }) : undefined,
@@ -55,7 +84,9 @@ export function InvoiceMenu({ invoice, slots }: Settlement): ReactElement {
           },
         ]}
       />
-      {verification && <VerificationSheet verification={verification} onClose={() => setVerification(null)} />}
+      {verification && (
+        <VerificationSheet verification={verification} onClose={() => setVerification(null)} />
+      )}
     </>
   );
 }

@@ -30,7 +30,10 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactElement 
       </Row>
       {isClaim(invoice) && balance !== grossTotal && (
         <>
-          <ProgressBar fraction={Math.max(1 - balance / grossTotal, 0)} label={t('invoices.paid')} />
+          <ProgressBar
+            fraction={Math.max(1 - balance / grossTotal, 0)}
+            label={t('invoices.paid')}
+          />
           {amountRow(t('invoices.paid'), invoice.paidTotal)}
           {amountRow(t('invoices.credited'), invoice.creditedTotal)}
           {amountRow(t('invoices.balance'), balance)}
@@ -39,7 +42,9 @@ export function InvoiceSummary({ invoice }: { invoice: Invoice }): ReactElement 
       )}
       <Divider />
       <DetailRow label={t('invoices.issueDate')} value={formatDay(issueDate)} />
-      {supplyDate !== null && <DetailRow label={t('invoices.supplyDate')} value={formatDay(supplyDate)} />}
+      {supplyDate !== null && (
+        <DetailRow label={t('invoices.supplyDate')} value={formatDay(supplyDate)} />
+      )}
       {!stornoOf && <DetailRow label={t('invoices.dueDate')} value={formatDay(dueDate)} />}
       {momentRow(t('invoices.sentOn'), invoice.sentAt)}
       {momentRow(t('invoices.verifiedOn'), invoice.verifiedAt)}

@@ -10,7 +10,9 @@ function lookOf(finding: Finding): { icon: IconName; tone: Tone } {
   if (finding === 'unknown') {
     return { icon: 'help-circle-outline', tone: 'warning' };
   }
-  return isFlagged(finding) ? { icon: 'alert-circle-outline', tone: 'negative' } : { icon: 'check-circle-outline', tone: 'positive' };
+  return isFlagged(finding)
+    ? { icon: 'alert-circle-outline', tone: 'negative' }
+    : { icon: 'check-circle-outline', tone: 'positive' };
 }
 
 interface VerificationSheetProps {
@@ -22,10 +24,19 @@ export function VerificationSheet({ verification, onClose }: VerificationSheetPr
   const { t } = useTranslation();
   const hasFlags = Object.values(verification).some(isFlagged);
   return (
-    <Sheet visible title={t(hasFlags ? 'invoices.verify.flagged' : 'invoices.verify.passed')} onClose={onClose}>
+    <Sheet
+      visible
+      title={t(hasFlags ? 'invoices.verify.flagged' : 'invoices.verify.passed')}
+      onClose={onClose}
+    >
       <Card divided>
         {CHECKS.map(check => (
-          <ActionRow key={check} {...lookOf(verification[check])} title={t(`invoices.verify.checks.${check}`)} subtitle={t(`invoices.verify.findings.${verification[check]}`)} />
+          <ActionRow
+            key={check}
+            {...lookOf(verification[check])}
+            title={t(`invoices.verify.checks.${check}`)}
+            subtitle={t(`invoices.verify.findings.${verification[check]}`)}
+          />
         ))}
       </Card>
     </Sheet>

@@ -15,7 +15,11 @@ export function AddressNotices({ customer }: { customer: Customer | null }): Rea
 
   const notice = ({ name, address }: Party, onPress: () => void): ReactElement | false =>
     !isCompleteAddress(address) && (
-      <Notice tone="warning" message={t('errors.invoices.incompleteAddress', { name })} action={{ label: t('invoices.form.completeAddress'), onPress }} />
+      <Notice
+        tone="warning"
+        message={t('errors.invoices.incompleteAddress', { name })}
+        action={{ label: t('invoices.form.completeAddress'), onPress }}
+      />
     );
 
   return (

@@ -17,7 +17,10 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
   const companyId = useCompany().id;
   const openDays = useOpenDays();
   const { control, setValue } = form;
-  const [type, customerId, picked, issueDate] = useWatch({ control, name: ['type', 'customerId', 'series', 'issueDate'] });
+  const [type, customerId, picked, issueDate] = useWatch({
+    control,
+    name: ['type', 'customerId', 'series', 'issueDate'],
+  });
   const { options, series } = useSeriesChoice(type, picked);
   const customer = useLiveRecord(customerId ? customerSource(companyId, customerId) : null).value;
 
@@ -31,11 +34,30 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
   return (
     <>
       <Card>
-        <CustomerField control={control} name="customerId" onPick={({ name }) => setValue('customerName', name)} />
+        <CustomerField
+          control={control}
+          name="customerId"
+          onPick={({ name }) => setValue('customerName', name)}
+        />
         <Row gap="xs" weights={[5, 8, 8]}>
-          <SelectField control={control} name="series" label={t('invoices.series')} options={options} />
-          <DateInput {...openDays} label={t('invoices.issueDate')} value={issueDate} onChange={day => changeDates(form, { issueDate: day })} />
-          <DateField control={control} name="dueDate" label={t('invoices.dueDate')} min={issueDate} />
+          <SelectField
+            control={control}
+            name="series"
+            label={t('invoices.series')}
+            options={options}
+          />
+          <DateInput
+            {...openDays}
+            label={t('invoices.issueDate')}
+            value={issueDate}
+            onChange={day => changeDates(form, { issueDate: day })}
+          />
+          <DateField
+            control={control}
+            name="dueDate"
+            label={t('invoices.dueDate')}
+            min={issueDate}
+          />
         </Row>
       </Card>
       {type === 'fiscal' && <AddressNotices customer={customer} />}

@@ -18,7 +18,9 @@ export function ItemSuggestions({ typed, onPick }: ItemSuggestionsProps): ReactE
   }
   return (
     <Strip>
-      {items.map(item => <Chip key={item.id} icon="history" label={item.description} onPress={() => onPick(item)} />)}
+      {items.map(item => (
+        <Chip key={item.id} icon="history" label={item.description} onPress={() => onPick(item)} />
+      ))}
     </Strip>
   );
 }

@@ -1,7 +1,16 @@
 import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Column, IconButton, Row, SelectField, Text, TextField } from '../../../components';
+import {
+  Amount,
+  Button,
+  Column,
+  IconButton,
+  Row,
+  SelectField,
+  Text,
+  TextField,
+} from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
 import type { Day } from '../../../domain/dates/days';
 import { formatDay } from '../../../domain/dates/format';
@@ -22,7 +31,13 @@ interface LineEditorProps {
   onRemove(): void;
 }
 
-export function LineEditor({ form: { control, setValue }, index, suppliedOn, onClose, onRemove }: LineEditorProps): ReactElement {
+export function LineEditor({
+  form: { control, setValue },
+  index,
+  suppliedOn,
+  onClose,
+  onRemove,
+}: LineEditorProps): ReactElement {
   const { t } = useTranslation();
   const { vatPayer } = useCompany();
   const name = `lines.${index}` as const;
@@ -31,34 +46,99 @@ export function LineEditor({ form: { control, setValue }, index, suppliedOn, onC
   const [line] = readableLines([typed], vatPayer);
 
   function takeItem(item: Item): void {
-    setValue(name, lineFromItem(typed, item, suppliedOn), { shouldDirty: true, shouldValidate: true });
+    setValue(name, lineFromItem(typed, item, suppliedOn), {
+      shouldDirty: true,
+      shouldValidate: true,
+    });
   }
 
   return (
     <Column padding="md">
-      <TextField control={control} name={`${name}.description`} label={t('invoices.form.description')} />
+      <TextField
+        control={control}
+        name={`${name}.description`}
+        label={t('invoices.form.description')}
+      />
       {typed.unitPrice === '' && <ItemSuggestions typed={typed.description} onPick={takeItem} />}
       <Row gap="xs" weights={[10, 11, 14, 11]}>
-        <TextField control={control} name={`${name}.qty`} kind="decimal" label={t('invoices.form.qty')} />
-        <SelectField control={control} name={`${name}.unit`} label={t('invoices.form.unit')} options={UNITS.map(value => ({ value, label: t(`invoices.units.${value}`) }))} />
-        <TextField control={control} name={`${name}.unitPrice`} kind="decimal" label={t('invoices.form.unitPrice')} />
-        {vatPayer && <SelectField control={control} name={`${name}.vatRate`} label={t('invoices.form.vat')} options={RATE_OPTIONS} />}
+        <TextField
+          control={control}
+          name={`${name}.qty`}
+          kind="decimal"
+          label={t('invoices.form.qty')}
+        />
+        <SelectField
+          control={control}
+          name={`${name}.unit`}
+          label={t('invoices.form.unit')}
+          options={UNITS.map(value => ({ value, label: t(`invoices.units.${value}`) }))}
+        />
+        <TextField
+          control={control}
+          name={`${name}.unitPrice`}
+          kind="decimal"
+          label={t('invoices.form.unitPrice')}
+        />
+        {vatPayer && (
+          <SelectField
+            control={control}
+            name={`${name}.vatRate`}
+            label={t('invoices.form.vat')}
+            options={RATE_OPTIONS}
+          />
+        )}
       </Row>
       {vatPayer && !isRateInForce(typed.vatRate, suppliedOn) && (
-        <Text variant="caption" tone="warning">{t('invoices.form.rateNotInForce', { rate: typed.vatRate, date: formatDay(suppliedOn) })}</Text>
+        <Text variant="caption" tone="warning">
+          {t('invoices.form.rateNotInForce', { rate: typed.vatRate, date: formatDay(suppliedOn) })}
+        </Text>
       )}
       {vatPayer && typed.vatRate === 0 && (
-        <SelectField control={control} name={`${name}.zeroVatReason`} label={t('invoices.form.zeroVatReason')} options={ZERO_VAT_REASONS.map(value => ({ value, label: t(`invoices.form.zeroVatChoices.${value}`) }))} />
+        <SelectField
+          control={control}
+          name={`${name}.zeroVatReason`}
+          label={t('invoices.form.zeroVatReason')}
+          options={ZERO_VAT_REASONS.map(value => ({
+            value,
+            label: t(`invoices.form.zeroVatChoices.${value}`),
+          }))}
+        />
       )}
-      {hasDiscount && <TextField control={control} name={`${name}.discountPercent`} kind="decimal" suffix="%" label={t('invoices.form.discount')} />}
+      {hasDiscount && (
+        <TextField
+          control={control}
+          name={`${name}.discountPercent`}
+          kind="decimal"
+          suffix="%"
+          label={t('invoices.form.discount')}
+        />
+      )}
       <Row justify="between" gap="none">
         <Row gap="none">
-          <IconButton plain tone="negative" icon="trash-can-outline" label={t('invoices.form.removeLine')} onPress={onRemove} />
-          {!hasDiscount && <Button variant="text" icon="sale-outline" label={t('invoices.form.discount')} onPress={() => setHasDiscount(true)} />}
+          <IconButton
+            plain
+            tone="negative"
+            icon="trash-can-outline"
+            label={t('invoices.form.removeLine')}
+            onPress={onRemove}
+          />
+          {!hasDiscount && (
+            <Button
+              variant="text"
+              icon="sale-outline"
+              label={t('invoices.form.discount')}
+              onPress={() => setHasDiscount(true)}
+            />
+          )}
         </Row>
         <Row gap="none">
           <Amount value={line?.net ?? 0} fitTo={10} />
-          <IconButton plain icon="chevron-up" label={t('invoices.form.closeLine')} onPress={onClose} />
+          <IconButton
+            plain
+            icon="chevron-up"
+            label={t('invoices.form.closeLine')}
+            onPress={onClose}
+          />
         </Row>
       </Row>
     </Column>

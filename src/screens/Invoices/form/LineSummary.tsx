@@ -23,7 +23,11 @@ function ClosedLine({ control, index, onOpen }: LineSummaryProps): ReactElement 
       subtitle={line && describeLine(t, line)}
       trailing={
         <Row gap="xs">
-          {line ? <Amount value={line.net} /> : <Badge tone="warning" label={t('invoices.form.unfinished')} />}
+          {line ? (
+            <Amount value={line.net} />
+          ) : (
+            <Badge tone="warning" label={t('invoices.form.unfinished')} />
+          )}
           <Icon name="chevron-down" size={22} />
         </Row>
       }

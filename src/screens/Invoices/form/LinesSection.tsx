@@ -41,7 +41,14 @@ export function LinesSection({ form, openLine, onOpen }: LinesSectionProps): Rea
       <Card divided>
         {fields.map(({ id }, index) =>
           index === openLine ? (
-            <LineEditor key={id} form={form} index={index} suppliedOn={suppliedOn} onClose={() => onOpen(null)} onRemove={() => removeLine(index)} />
+            <LineEditor
+              key={id}
+              form={form}
+              index={index}
+              suppliedOn={suppliedOn}
+              onClose={() => onOpen(null)}
+              onRemove={() => removeLine(index)}
+            />
           ) : (
             <LineSummary key={id} control={control} index={index} onOpen={onOpen} />
           ),
@@ -49,7 +56,9 @@ export function LinesSection({ form, openLine, onOpen }: LinesSectionProps): Rea
         <Button
           variant="text"
           icon="plus"
-          label={t(fields.length < MAX_LINES ? 'invoices.form.addLine' : 'invoices.form.full', { max: MAX_LINES })}
+          label={t(fields.length < MAX_LINES ? 'invoices.form.addLine' : 'invoices.form.full', {
+            max: MAX_LINES,
+          })}
           disabled={fields.length >= MAX_LINES}
           onPress={addLine}
         />

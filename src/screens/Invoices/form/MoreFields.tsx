@@ -16,7 +16,14 @@ export function MoreFields({ form }: { form: InvoiceForm }): ReactElement {
   return (
     <Section title={t('invoices.form.more')}>
       <Card>
-        {needsGround && <TextField control={control} name="exemptionGround" label={t('invoices.exemptionGround')} hint={t('invoices.form.exemptionGroundHint')} />}
+        {needsGround && (
+          <TextField
+            control={control}
+            name="exemptionGround"
+            label={t('invoices.exemptionGround')}
+            hint={t('invoices.form.exemptionGroundHint')}
+          />
+        )}
         <DateInput
           label={t('invoices.supplyDate')}
           hint={t('invoices.form.supplyDateHint')}
@@ -26,7 +33,13 @@ export function MoreFields({ form }: { form: InvoiceForm }): ReactElement {
           onChange={supplyDate => changeDates(form, { supplyDate })}
           onClear={() => changeDates(form, { supplyDate: null })}
         />
-        <TextField control={control} name="notes" kind="multiline" label={t('invoices.notes')} placeholder={t('invoices.form.notesHint')} />
+        <TextField
+          control={control}
+          name="notes"
+          kind="multiline"
+          label={t('invoices.notes')}
+          placeholder={t('invoices.form.notesHint')}
+        />
       </Card>
     </Section>
   );

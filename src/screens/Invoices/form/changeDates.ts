@@ -17,7 +17,11 @@ export function changeDates(
   setValue('supplyDate', supplyDate, AS_TYPED);
 
   before.lines.forEach(({ vatRate }, index) => {
-    const rate = rateAfterMove(vatRate, before.supplyDate ?? before.issueDate, supplyDate ?? issueDate);
+    const rate = rateAfterMove(
+      vatRate,
+      before.supplyDate ?? before.issueDate,
+      supplyDate ?? issueDate,
+    );
     if (rate !== vatRate) {
       setValue(`lines.${index}.vatRate`, rate);
     }

@@ -18,7 +18,11 @@ interface DraftActions {
 }
 
 /** Saves the form as a draft, or deletes the draft that it was opened from. */
-export function useDraftActions(opened: Draft | undefined, form: InvoiceForm, onDone: () => void): DraftActions {
+export function useDraftActions(
+  opened: Draft | undefined,
+  form: InvoiceForm,
+  onDone: () => void,
+): DraftActions {
   const { t } = useTranslation();
   const { vatPayer } = useCompany();
   const ownerId = useProfile().id;
@@ -35,15 +39,28 @@ export function useDraftActions(opened: Draft | undefined, form: InvoiceForm, on
 
   function save(): Promise<void> {
     const mark = { id: own?.id ?? newId(), ownerId, savedAt: Date.now() };
-    return task.run(() => queue({ id: mark.id, draft: draftOf(form.getValues(), vatPayer, mark) }), onDone);
+    return task.run(
+      () => queue({ id: mark.id, draft: draftOf(form.getValues(), vatPayer, mark) }),
+      onDone,
+    );
   }
 
   async function discard(): Promise<void> {
-    const question = { title: t('invoices.form.discardQuestion'), confirmLabel: t('common.delete'), destructive: true };
+    const question = {
+      title: t('invoices.form.discardQuestion'),
+      confirmLabel: t('common.delete'),
+      destructive: true,
+    };
     if (own && (await confirm(question))) {
       await task.run(() => queue({ id: own.id, draft: null }), onDone);
     }
   }
 
-  return { isAnothers: opened !== own, canDiscard: own !== undefined, busy: task.busy, save, discard };
+  return {
+    isAnothers: opened !== own,
+    canDiscard: own !== undefined,
+    busy: task.busy,
+    save,
+    discard,
+  };
 }

@@ -24,16 +24,30 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
     <>
       <ListCard
         title={draft.customerName || t('invoices.list.noCustomer')}
-        subtitle={dotted(t('invoices.list.noNumber'), savedOn === today ? t('common.today') : formatShortDay(savedOn, today, language))}
+        subtitle={dotted(
+          t('invoices.list.noNumber'),
+          savedOn === today ? t('common.today') : formatShortDay(savedOn, today, language),
+        )}
         amount={draft.grossTotal}
-        badge={waiting ? { label: t('common.pending'), tone: 'warning' } : { label: t('invoices.status.draft'), tone: 'neutral' }}
+        badge={
+          waiting
+            ? { label: t('common.pending'), tone: 'warning' }
+            : { label: t('invoices.status.draft'), tone: 'neutral' }
+        }
         onPress={() => navigation.navigate('InvoiceForm', { draft })}
       />
       {waiting?.problem && (
         <Row justify="between" wrap>
-          <Text variant="caption" tone="negative">{describeProblem(t, waiting.problem)}</Text>
+          <Text variant="caption" tone="negative">
+            {describeProblem(t, waiting.problem)}
+          </Text>
           <Button variant="text" label={t('common.retry')} onPress={() => outbox.retry(waiting)} />
-          <Button variant="text" tone="negative" label={t('common.delete')} onPress={() => outbox.discard(waiting)} />
+          <Button
+            variant="text"
+            tone="negative"
+            label={t('common.delete')}
+            onPress={() => outbox.discard(waiting)}
+          />
         </Row>
       )}
     </>

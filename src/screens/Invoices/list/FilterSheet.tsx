@@ -1,7 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateField, Row, SegmentsField, SelectField, Sheet, TextField, useField } from '../../../components';
-import { filterSchema, type InvoiceFilter, NO_FILTER, STATUS_FILTERS } from '../../../domain/invoices/filter';
+import {
+  Button,
+  Card,
+  DateField,
+  Row,
+  SegmentsField,
+  SelectField,
+  Sheet,
+  TextField,
+  useField,
+} from '../../../components';
+import {
+  filterSchema,
+  type InvoiceFilter,
+  NO_FILTER,
+  STATUS_FILTERS,
+} from '../../../domain/invoices/filter';
 import { INVOICE_TYPES } from '../../../domain/invoices/invoice';
 import { amountAsTyped } from '../../../domain/money/bani';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -32,22 +47,58 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
       onClose={onClose}
       footer={
         <Row weights={[1, 1]}>
-          <Button variant="tonal" label={t('common.clearFilters')} onPress={() => apply(NO_FILTER)} />
+          <Button
+            variant="tonal"
+            label={t('common.clearFilters')}
+            onPress={() => apply(NO_FILTER)}
+          />
           <Button label={t('common.apply')} onPress={handleSubmit(apply)} />
         </Row>
       }
     >
       <Card>
-        <SegmentsField control={control} name="type" label={t('invoices.type')} options={[any, ...INVOICE_TYPES.map(value => ({ value, label: t(`invoices.list.types.${value}`) }))]} />
-        <SelectField control={control} name="status" label={t('invoices.list.status')} options={[any, ...STATUS_FILTERS.map(value => ({ value, label: t(`invoices.status.${value}`) }))]} />
-        <CustomerInput value={customer.value} onChange={({ id }) => customer.onChange(id)} onClear={() => customer.onChange(null)} />
+        <SegmentsField
+          control={control}
+          name="type"
+          label={t('invoices.type')}
+          options={[
+            any,
+            ...INVOICE_TYPES.map(value => ({ value, label: t(`invoices.list.types.${value}`) })),
+          ]}
+        />
+        <SelectField
+          control={control}
+          name="status"
+          label={t('invoices.list.status')}
+          options={[
+            any,
+            ...STATUS_FILTERS.map(value => ({ value, label: t(`invoices.status.${value}`) })),
+          ]}
+        />
+        <CustomerInput
+          value={customer.value}
+          onChange={({ id }) => customer.onChange(id)}
+          onClear={() => customer.onChange(null)}
+        />
         <Row weights={[1, 1]}>
           <DateField control={control} name="from" label={t('invoices.list.from')} clearable />
           <DateField control={control} name="to" label={t('common.to')} clearable />
         </Row>
         <Row weights={[1, 1]}>
-          <TextField control={control} name="min" kind="decimal" suffix="lei" label={t('invoices.list.min')} />
-          <TextField control={control} name="max" kind="decimal" suffix="lei" label={t('invoices.list.max')} />
+          <TextField
+            control={control}
+            name="min"
+            kind="decimal"
+            suffix="lei"
+            label={t('invoices.list.min')}
+          />
+          <TextField
+            control={control}
+            name="max"
+            kind="decimal"
+            suffix="lei"
+            label={t('invoices.list.max')}
+          />
         </Row>
       </Card>
     </Sheet>

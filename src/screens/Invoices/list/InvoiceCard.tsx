@@ -29,7 +29,10 @@ export function InvoiceCard({ invoice }: { invoice: Invoice }): ReactElement {
         formatShortDay(issueDate, today, language),
         isLate && t('invoices.list.late', { count: daysBetween(dueDate, today) }),
         isPartlySettled && t('invoices.list.left', { amount: formatLei(balance) }),
-        isOpen && !isLate && !isPartlySettled && t('invoices.list.dueOn', { day: formatShortDay(dueDate, today, language) }),
+        isOpen &&
+          !isLate &&
+          !isPartlySettled &&
+          t('invoices.list.dueOn', { day: formatShortDay(dueDate, today, language) }),
       )}
       amount={grossTotal}
       badge={badgeOf(t, invoice, today)}

@@ -18,7 +18,9 @@ export function OpenTotal(): ReactElement | null {
     <>
       <Divider />
       <View style={styles.bar}>
-        <Text variant="caption" muted>{t('invoices.list.toCollect', { count })}</Text>
+        <Text variant="caption" muted>
+          {t('invoices.list.toCollect', { count })}
+        </Text>
         <Amount value={amount} />
       </View>
     </>
@@ -26,5 +28,9 @@ export function OpenTotal(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingVertical: spacing.xs, paddingLeft: PAGE_MARGIN, paddingRight: FLOATING_BUTTON_CLEARANCE },
+  bar: {
+    paddingVertical: spacing.xs,
+    paddingLeft: PAGE_MARGIN,
+    paddingRight: FLOATING_BUTTON_CLEARANCE,
+  },
 });

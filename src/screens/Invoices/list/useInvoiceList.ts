@@ -37,6 +37,10 @@ export function useInvoiceList(filter: InvoiceFilter, search: string): LiveList<
   const issued = useIssued(filter, search);
   const saved = useLiveList(draftsSource(useCompany().id));
   const waiting = useOutbox('draft').items.map(item => item.payload);
-  const drafts = withChanges(saved.items, waiting).filter(draft => draftFits(draft, filter, search));
-  return filter.status === 'draft' ? { ...saved, items: drafts } : { ...issued, items: [...drafts, ...issued.items] };
+  const drafts = withChanges(saved.items, waiting).filter(draft =>
+    draftFits(draft, filter, search),
+  );
+  return filter.status === 'draft'
+    ? { ...saved, items: drafts }
+    : { ...issued, items: [...drafts, ...issued.items] };
 }
