@@ -50,13 +50,11 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
     }
     if (daysAgo === DAYS_AGO.storno) {
       const { id } = await issue(saleOn(day, 40));
-      await owner
-        .on(day)
-        .call('invoices', 'storno', {
-          invoiceId: id,
-          quantities: ['1'],
-          notes: 'Comandă modificată de client.',
-        });
+      await owner.on(day).call('invoices', 'storno', {
+        invoiceId: id,
+        quantities: ['1'],
+        notes: 'Comandă modificată de client.',
+      });
     }
     if (daysAgo === DAYS_AGO.converted) {
       const { id } = await offer(addDays(day, -2));

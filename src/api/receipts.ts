@@ -77,7 +77,7 @@ export async function recordPayment(
   }
 
   try {
-    await runTransaction(firebase.db, claimSlot, { maxAttempts: 1 });
+    await runTransaction(firebase.db, claimSlot);
   } catch (error) {
     // Losing the slot to another phone can come back as a refusal, which the SDK would not retry.
     if (!claimed || !(await readRecord(firebase, claimed))) {

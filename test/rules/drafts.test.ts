@@ -25,13 +25,16 @@ test('only its owner edits a draft, and nobody takes it over', async () => {
   expect(await whoMay(db => save(db, { ownerId: 'owner' }))).toEqual([]);
 });
 
-test.each([['member', true], ['owner', false], ['accountant', false], ['outsider', false], ['signedOut', false]])(
-  'whether %s may delete the member’s draft is %s',
-  async (who, allowed) => {
-    await given({ [PATH]: DRAFT });
-    expect(await isAllowed(deleteDoc(doc(as(who), PATH)))).toBe(allowed);
-  },
-);
+test.each([
+  ['member', true],
+  ['owner', false],
+  ['accountant', false],
+  ['outsider', false],
+  ['signedOut', false],
+])('whether %s may delete the member’s draft is %s', async (who, allowed) => {
+  await given({ [PATH]: DRAFT });
+  expect(await isAllowed(deleteDoc(doc(as(who), PATH)))).toBe(allowed);
+});
 
 test('deleting a draft that is already gone succeeds', async () => {
   expect(await whoMay(db => deleteDoc(doc(db, PATH)))).toEqual(INSIDERS);

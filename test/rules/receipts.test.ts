@@ -9,7 +9,13 @@ const RECEIPTS = 'companies/ours/receipts';
 const TODAY = dayInBucharest(Date.now());
 
 const invoice = anInvoiceRecord({ issueDate: '2026-01-12' });
-const entry = { kind: 'payment', requestId: 'tap', authorId: 'member', date: '2026-01-15', method: 'cash' };
+const entry = {
+  kind: 'payment',
+  requestId: 'tap',
+  authorId: 'member',
+  date: '2026-01-15',
+  method: 'cash',
+};
 const first = nextSlot({ invoice, slots: [] }, { ...entry, amount: 100_00 });
 const second = nextSlot({ invoice, slots: [first] }, { ...entry, amount: 138_00 });
 
@@ -35,7 +41,9 @@ test('nothing is paid on an invoice that is not open', async () => {
 });
 
 test('nothing is paid on a locked day', async () => {
-  await given({ 'companies/ours': { firmId: null, memberUserIds: ['member'], lockedThrough: first.date } });
+  await given({
+    'companies/ours': { firmId: null, memberUserIds: ['member'], lockedThrough: first.date },
+  });
   expect(await isAllowed(create(as('member'), first))).toBe(false);
 });
 
@@ -48,7 +56,9 @@ describe('with 100.00 of 238.00 paid', () => {
   });
 
   test('nobody changes or deletes the payment', async () => {
-    expect(await whoMay(db => updateDoc(doc(db, RECEIPTS, first.id), { method: 'bank' }))).toEqual([]);
+    expect(await whoMay(db => updateDoc(doc(db, RECEIPTS, first.id), { method: 'bank' }))).toEqual(
+      [],
+    );
     expect(await whoMay(db => deleteDoc(doc(db, RECEIPTS, first.id)))).toEqual([]);
   });
 

@@ -9,7 +9,11 @@ import { priceLine } from './totals';
 import { PIECE } from './units';
 import { rateAfterMove, type VatRate } from './vat';
 
-export function typedFigure(rule: z.ZodString, decimals: number, ifBlank = ''): z.ZodType<Decimal, string> {
+export function typedFigure(
+  rule: z.ZodString,
+  decimals: number,
+  ifBlank = '',
+): z.ZodType<Decimal, string> {
   return z
     .string()
     .transform(readWith((typed: string) => parseDecimal(typed.trim() || ifBlank, decimals)))

@@ -13,7 +13,6 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../components';
-import { contentSchema } from '../../domain/invoices/content';
 import { uncreditedShares } from '../../domain/invoices/storno';
 import { previewStorno, typedStornoSchema } from '../../domain/invoices/typedStorno';
 import { decimalAsTyped } from '../../domain/money/decimals';

@@ -15,8 +15,15 @@ beforeEach(async () => {
 });
 
 const cancel = ({ id }) => owner.call('invoices', 'cancel', { invoiceId: id });
-const reverse = (slot, user = owner) => user.call('receipts', 'reverse', { invoiceId: invoice.id, slot });
-const refund = amount => owner.call('receipts', 'refund', { invoiceId: invoice.id, amount, date: '2026-03-10', method: 'bank' });
+const reverse = (slot, user = owner) =>
+  user.call('receipts', 'reverse', { invoiceId: invoice.id, slot });
+const refund = amount =>
+  owner.call('receipts', 'refund', {
+    invoiceId: invoice.id,
+    amount,
+    date: '2026-03-10',
+    method: 'bank',
+  });
 
 test('a cancelled invoice keeps its number and leaves every figure', async () => {
   await cancel(invoice);
@@ -90,7 +97,10 @@ test('cancelling a storno restores its original', async () => {
   await cancel(await aStorno(owner, invoice));
 
   expect(await figuresOf(owner)).toEqual(before);
-  expect(await reread(owner, invoice)).toMatchObject({ status: 'partially_paid', creditedLines: [{ qty: '0', net: 0, vat: 0 }] });
+  expect(await reread(owner, invoice)).toMatchObject({
+    status: 'partially_paid',
+    creditedLines: [{ qty: '0', net: 0, vat: 0 }],
+  });
 });
 
 test('the running sums of the receipts report follow every correction', async () => {

@@ -27,7 +27,11 @@ beforeAll(async () => {
 });
 
 async function fetchInvoices(filter, search) {
-  return readList(await aClientOf(owner), invoicesSource(owner.companyId, { ...NO_FILTER, ...filter }, search), 25);
+  return readList(
+    await aClientOf(owner),
+    invoicesSource(owner.companyId, { ...NO_FILTER, ...filter }, search),
+    25,
+  );
 }
 
 const numbersOf = invoices => invoices.map(({ series, number }) => series + number).join(' ');
@@ -50,7 +54,15 @@ test.each([
 });
 
 test('every filter and the search combine in one query', async () => {
-  const filter = { status: 'issued', type: 'fiscal', customerId: bakery.id, from: '2026-01-01', to: TODAY, min: 100_00, max: 5000_00 };
+  const filter = {
+    status: 'issued',
+    type: 'fiscal',
+    customerId: bakery.id,
+    from: '2026-01-01',
+    to: TODAY,
+    min: 100_00,
+    max: 5000_00,
+  };
   expect(numbersOf(await fetchInvoices(filter, 'spic'))).toBe('GOR2');
 });
 
@@ -63,7 +75,10 @@ test.each([
   expect(numbersOf((await fetchInvoices(filter)).filter(fits))).toBe(numbers);
 });
 
-test.each(['', 'STEJ sc'])('typing “%s” suggests an earlier line once, at its latest price', async typed => {
-  const items = await readList(await aClientOf(owner), itemsSource(owner.companyId, typed), 6);
-  expect(items).toMatchObject([{ description: 'Scaun din stejar', unitPrice: '10' }]);
-});
+test.each(['', 'STEJ sc'])(
+  'typing “%s” suggests an earlier line once, at its latest price',
+  async typed => {
+    const items = await readList(await aClientOf(owner), itemsSource(owner.companyId, typed), 6);
+    expect(items).toMatchObject([{ description: 'Scaun din stejar', unitPrice: '10' }]);
+  },
+);

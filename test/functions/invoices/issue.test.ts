@@ -12,16 +12,24 @@ import { fakeTheRegister } from '../../support/register';
 async function anOwnerAfterNumber7() {
   const owner = await anOwner();
   await aCustomer(owner);
-  await owner.call('companies', 'saveSeries', { name: 'GOR', kind: 'fiscal', nextNumber: 8, replaces: 'GOR' });
+  await owner.call('companies', 'saveSeries', {
+    name: 'GOR',
+    kind: 'fiscal',
+    nextNumber: 8,
+    replaces: 'GOR',
+  });
   return owner;
 }
 
-const convert = (user, { id }) => user.call('invoices', 'convert', { invoiceId: id, series: 'GOR' });
+const convert = (user, { id }) =>
+  user.call('invoices', 'convert', { invoiceId: id, series: 'GOR' });
 
 test('ten invoices issued at once get consecutive numbers', async () => {
   const owner = await anOwnerAfterNumber7();
   const invoices = await Promise.all(Array.from({ length: 10 }, () => anInvoice(owner)));
-  expect(invoices.map(({ number }) => number).sort((a, b) => a - b)).toEqual([8, 9, 10, 11, 12, 13, 14, 15, 16, 17]);
+  expect(invoices.map(({ number }) => number).sort((a, b) => a - b)).toEqual([
+    8, 9, 10, 11, 12, 13, 14, 15, 16, 17,
+  ]);
 });
 
 test('a failed issue uses no number', async () => {
@@ -36,7 +44,11 @@ test('a repeated request issues one invoice', async () => {
   const owner = await anOwner();
   await anInvoice(owner, { requestId: 'tap' });
   await anInvoice(owner, { requestId: 'tap' });
-  expect(await figuresOf(owner)).toMatchObject({ income: 200_00, vat: -38_00, receivables: 238_00 });
+  expect(await figuresOf(owner)).toMatchObject({
+    income: 200_00,
+    vat: -38_00,
+    receivables: 238_00,
+  });
 });
 
 test('another company’s customer cannot be invoiced', async () => {
@@ -57,7 +69,11 @@ test('a converted proforma is dated that day in Bucharest, and keeps its payment
   const owner = await anOwner();
   const proforma = await aProforma(owner.on('2026-01-12'));
   const invoice = await convert(owner.at(Date.parse('2026-02-09T22:30Z')), proforma);
-  expect(await reread(owner, invoice)).toMatchObject({ issueDate: '2026-02-10', dueDate: '2026-02-25', convertedFromId: proforma.id });
+  expect(await reread(owner, invoice)).toMatchObject({
+    issueDate: '2026-02-10',
+    dueDate: '2026-02-25',
+    convertedFromId: proforma.id,
+  });
 });
 
 test('two phones that convert one proforma are shown one invoice', async () => {
@@ -92,13 +108,24 @@ describe('an invoice from before the app', () => {
   beforeEach(async () => {
     owner = await anOwner();
     const { id: customerId } = await aCustomer(owner);
-    const opening = { customerId, series: 'vechi', number: 90, issueDate: '2025-11-03', dueDate: '2025-12-03', amount: 500_00 };
+    const opening = {
+      customerId,
+      series: 'vechi',
+      number: 90,
+      issueDate: '2025-11-03',
+      dueDate: '2025-12-03',
+      amount: 500_00,
+    };
     add = details => owner.call('invoices', 'addOpening', { ...opening, ...details });
   });
 
   test('is a receivable and no income', async () => {
     await add();
-    expect(await figuresOf(owner, '2025-11')).toMatchObject({ receivables: 500_00, income: 0, vat: 0 });
+    expect(await figuresOf(owner, '2025-11')).toMatchObject({
+      receivables: 500_00,
+      income: 0,
+      vat: 0,
+    });
   });
 
   test('is collected like any other', async () => {
@@ -120,17 +147,31 @@ describe('an invoice from before the app', () => {
 });
 
 test.each([
-  ['an active customer', 'active', {}, { customer: 'active', totals: 'right', number: 'unique' }, true],
+  [
+    'an active customer',
+    'active',
+    {},
+    { customer: 'active', totals: 'right', number: 'unique' },
+    true,
+  ],
   ['a customer of unknown status', null, {}, { customer: 'unknown' }, true],
   ['an inactive customer', 'inactive', {}, { customer: 'inactive' }, false],
-  ['a wrong check digit', 'active', { 'buyer.fiscalCode': '18547291' }, { customer: 'invalidCode' }, false],
+  [
+    'a wrong check digit',
+    'active',
+    { 'buyer.fiscalCode': '18547291' },
+    { customer: 'invalidCode' },
+    false,
+  ],
   ['a wrong total', 'active', { grossTotal: 238_01 }, { totals: 'wrong' }, false],
   ['a repeated number', 'active', { number: 1 }, { number: 'duplicate' }, false],
 ])('Verify reports %s', async (_, status, damage, findings, passes) => {
   const owner = await anOwner();
   await anInvoice(owner);
   const invoice = await anInvoice(owner);
-  await invoicesOf(owner.companyId).doc(invoice.id).update({ verifiedAt: null, ...damage });
+  await invoicesOf(owner.companyId)
+    .doc(invoice.id)
+    .update({ verifiedAt: null, ...damage });
   fakeTheRegister([{ fiscalCode: invoice.buyer.fiscalCode, status }]);
 
   expect(await owner.call('invoices', 'verify', { invoiceId: invoice.id })).toMatchObject(findings);

@@ -21,17 +21,27 @@ beforeEach(async () => {
   invoice = await anInvoice(owner);
 });
 
-const aPayment = details => ({ amount: 100_00, date, method: 'bank', requestId: newId(), authorId: owner.userId, ...details });
-const payFrom = (phone, details) => recordPayment(phone, owner.companyId, invoice, aPayment(details));
+const aPayment = details => ({
+  amount: 100_00,
+  date,
+  method: 'bank',
+  requestId: newId(),
+  authorId: owner.userId,
+  ...details,
+});
+const payFrom = (phone, details) =>
+  recordPayment(phone, owner.companyId, invoice, aPayment(details));
 
 /** Waits for the trigger. */
 function untilPaid(amount) {
   return new Promise(resolve => {
-    const stop = invoicesOf(owner.companyId).doc(invoice.id).onSnapshot(snapshot => {
-      if (snapshot.get('paidTotal') === amount) {
-        resolve(stop());
-      }
-    });
+    const stop = invoicesOf(owner.companyId)
+      .doc(invoice.id)
+      .onSnapshot(snapshot => {
+        if (snapshot.get('paidTotal') === amount) {
+          resolve(stop());
+        }
+      });
   });
 }
 
@@ -47,11 +57,19 @@ async function aPaymentThatTheTriggerMissed() {
 test('ten phones that pay one invoice at once cannot overpay it', async () => {
   const phones = await Promise.all(Array.from({ length: 10 }, () => aClientOf(owner)));
   const outcomes = await Promise.all(
-    phones.map(phone => payFrom(phone, { amount: 70_00 }).then(() => 'paid', ({ code }) => code)),
+    phones.map(phone =>
+      payFrom(phone, { amount: 70_00 }).then(
+        () => 'paid',
+        ({ code }) => code,
+      ),
+    ),
   );
   await untilPaid(210_00);
 
-  expect(outcomes.sort()).toEqual([...Array(3).fill('paid'), ...Array(7).fill('receipts.overpayment')]);
+  expect(outcomes.sort()).toEqual([
+    ...Array(3).fill('paid'),
+    ...Array(7).fill('receipts.overpayment'),
+  ]);
   expect(await figuresOf(owner)).toMatchObject({ bank: 210_00, receivables: 28_00 });
 });
 
@@ -65,13 +83,18 @@ test('a payment that is sent again after a lost reply is recorded once', async (
 
 test('of a payment and a cancellation at once, exactly one goes through', async () => {
   const phone = await aClientOf(owner);
-  const outcomes = await Promise.allSettled([payFrom(phone), owner.call('invoices', 'cancel', { invoiceId: invoice.id })]);
+  const outcomes = await Promise.allSettled([
+    payFrom(phone),
+    owner.call('invoices', 'cancel', { invoiceId: invoice.id }),
+  ]);
   expect(outcomes.map(({ status }) => status).sort()).toEqual(['fulfilled', 'rejected']);
 });
 
 test('a payment that is not booked yet already stops a cancellation', async () => {
   await aPaymentThatTheTriggerMissed();
-  await expect(owner.call('invoices', 'cancel', { invoiceId: invoice.id })).rejects.toThrow('invoices.hasReceipts');
+  await expect(owner.call('invoices', 'cancel', { invoiceId: invoice.id })).rejects.toThrow(
+    'invoices.hasReceipts',
+  );
 });
 
 test('the sweep books what the trigger missed, and a late trigger adds nothing', async () => {
@@ -106,7 +129,9 @@ test('one transaction settles several invoices, and one of them twice', async ()
   await db.runTransaction(async tx => {
     const company = found(await tx.get(companies.doc(owner.companyId)));
     const change = { tx, company, userId: owner.userId, now: owner.now() };
-    const [first, second] = await Promise.all([invoice, other].map(({ id }) => readSettlement(change, id)));
+    const [first, second] = await Promise.all(
+      [invoice, other].map(({ id }) => readSettlement(change, id)),
+    );
     const partlyPaid = recordBankPayment(change, first, { amount: 100_00, date, requestId: 'a' });
     recordBankPayment(change, partlyPaid, { amount: 138_00, date, requestId: 'b' });
     recordBankPayment(change, second, { amount: 38_00, date, requestId: 'b' });

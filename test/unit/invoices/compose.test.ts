@@ -11,7 +11,11 @@ const NO_SECTOR = { street: 'Str. Lipscani nr. 1', city: 'București', county: '
 test.each([
   ['no reason for 0% VAT', { lines: untaxed(null) }, 'noZeroVatReason'],
   ['an exemption but no ground', { lines: untaxed('exempt') }, 'noExemptionGround'],
-  ['reverse charge to a buyer without VAT', { lines: untaxed('reverse_charge'), buyer: { vatPayer: false } }, 'reverseChargeBuyer'],
+  [
+    'reverse charge to a buyer without VAT',
+    { lines: untaxed('reverse_charge'), buyer: { vatPayer: false } },
+    'reverseChargeBuyer',
+  ],
   ['a seller without an address', { seller: { address: NO_ADDRESS } }, 'incompleteAddress'],
   ['a Bucharest buyer without a sector', { buyer: { address: NO_SECTOR } }, 'incompleteAddress'],
   ['a total of zero', { lines: [aLine({ discountPercent: '100' })] }, 'zeroTotal'],
@@ -30,7 +34,10 @@ test.each([
 });
 
 test('a seller who is not a VAT payer charges none', () => {
-  expect(anInvoiceRecord({ seller: { vatPayer: false } })).toMatchObject({ vatTotal: 0, grossTotal: 200_00 });
+  expect(anInvoiceRecord({ seller: { vatPayer: false } })).toMatchObject({
+    vatTotal: 0,
+    grossTotal: 200_00,
+  });
 });
 
 test('a proforma needs no complete address, and nothing is owed on it', () => {
@@ -40,7 +47,11 @@ test('a proforma needs no complete address, and nothing is owed on it', () => {
 
 test('a duplicate takes today’s date and standard rate, and keeps the payment term', () => {
   const old = anInvoiceRecord({ issueDate: '2025-07-01', dueDate: '2025-07-31' });
-  expect(duplicateOf(old, '2027-03-01')).toMatchObject({ issueDate: '2027-03-01', dueDate: '2027-03-31', lines: [{ vatRate: 21 }] });
+  expect(duplicateOf(old, '2027-03-01')).toMatchObject({
+    issueDate: '2027-03-01',
+    dueDate: '2027-03-31',
+    lines: [{ vatRate: 21 }],
+  });
 });
 
 test.each([
@@ -51,9 +62,14 @@ test.each([
   [{}, '2027-01-12', 'invoices.cancelLocked'],
   [{ type: 'proforma', sentAt: 1 }, '2027-01-12', null],
   [{ type: 'proforma', status: 'converted' }, null, 'invoices.converted'],
-])('with %j and books locked through %s, the obstacle to cancelling is %s', (state, lockedThrough, obstacle) => {
-  expect(obstacleToCancelling({ ...anInvoiceRecord(), ...state }, [], { lockedThrough })).toBe(obstacle);
-});
+])(
+  'with %j and books locked through %s, the obstacle to cancelling is %s',
+  (state, lockedThrough, obstacle) => {
+    expect(obstacleToCancelling({ ...anInvoiceRecord(), ...state }, [], { lockedThrough })).toBe(
+      obstacle,
+    );
+  },
+);
 
 test.each([
   ['2027-01-12', '2027-01-20'],
@@ -73,6 +89,11 @@ test('a draft with damaged lines opens without them', () => {
 
 test('waiting changes replace and remove saved drafts', () => {
   const edited = aDraftRecord({ id: 'b', notes: 'Avans' });
-  const changes = [{ id: 'a', draft: null }, { id: 'b', draft: edited }];
-  expect(withChanges([aDraftRecord({ id: 'a' }), aDraftRecord({ id: 'b' })], changes)).toEqual([edited]);
+  const changes = [
+    { id: 'a', draft: null },
+    { id: 'b', draft: edited },
+  ];
+  expect(withChanges([aDraftRecord({ id: 'a' }), aDraftRecord({ id: 'b' })], changes)).toEqual([
+    edited,
+  ]);
 });

@@ -11,7 +11,10 @@ function textOf({ html }) {
     .replace(/\s+/g, ' ');
 }
 
-const exempt = { lines: [aLine({ vatRate: 0, zeroVatReason: 'exempt' })], exemptionGround: 'art. 292' };
+const exempt = {
+  lines: [aLine({ vatRate: 0, zeroVatReason: 'exempt' })],
+  exemptionGround: 'art. 292',
+};
 
 test.each([
   ['GOR 0148', {}],
@@ -23,7 +26,10 @@ test.each([
   ['IBAN: RO49 AAAA 1B31 0075 9384 0000', {}],
   ['Str. Unirii nr. 2, Arad, jud. Arad', {}],
   ['buc. 2 100,00 10% 180,00 19% 34,20', { lines: [aLine({ discountPercent: '10' })] }],
-  ['TVA 19% din 30,09 5,73 lei Total de plată 35,82 lei', { lines: Array(3).fill(aLine({ qty: '1', unitPrice: '10.03' })) }],
+  [
+    'TVA 19% din 30,09 5,73 lei Total de plată 35,82 lei',
+    { lines: Array(3).fill(aLine({ qty: '1', unitPrice: '10.03' })) },
+  ],
   ['Temeiul scutirii de TVA: art. 292', exempt],
   ['Taxare inversă', { lines: [aLine({ vatRate: 0, zeroVatReason: 'reverse_charge' })] }],
   ['Scutit conform art. 310', { seller: { vatPayer: false } }],
@@ -43,11 +49,19 @@ test('a cancelled invoice says so', () => {
 
 test('a storno prints which invoice it corrects', () => {
   const storno = composeStorno(anInvoiceRecord(), { quantities: ['2'], notes: '' }, '2027-02-01');
-  expect(textOf(invoicePaper(numbered(storno, { number: 149 })))).toContain('Stornează factura GOR 0148 din 12.01.2027');
+  expect(textOf(invoicePaper(numbered(storno, { number: 149 })))).toContain(
+    'Stornează factura GOR 0148 din 12.01.2027',
+  );
 });
 
 test('a chitanță gives the sum in figures and in words, and what it is for', () => {
   const date = '2027-01-15';
-  const paper = cashReceiptPaper(anInvoiceRecord(), { amount: 100_50, date }, { series: 'CH', number: 7, date });
-  expect(textOf(paper)).toContain('100,50 lei , adică o sută de lei și cincizeci de bani, reprezentând o parte din contravaloarea facturii GOR 0148');
+  const paper = cashReceiptPaper(
+    anInvoiceRecord(),
+    { amount: 100_50, date },
+    { series: 'CH', number: 7, date },
+  );
+  expect(textOf(paper)).toContain(
+    '100,50 lei , adică o sută de lei și cincizeci de bani, reprezentând o parte din contravaloarea facturii GOR 0148',
+  );
 });

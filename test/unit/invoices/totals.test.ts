@@ -1,7 +1,11 @@
 import fc from 'fast-check';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { priceLine, totalOf, vatGroupsOf } from '../../../src/domain/invoices/totals';
-import { lineAsTyped, readableLines, typedLineSchema } from '../../../src/domain/invoices/typedLine';
+import {
+  lineAsTyped,
+  readableLines,
+  typedLineSchema,
+} from '../../../src/domain/invoices/typedLine';
 import { isRateInForce, standardVatRate, VAT_RATES } from '../../../src/domain/invoices/vat';
 import { checkTotals } from '../../../src/domain/invoices/verification';
 import { aLine, anInvoiceRecord } from '../../support/invoiceRecords';
@@ -15,7 +19,11 @@ test.each([
   ['three lines of 10.03 at 19%', Array(3).fill(ONE_OF_10_03), 30_09, 5_73],
   ['3 × 0.335 less 50%', [aLine({ qty: '3', unitPrice: '0.335', discountPercent: '50' })], 50, 10],
 ])('%s is rounded once a line, halves up', (_, lines, netTotal, vatTotal) => {
-  expect(totalOf(lines.map(line => priceLine(line, true)))).toEqual({ netTotal, vatTotal, grossTotal: netTotal + vatTotal });
+  expect(totalOf(lines.map(line => priceLine(line, true)))).toEqual({
+    netTotal,
+    vatTotal,
+    grossTotal: netTotal + vatTotal,
+  });
 });
 
 test('a line agrees with the same sum done in whole numbers', () => {
@@ -27,7 +35,10 @@ test('a line agrees with the same sum done in whole numbers', () => {
     expect(priceLine(line, true)).toMatchObject({ net: Number(net), vat: Number(vat) });
   };
   const figure = fc.bigInt(1n, 99_999_999n);
-  fc.assert(fc.property(figure, figure, fc.constantFrom(...VAT_RATES), agrees), { seed: 148, numRuns: 1000 });
+  fc.assert(fc.property(figure, figure, fc.constantFrom(...VAT_RATES), agrees), {
+    seed: 148,
+    numRuns: 1000,
+  });
 });
 
 test('the base and the VAT are summed by rate', () => {
