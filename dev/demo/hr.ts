@@ -1,9 +1,11 @@
 import { composeIBAN } from 'ibantools';
 import { refreshStatuses } from '../../functions/src/hr/refreshStatuses';
+import { employeeMonthPages } from '../../functions/src/hr/staff';
 import { addDays, type Day } from '../../src/domain/dates/days';
 import { addMonths, firstDayOf, lastDayOf, monthOf } from '../../src/domain/dates/months';
 import { addWorkingDays } from '../../src/domain/dates/workingDays';
-import { type EmployeeDetails, USUAL_TERMS } from '../../src/domain/hr/schemas';
+import { contractDaysOf } from '../../src/domain/hr/employee';
+import { type EmployeeDetails, NO_EDIT, USUAL_TERMS } from '../../src/domain/hr/schemas';
 import type { Actor } from '../actors';
 import type { Demo, Trade } from './cast';
 import { inventedCnp } from './inventedCnp';
@@ -42,14 +44,12 @@ async function hire(user: Actor, person: DemoEmployee, trade: Trade, today: Day)
   const details = inventedDetails(person, trade, today);
   const terms = { ...USUAL_TERMS, ...person.terms };
   const { id: employeeId } = await user.call('hr', 'addEmployee', { details, terms, leave: null });
-  const unchanged = { employeeId, details: null, terms: null, leave: null };
+  const unchanged = { employeeId, ...NO_EDIT };
 
   if (person.raise) {
     const { monthsAgo, grossSalary } = person.raise;
     const from = firstDayOf(addMonths(monthOf(today), -monthsAgo));
-    await user
-      .on(from)
-      .call('hr', 'editEmployee', { ...unchanged, terms: { ...terms, grossSalary, from } });
+    await user.on(from).call('hr', 'editEmployee', { ...unchanged, terms: { grossSalary, from } });
   }
   for (const [status, start, workingDays] of person.leaves ?? []) {
     const from = dayOf(start, today);
@@ -60,6 +60,21 @@ async function hire(user: Actor, person: DemoEmployee, trade: Trade, today: Day)
     const day = dayOf(person.absent, today);
     const mark = { employeeId, from: day, to: day, code: 'A' as const };
     await user.on(day).call('hr', 'markDays', { month: monthOf(day), marks: [mark] });
+  }
+}
+
+/** Marks the days worked so far this month, as an owner who keeps up would have. */
+async function markUpTo(owner: Actor, today: Day): Promise<void> {
+  const month = monthOf(today);
+  for await (const staff of employeeMonthPages(owner.companyId, month)) {
+    const marks = staff.flatMap(({ employee, cells }) =>
+      contractDaysOf(employee, month)
+        .filter(day => day < today && !cells[day])
+        .map(day => ({ employeeId: employee.id, from: day, to: day, code: 'W' as const })),
+    );
+    if (marks.length > 0) {
+      await owner.call('hr', 'markDays', { month, marks });
+    }
   }
 }
 
@@ -77,9 +92,10 @@ async function addStaff(demo: Demo, trade: Trade): Promise<void> {
     await atMonthEnd.call('hr', 'fillMonth', { month });
     await atMonthEnd.call('hr', 'closeMonth', { month });
   }
+  await markUpTo(owner, demo.today);
 }
 
-/** Every past month is closed. The current one is open, and waits to be filled in. */
+/** Every past month is closed, and the current one is open. */
 export async function addHr(demo: Demo): Promise<void> {
   await Promise.all([addStaff(demo, 'workshop'), addStaff(demo, 'shop'), addStaff(demo, 'studio')]);
   await refreshStatuses(Date.now());

@@ -100,7 +100,7 @@ export const STAFF: Record<Trade, DemoEmployee[]> = {
       name: 'Toma Darius',
       jobTitle: 'Montator mobilier',
       born: ['male', '2004-04-30'],
-      hired: [2, 9],
+      hired: [5, 17],
       terms: { ...workshop, grossSalary: 4325_00 },
     },
     {

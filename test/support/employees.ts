@@ -1,8 +1,10 @@
 import { inventedCnp } from '../../dev/demo/inventedCnp';
 import { addDays } from '../../src/domain/dates/days';
-import { newEmployeeRecords } from '../../src/domain/hr/records';
-import { USUAL_TERMS } from '../../src/domain/hr/schemas';
+import { editedRecords, newEmployeeRecords } from '../../src/domain/hr/records';
+import { NO_EDIT, USUAL_TERMS } from '../../src/domain/hr/schemas';
 import { newId } from '../../src/domain/identifiers/ids';
+
+const TODAY = '2027-01-04';
 
 let made = 0;
 
@@ -31,6 +33,10 @@ export function newEmployee(facts = {}) {
 }
 
 /** `{ employee, file }` as they would be stored, for tests that need no emulator. */
-export function employeeRecords(facts = {}, today = '2027-01-04') {
-  return newEmployeeRecords(newId(), newEmployee(facts), today);
+export function employeeRecords(facts = {}) {
+  return newEmployeeRecords(newId(), newEmployee(facts), TODAY);
+}
+
+export function edited(records, edit) {
+  return editedRecords(records, { ...NO_EDIT, ...edit }, TODAY);
 }

@@ -1,6 +1,7 @@
 import { db } from '../../functions/src/core/firestore';
 import { employeesOf, personnelFilesOf } from '../../functions/src/hr/collections';
 import { employeeMonthPages, readEmployee } from '../../functions/src/hr/staff';
+import { NO_EDIT } from '../../src/domain/hr/schemas';
 import { employeeRecords, newEmployee } from './employees';
 
 /** Hires Barbu Andrei at 4,600 lei, unless `facts` say otherwise. Gives both records as one. */
@@ -29,13 +30,7 @@ export async function manyEmployees(user, count, facts = {}) {
 }
 
 export function editEmployee(user, { id }, edit) {
-  const unchanged = { details: null, terms: null, leave: null };
-  return user.call('hr', 'editEmployee', { employeeId: id, ...unchanged, ...edit });
-}
-
-/** `change` holds its `from` day, and the terms that differ from the employee's first ones. */
-export function changeTerms(user, employee, change) {
-  return editEmployee(user, employee, { terms: { ...employee.terms[0], ...change } });
+  return user.call('hr', 'editEmployee', { employeeId: id, ...NO_EDIT, ...edit });
 }
 
 export function markDays(user, { id }, code, from, to = from) {

@@ -76,6 +76,7 @@ export const leaveSchema = z
   .refine(({ from, to }) => daysBetween(from, to) <= LONGEST_LEAVE_YEARS * 366, {
     path: ['to'],
     error: message('hr.leaveTooLong', { years: LONGEST_LEAVE_YEARS }),
+    when: ({ issues }) => issues.length === 0,
   });
 
 /** Adds a leave, removes one, or puts one in another's place. */
@@ -90,12 +91,14 @@ export const newEmployeeSchema = z.object({
   leave: leaveSchema.nullable(),
 });
 
-/** A null part stays as it is, so that an open form does not undo a colleague's change to it. */
+/** What is null or left out stays, so that an open form does not undo a colleague's change. */
 export const employeeEditSchema = z.object({
   details: detailsSchema.nullable(),
-  terms: termsSchema.extend({ from: daySchema }).nullable(),
+  terms: termsSchema.partial().extend({ from: daySchema }).nullable(),
   leave: leaveChangeSchema.nullable(),
 });
+
+export const NO_EDIT: EmployeeEdit = { details: null, terms: null, leave: null };
 
 export const markSchema = z
   .object({

@@ -1,17 +1,28 @@
 import type { Day } from '../dates/days';
 import type { Terms } from './employee';
 
+/** The terms that differ from a day on. */
+type TermsChange = Partial<Terms> & { from: Day };
+
 /** The terms in force on a day; before the hire date, the first ones. */
 export function termsOn(history: readonly Terms[], day: Day): Terms {
   return history.reduce((inForce, terms) => (terms.from <= day ? terms : inForce));
 }
 
-/** A change takes the place of one made for the same day. */
-export function withChange(history: readonly Terms[], change: Terms): Terms[] {
+/** A change carries on into later terms, except where those set a value of their own. */
+export function withChange(history: readonly Terms[], change: TermsChange): Terms[] {
+  const inForce = termsOn(history, change.from);
+  const fields = Object.keys(change) as (keyof Terms)[];
+
+  function carriedInto(later: Terms): Terms {
+    const inherited = fields.filter(field => later[field] === inForce[field]);
+    return { ...later, ...Object.fromEntries(inherited.map(field => [field, change[field]])) };
+  }
+
   return [
     ...history.filter(({ from }) => from < change.from),
-    change,
-    ...history.filter(({ from }) => from > change.from),
+    { ...inForce, ...change },
+    ...history.filter(({ from }) => from > change.from).map(carriedInto),
   ];
 }
 

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, ListCard } from '../../components';
 import type { Day } from '../../domain/dates/days';
-import { formatShortDay } from '../../domain/dates/format';
+import { formatDay } from '../../domain/dates/format';
 import type { Employee } from '../../domain/hr/employee';
 import { leaveOn } from '../../domain/hr/leaves';
 import { statusOn } from '../../domain/hr/status';
 import { dotted } from '../../domain/text/dotted';
-import { useLanguage } from '../../hooks/useLanguage';
 import { STATUS_LOOKS } from './looks';
 
 interface EmployeeCardProps {
@@ -18,14 +17,13 @@ interface EmployeeCardProps {
 
 export function EmployeeCard({ employee, today, onPress }: EmployeeCardProps): ReactElement {
   const { t } = useTranslation();
-  const language = useLanguage();
   const { name, jobTitle, hireDate, lastDay, leaves } = employee;
   const status = statusOn(employee, today);
   const until = status === 'terminated' ? lastDay : (leaveOn(leaves, today)?.to ?? lastDay);
   const dates =
     hireDate > today
-      ? t('hr.startsOn', { date: formatShortDay(hireDate, today, language) })
-      : until && t('hr.until', { date: formatShortDay(until, today, language) });
+      ? t('hr.startsOn', { date: formatDay(hireDate) })
+      : until && t('hr.until', { date: formatDay(until) });
   return (
     <ListCard
       leading={<Avatar name={name} tone={status === 'terminated' ? 'neutral' : 'primary'} />}

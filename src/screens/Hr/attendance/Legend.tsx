@@ -22,7 +22,7 @@ function Entry({ sign, tone, meaning }: EntryProps): ReactElement {
           {sign}
         </Text>
       </View>
-      <Text variant="caption" muted>
+      <Text variant="tiny" muted style={styles.meaning}>
         {meaning}
       </Text>
     </Row>
@@ -55,5 +55,6 @@ export function Legend(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  sign: { minWidth: 22, alignItems: 'center', padding: 2, borderRadius: 5 },
+  meaning: { fontWeight: '400' },
+  sign: { minWidth: 18, alignItems: 'center', padding: 2, borderRadius: 5 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, SelectField, Sheet, useConfirm } from '../../../components';
 import { type Employee, type Leave, LEAVE_STATUSES } from '../../../domain/hr/employee';
-import { leaveSchema } from '../../../domain/hr/schemas';
+import { leaveSchema, NO_EDIT } from '../../../domain/hr/schemas';
 import { useCall } from '../../../hooks/useCall';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
 import { SpanFields } from '../SpanFields';
@@ -23,7 +23,7 @@ export function LeaveSheet({ employee, leave, onClose }: LeaveSheetProps): React
   const { control, handleSubmit, formState } = useSchemaForm(leaveSchema, leave ?? BLANK);
 
   function replaceWith(after: Leave | null): Promise<void> {
-    const changes = { details: null, terms: null, leave: { before: leave, after } };
+    const changes = { ...NO_EDIT, leave: { before: leave, after } };
     return edit.run({ employeeId: employee.id, ...changes }, onClose);
   }
 

@@ -17,6 +17,15 @@ function hasEdits(dirtyFields: object = {}): boolean {
   return Object.values(dirtyFields).some(Boolean);
 }
 
+function editedPartOf<Values extends object>(
+  values: Values,
+  dirtyFields: Record<string, boolean | undefined> = {},
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([field]) => dirtyFields[field]),
+  ) as Partial<Values>;
+}
+
 export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
@@ -42,7 +51,9 @@ export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactEl
     }
     const changes = {
       details: hasEdits(dirtyFields.details) ? details : null,
-      terms: hasEdits(dirtyFields.terms) ? { ...terms, from: termsFrom } : null,
+      terms: hasEdits(dirtyFields.terms)
+        ? { ...editedPartOf(terms, dirtyFields.terms), from: termsFrom }
+        : null,
       leave: hasEdits(dirtyFields.leave) ? leaveChangeOf(stored.employee, leave, today) : null,
     };
     return edit.run({ employeeId: stored.employee.id, ...changes }, finish);
