@@ -21,7 +21,7 @@ interface LineChartProps {
 
 /** Takes the width of its container. `lineChartSvg` draws the same for a printed page. */
 export function LineChart({ label, points, unit }: LineChartProps): ReactElement {
-  const { palette, paper } = useAppTheme();
+  const { palette, fonts } = useAppTheme();
   const [width, setWidth] = useState(0);
   const marks = axisMarksOf(points, unit);
   const spoken = points.map(
@@ -51,7 +51,7 @@ export function LineChart({ label, points, unit }: LineChartProps): ReactElement
             axis: palette.divider,
             text: palette.text,
             mutedText: palette.muted,
-            typography: { fontFamily: paper.fonts.bodySmall.fontFamily },
+            typography: { fontFamily: fonts.bodySmall.fontFamily },
             series: [palette.tones.primary.text],
           }}
         />

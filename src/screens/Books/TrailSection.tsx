@@ -2,15 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionRow, Card, Section } from '../../components';
 import type { Trail } from '../../domain/books/trail';
-import { dayInBucharest, timeInBucharest } from '../../domain/dates/bucharest';
-import type { Instant } from '../../domain/dates/days';
 import { formatDay } from '../../domain/dates/format';
+import { formatDayAndTime } from '../../domain/dates/formatDayAndTime';
 import { dotted } from '../../domain/text/dotted';
 import type { People } from '../../hooks/usePeople';
-
-function formatMoment(at: Instant): string {
-  return `${formatDay(dayInBucharest(at))}, ${timeInBucharest(at)}`;
-}
 
 interface TrailSectionProps extends Pick<People, 'nameOf'> {
   trail: Trail;
@@ -25,7 +20,7 @@ export function TrailSection({ trail, nameOf }: TrailSectionProps): ReactElement
         <ActionRow
           icon="pencil-outline"
           title={t('books.trail.recordedBy', { name: nameOf(createdBy) })}
-          subtitle={formatMoment(createdAt)}
+          subtitle={formatDayAndTime(createdAt)}
         />
         {reversal && (
           <ActionRow
@@ -33,7 +28,7 @@ export function TrailSection({ trail, nameOf }: TrailSectionProps): ReactElement
             tone="negative"
             title={t('books.trail.reversedBy', { name: nameOf(reversal.userId) })}
             subtitle={dotted(
-              formatMoment(reversal.at),
+              formatDayAndTime(reversal.at),
               t('books.trail.bookedOn', { date: formatDay(reversal.date) }),
               reversal.reason,
             )}
