@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { customerSource, statementSource } from '../../api/customers';
-import { HeaderButton, Loaded, PagedList, Screen, useConfirm, useToast } from '../../components';
+import {
+  Button,
+  HeaderButton,
+  Loaded,
+  PagedList,
+  Screen,
+  useConfirm,
+  useToast,
+} from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { withRunningBalance } from '../../domain/customers/statement';
 import { printedCodeOf } from '../../domain/parties/party';
@@ -47,6 +55,15 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
           title={customer.name}
           subtitle={printedCodeOf(customer) ?? t('customers.person')}
           scroll={false}
+          footer={
+            !customer.archived && (
+              <Button
+                icon="plus"
+                label={t('customers.newInvoice')}
+                onPress={() => navigation.navigate('InvoiceForm', { customerId: id })}
+              />
+            )
+          }
           actions={
             <>
               <HeaderButton icon="pencil-outline" label={t('customers.edit')} onPress={edit} />
