@@ -44,7 +44,7 @@ export const eventKinds = {
   },
   openingBalance: {
     name: 'Opening balance',
-    hint: 'What the company had or owed when its books began in Răboj. Add unpaid invoices under Invoicing.',
+    hint: 'What the company had or owed when its books began in Răboj. Enter each account on its own.',
   },
   oldDebtPaid: {
     name: 'Old debt paid',

@@ -98,6 +98,7 @@ export const books: Translation<typeof romanian> = {
     byCardHint: 'This part goes to the bank, and the rest to cash.',
     wageMonth: 'For the month of',
     note: 'Note (optional)',
+    addOpeningInvoice: 'Add an old, unpaid invoice',
     noted: 'Note',
     reverse: 'Reverse the transaction',
   },

@@ -44,7 +44,7 @@ export const eventKinds = {
   },
   openingBalance: {
     name: 'Sold inițial',
-    hint: 'Ce avea sau datora firma când a început evidența în Răboj. Facturile neîncasate se adaugă din Facturare.',
+    hint: 'Ce avea sau datora firma când a început evidența în Răboj. Fiecare cont se trece separat.',
   },
   oldDebtPaid: {
     name: 'Datorie veche plătită',

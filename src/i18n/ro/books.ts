@@ -96,6 +96,7 @@ export const books = {
     byCardHint: 'Această parte intră în bancă, iar restul în casă.',
     wageMonth: 'Pentru luna',
     note: 'Explicație (opțional)',
+    addOpeningInvoice: 'Adaugă o factură veche, neîncasată',
     noted: 'Explicație',
     reverse: 'Anulează operațiunea',
   },

@@ -17,8 +17,8 @@ import { formatMonth } from '../../domain/dates/format';
 import { addMonths, type Month, monthOf } from '../../domain/dates/months';
 import type { Language } from '../../domain/text/language';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { accountOptions } from './accountOptions';
-import { useOpenDays } from './useOpenDays';
 import { VatShortcuts } from './VatShortcuts';
 
 function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {

@@ -39,6 +39,13 @@ export function EventFormScreen({ navigation, route }: ScreenProps<'BookEventFor
         message={t(`books.events.kinds.${kind}.hint`)}
       />
       <EventFields form={form} />
+      {kind === 'openingBalance' && (
+        <Button
+          variant="text"
+          label={t('books.event.addOpeningInvoice')}
+          onPress={() => navigation.navigate('OpeningInvoice')}
+        />
+      )}
     </Screen>
   );
 }

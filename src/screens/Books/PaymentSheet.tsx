@@ -20,10 +20,10 @@ import {
 import { amountAsTyped } from '../../domain/money/bani';
 import { typedAmount } from '../../domain/money/schemas';
 import { useCall } from '../../hooks/useCall';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import { accountOptions } from './accountOptions';
-import { useOpenDays } from './useOpenDays';
 
 interface PaymentSheetProps {
   title: string;

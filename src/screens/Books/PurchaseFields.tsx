@@ -9,9 +9,9 @@ import {
   type PurchaseDetails,
   type TypedPurchase,
 } from '../../domain/books/purchase';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { useToday } from '../../hooks/useToday';
 import { SupplierSuggestions } from './SupplierSuggestions';
-import { useOpenDays } from './useOpenDays';
 import { VatShortcuts } from './VatShortcuts';
 
 const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };

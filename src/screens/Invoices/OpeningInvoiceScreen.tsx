@@ -13,9 +13,9 @@ import {
 } from '../../components';
 import { typedOpeningSchema } from '../../domain/invoices/opening';
 import { useCall } from '../../hooks/useCall';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import type { ScreenProps } from '../../navigation/types';
-import { useOpenDays } from '../Books/useOpenDays';
 import { CustomerField } from '../Customers/CustomerField';
 
 const BLANK = { customerId: '', series: '', number: '', issueDate: '', dueDate: '', amount: '' };

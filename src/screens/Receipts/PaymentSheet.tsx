@@ -21,9 +21,9 @@ import {
   type Settlement,
 } from '../../domain/receipts/slots';
 import { typedPaymentSchema } from '../../domain/receipts/typedPayment';
+import { useOpenDays } from '../../hooks/useOpenDays';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useTask } from '../../hooks/useTask';
-import { useOpenDays } from '../Books/useOpenDays';
 import { CashNotice } from './CashNotice';
 import { type Direction, useSavePayment } from './useSavePayment';
 

@@ -13,7 +13,7 @@ export function FirstSteps(): ReactElement {
           icon="receipt-text-plus-outline"
           title={t('reports.firstSteps.invoice')}
           subtitle={t('reports.firstSteps.invoiceHint')}
-          onPress={() => navigation.navigate('Tabs', { screen: 'Invoicing' })}
+          onPress={() => navigation.navigate('InvoiceForm')}
         />
         <ActionRow
           icon="flag-outline"

@@ -6,6 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePurchasesAttention } from '../Books/usePurchasesAttention';
 import { useDocumentsToConfirm } from '../Documents/useDocumentsToConfirm';
 import { useAttendanceAttention } from '../Hr/useAttendanceAttention';
+import { useInvoicesAttention } from '../Invoices/useInvoicesAttention';
 import type { AttentionItem } from './AttentionItem';
 import type { FiguresProps } from './DashboardFigures';
 import { METRIC_LOOKS } from './metricLook';
@@ -28,6 +29,7 @@ function useBalancesAttention({ totals, period }: FiguresProps): AttentionItem[]
 export function NeedsAttention(figures: FiguresProps): ReactElement | null {
   const { t } = useTranslation();
   const items = [
+    ...useInvoicesAttention(),
     ...usePurchasesAttention(),
     ...useDocumentsToConfirm(),
     ...useAttendanceAttention(),

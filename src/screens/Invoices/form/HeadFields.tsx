@@ -5,7 +5,7 @@ import { customerSource } from '../../../api/customers';
 import { Card, DateField, DateInput, Row, SelectField } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
 import { useLiveRecord } from '../../../hooks/useLiveRecord';
-import { useOpenDays } from '../../Books/useOpenDays';
+import { useOpenDays } from '../../../hooks/useOpenDays';
 import { CustomerField } from '../../Customers/CustomerField';
 import { useSeriesChoice } from '../useSeriesChoice';
 import { AddressNotices } from './AddressNotices';

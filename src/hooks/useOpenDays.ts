@@ -1,6 +1,6 @@
-import { useCompany } from '../../context/CompanyContext';
-import { addDays, type Day } from '../../domain/dates/days';
-import { useToday } from '../../hooks/useToday';
+import { useCompany } from '../context/CompanyContext';
+import { addDays, type Day } from '../domain/dates/days';
+import { useToday } from './useToday';
 
 /** The days that something can be booked on, as a date field's limits. */
 export function useOpenDays(): { min?: Day; max: Day } {
