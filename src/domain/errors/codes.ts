@@ -3,15 +3,20 @@ import type { BooksError } from '../books/errors';
 import type { CompaniesError } from '../companies/errors';
 import type { CustomersError } from '../customers/errors';
 import type { DocumentsError } from '../documents/errors';
+import type { EfacturaError } from '../efactura/errors';
+import type { ExportsError } from '../exports/errors';
 import type { FeedError } from '../feed/errors';
 import type { FirmsError } from '../firms/errors';
 import type { HrError } from '../hr/errors';
+import type { ImportsError } from '../imports/errors';
 import type { InvoicesError } from '../invoices/errors';
 import type { NotificationsError } from '../notifications/errors';
+import type { PayrollError } from '../payroll/errors';
 import type { ReceiptsError } from '../receipts/errors';
 import type { RegisterError } from '../register/errors';
 import type { ReportsError } from '../reports/errors';
 import type { SettingsError } from '../settings/errors';
+import type { StatementsError } from '../statements/errors';
 import type { TemplatesError } from '../templates/errors';
 import type { CommonError } from './common';
 
@@ -23,13 +28,18 @@ export type ErrorCode =
   | `companies.${CompaniesError}`
   | `customers.${CustomersError}`
   | `documents.${DocumentsError}`
+  | `efactura.${EfacturaError}`
+  | `exports.${ExportsError}`
   | `feed.${FeedError}`
   | `firms.${FirmsError}`
   | `hr.${HrError}`
+  | `imports.${ImportsError}`
   | `invoices.${InvoicesError}`
   | `notifications.${NotificationsError}`
+  | `payroll.${PayrollError}`
   | `receipts.${ReceiptsError}`
   | `register.${RegisterError}`
   | `reports.${ReportsError}`
   | `settings.${SettingsError}`
+  | `statements.${StatementsError}`
   | `templates.${TemplatesError}`;

@@ -1,0 +1,3 @@
+import { callable } from '../core/callable';
+
+export const efactura = callable('efactura');

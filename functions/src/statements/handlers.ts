@@ -1,0 +1,3 @@
+import type { Handlers } from '../core/context';
+
+export const handlers: Handlers<'statements'> = {};

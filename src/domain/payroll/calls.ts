@@ -1,0 +1,3 @@
+import type { CallGroup } from '../calls/definition';
+
+export const payrollCalls = {} satisfies CallGroup;

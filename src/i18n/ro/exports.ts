@@ -1,0 +1,5 @@
+import type { ExportsError } from '../../domain/exports/errors';
+
+export const exports = {};
+
+export const exportsErrors: Record<ExportsError, string> = {};

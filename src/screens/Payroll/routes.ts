@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type PayrollRoutes = {};
+
+export const payrollScreens: Screens<PayrollRoutes> = {};

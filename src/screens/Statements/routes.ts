@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/types';
+
+export type StatementsRoutes = {};
+
+export const statementsScreens: Screens<StatementsRoutes> = {};
