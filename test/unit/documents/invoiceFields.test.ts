@@ -136,3 +136,18 @@ test('a sum due that adds something unknown to the total is not taken for it', (
 
   expect(purchaseOf({ totals }, 'file').gross).toBeNull();
 });
+
+test('a date and a number on which the engines differ stay empty', () => {
+  const figures = invoice({ head: ['FACTURA', 'Seria MOL nr. 24 din 08.11.2026'] }).join('\n');
+  const prose = invoice().join('\n');
+
+  const { purchase } = suggest(
+    [
+      { text: figures, source: 'figures' },
+      { text: prose, source: 'prose' },
+    ],
+    COMPANY,
+  );
+
+  expect(purchase).toMatchObject({ date: null, number: null, gross: 121000 });
+});

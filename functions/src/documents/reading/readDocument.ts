@@ -7,7 +7,7 @@ import type {
 import { wordsOf } from '../../../../src/domain/text/fold';
 import { fileTypeOf } from './fileType';
 import type { Page } from './Page';
-import type { Engines, Recognition } from './recognition/recognise';
+import { type PageReading, readPage } from './readPage';
 
 export interface DocumentReading {
   text: string;
@@ -18,52 +18,44 @@ export interface DocumentReading {
 }
 
 /** A purchase has its parties and totals on its first pages; annexes follow. */
-const PAGES_WITH_FIGURES = 3;
+const PAGES_READ_TWICE = 3;
 
 /** Throws an `AppError` for a file that is locked, damaged, past a limit or of another type. */
 export async function readDocument(bytes: Buffer, company: OwnCompany): Promise<DocumentReading> {
   const pages = await open(bytes);
-  const readings: Recognition[] = [];
-  for (const [i, page] of pages.entries()) {
-    readings.push(
-      page.scanned
-        ? await recognisePage(page, { prose: true, figures: i < PAGES_WITH_FIGURES })
-        : { prose: '', figures: '', turn: 0 },
-    );
+  const readings: PageReading[] = [];
+  for (const page of pages) {
+    readings.push(await readPage(page));
   }
-  const transcriptBy = (source: keyof Engines): Transcript => ({
-    source,
-    text: pages.map((page, i) => `${readings[i][source]}\n${page.ownText}`.trim()).join('\n'),
-  });
-  const figures = transcriptBy('figures');
-  const prose = transcriptBy('prose');
-
-  return {
-    text: withMissedLines(prose.text, figures.text),
+  const text = readings.map(reading => reading.text).join('\n');
+  const first: Transcript = { text, source: pages.some(page => page.scanned) ? 'prose' : 'file' };
+  const thumbnail = await pages[0].thumbnail(readings[0].turn);
+  const result = {
+    text,
     pageCount: pages.length,
-    thumbnail: await pages[0].thumbnail(readings[0].turn),
-    suggestion: pages.some(page => page.scanned)
-      ? suggest([figures, prose], company)
-      : await suggestFromOwnText(prose.text, pages, company),
+    thumbnail,
+    suggestion: suggest([first], company),
   };
+  if (isSettled(result.suggestion, first)) {
+    return result;
+  }
+
+  const figures = await Promise.all(
+    readings.slice(0, PAGES_READ_TWICE).map(reading => reading.figures()),
+  );
+  const second: Transcript = { text: figures.join('\n'), source: 'figures' };
+  return first.source === 'file'
+    ? { ...result, suggestion: suggest([first, second], company) }
+    : {
+        ...result,
+        text: withMissedLines(text, second.text),
+        suggestion: suggest([second, first], company),
+      };
 }
 
-/** A PDF may list its labels apart from their values, so a purchase with gaps is also looked at. */
-async function suggestFromOwnText(
-  text: string,
-  pages: Page[],
-  company: OwnCompany,
-): Promise<Suggestion> {
-  const written: Transcript = { text, source: 'file' };
-  const suggestion = suggest([written], company);
-  if (!suggestion.purchase || !Object.values(suggestion.purchase).includes(null)) {
-    return suggestion;
-  }
-  const seen: string[] = [];
-  for (const page of pages.slice(0, PAGES_WITH_FIGURES)) {
-    seen.push((await recognisePage(page, { prose: false, figures: true })).figures);
-  }
-  return suggest([written, { text: seen.join('\n'), source: 'figures' }], company);
+function isSettled({ sure, purchase }: Suggestion, { source }: Transcript): boolean {
+  // Recognition cannot find better words than the file's own.
+  return purchase ? !Object.values(purchase).includes(null) : sure || source === 'file';
 }
 
 /** Each engine finds words that the other misses. */
@@ -81,9 +73,4 @@ async function open(bytes: Buffer): Promise<Page[]> {
   }
   const { openPhoto } = await import('./photo');
   return [await openPhoto(bytes)];
-}
-
-async function recognisePage(page: Page, engines: Engines): Promise<Recognition> {
-  const { recognise } = await import('./recognition/recognise');
-  return recognise(await page.draw(), engines);
 }

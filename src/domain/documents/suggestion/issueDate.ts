@@ -20,6 +20,9 @@ const YEAR_FIRST = /(?<![\d./-])(20\d\d)[./-](\d\d)[./-](\d\d)/g;
 /** The till's serial number, the date, the time, the day's report and the receipt's number. */
 const TILL_RECEIPT_ID = /(?<!\d)\d{10}(20\d\d)(\d\d)(\d\d)\d{14}(?!\d)/;
 
+/** A till prints two digits for both the day and the month. */
+const DATE_SHORT_OF_A_DIGIT = /(?<!\d)\d[./-](\d\d[./-])?20\d\d/;
+
 const OTHER_DATE =
   /scaden|termen|panala|perioad|limita|contract|livrar|aviz|comand|citir|expir|valabil|anterio|preceden|curs|platii|[o0]ra$/;
 
@@ -44,7 +47,7 @@ export function issueDate(lines: string[]): Day | null {
 
 /** A receipt's identifier repeats its date, so either stands in for the other, and both must agree. */
 export function tillDate(lines: string[]): Day | null {
-  const printed = issueDate(lines);
+  const printed = issueDate(lines.filter(line => !DATE_SHORT_OF_A_DIGIT.test(line)));
   const id = TILL_RECEIPT_ID.exec(lines.join('\n').replaceAll(' ', ''));
   const inId = id && toDay(id[1], Number(id[2]), id[3]);
   return printed && inId && printed !== inId ? null : (printed ?? inId);

@@ -22,7 +22,12 @@ export function suggest(transcripts: Transcript[], company: OwnCompany): Suggest
   if (isIssuedBy(company, linesOf(transcripts[0].text))) {
     return { ...suggestion, type: 'salesInvoice' };
   }
-  return { ...suggestion, purchase: merge(transcripts.map(one => readInvoice(one, company))) };
+  const readings = transcripts.map(one => readInvoice(one, company));
+  const purchase = merge(readings);
+  return {
+    ...suggestion,
+    purchase: transcripts[0].source === 'file' ? purchase : withoutDisputed(purchase, readings),
+  };
 }
 
 function readInvoice({ text, source }: Transcript, company: OwnCompany): SuggestedPurchase {
@@ -80,6 +85,18 @@ function merge(readings: SuggestedPurchase[]): SuggestedPurchase {
     vat: readings.find(reading => reading.gross === gross && reading.vat !== null)?.vat ?? null,
     gross,
   };
+}
+
+/** No arithmetic checks a date or a number, so engines that differ on one leave it doubtful. */
+function withoutDisputed(
+  purchase: SuggestedPurchase,
+  readings: SuggestedPurchase[],
+): SuggestedPurchase {
+  const agreed = (field: 'date' | 'number'): string | null => {
+    const digits = new Set(readings.flatMap(reading => reading[field]?.replace(/\D/g, '') ?? []));
+    return digits.size === 1 ? purchase[field] : null;
+  };
+  return { ...purchase, date: agreed('date'), number: agreed('number') };
 }
 
 /** The name with the most spaces and diacritics comes first. */

@@ -27,7 +27,7 @@ const MIN_SPACE_CHANCE = 0.05;
 const SESSION: InferenceSession.SessionOptions = {
   // Pictures differ in size, so memory laid out for one is wasted on the next.
   enableMemPattern: false,
-  // The default is a thread for each of the host's cores, of which a function has few.
+  // The default is a thread for each of the host's cores, of which the function has one.
   intraOpNumThreads: 1,
   logSeverityLevel: 3,
 };

@@ -13,23 +13,8 @@ import { LINE_HEIGHT, type LineReading, readLine } from './paddle';
 import { groupInRows } from './rows';
 import { readBlock } from './tesseract';
 
-/** Which readings are wanted. */
-export interface Engines {
-  /** By Tesseract, which knows Romanian words and diacritics but misreads a till's print. */
-  prose: boolean;
-  /** By PaddleOCR, which gets figures right even on worn paper. A tab parts the cells of a row. */
-  figures: boolean;
-}
-
-export interface Recognition {
-  prose: string;
-  figures: string;
-  /** The quarter turns, in degrees clockwise, that bring the text nearest to upright. */
-  turn: number;
-}
-
 /** A picture whose text has been found but not yet read. */
-interface Scan {
+export interface Scan {
   picture: Picture;
   lines: Box[];
   /** Holds all the lines, the right way up. */
@@ -46,21 +31,8 @@ const SECOND_READING_STRETCH = 1.6;
 /** Longer lines are small print, which is slow to read for figures and holds none. */
 const MAX_CELL_WIDTH_IN_HEIGHTS = 35;
 
-export async function recognise(picture: Picture, engines: Engines): Promise<Recognition> {
-  const scan = await findText(picture);
-  if (!scan) {
-    return { prose: '', figures: '', turn: 0 };
-  }
-  // Tesseract has a thread of its own. With its picture ready first, both engines work at once.
-  const block = engines.prose ? await cleanBlock(scan) : null;
-  const [prose, figures] = await Promise.all([
-    block ? readBlock(block) : '',
-    engines.figures ? readRows(scan) : '',
-  ]);
-  return { prose, figures, turn: -90 * Math.round(scan.block.angle / (Math.PI / 2)) };
-}
-
-async function findText(picture: Picture): Promise<Scan | null> {
+/** Null for a picture with no text. */
+export async function findText(picture: Picture): Promise<Scan | null> {
   const found = await findLines(picture);
   if (found.length === 0) {
     return null;
@@ -72,17 +44,23 @@ async function findText(picture: Picture): Promise<Scan | null> {
   return { picture, lines, block: widen(block, typical(lines, 'height')) };
 }
 
-/** A PNG of all the text, level, evenly lit and at the size that Tesseract reads best. */
-async function cleanBlock({ picture, lines, block }: Scan): Promise<Buffer> {
+/** The quarter turns, in degrees clockwise, that bring the text nearest to upright. */
+export function uprightTurn({ block }: Scan): number {
+  return -90 * Math.round(block.angle / (Math.PI / 2));
+}
+
+/** Tesseract knows Romanian words and their diacritics, but misreads a till's print. */
+export async function readProse({ picture, lines, block }: Scan): Promise<string> {
   const scale = Math.min(
     PROSE_LINE_HEIGHT / typical(lines, 'height'),
     scaleToArea(block, READING_PIXELS),
   );
   const clean = await removeShadows(cutOut(picture, block, Math.ceil(block.height * scale)));
-  return toSharp(clean).png({ compressionLevel: 0 }).toBuffer();
+  return readBlock(await toSharp(clean).png({ compressionLevel: 0 }).toBuffer());
 }
 
-async function readRows({ picture, lines, block }: Scan): Promise<string> {
+/** PaddleOCR gets figures right even on worn paper. A tab parts the cells of a row. */
+export async function readFigures({ picture, lines, block }: Scan): Promise<string> {
   const rows: string[] = [];
   const short = lines.filter(line => line.width <= MAX_CELL_WIDTH_IN_HEIGHTS * line.height);
   for (const row of groupInRows(short, block)) {
