@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
-import { MAX_PAGES, MAX_SCANNED_PAGES } from '../../../functions/src/documents/reading/limits';
+import { MAX_PAGES, MAX_SCANNED_PAGES } from '../../../src/domain/documents/limits';
 import { readDocument } from '../../../functions/src/documents/reading/readDocument';
 import { pdfOf, pictureOf, plainPicture } from './makeFiles';
 import { COMPANY, invoice } from './papers';

@@ -2,7 +2,7 @@ import { type PDFiumDocument, PDFiumLibrary, type PDFiumPage } from '@hyzyla/pdf
 import sharp from 'sharp';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { wordsOf } from '../../../../src/domain/text/fold';
-import { MAX_PAGES, MAX_SCANNED_PAGES } from './limits';
+import { MAX_PAGES, MAX_SCANNED_PAGES } from '../../../../src/domain/documents/limits';
 import type { Page } from './Page';
 import {
   type Picture,

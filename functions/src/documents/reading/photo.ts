@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { MAX_MEGAPIXELS } from './limits';
+import { MAX_MEGAPIXELS } from '../../../../src/domain/documents/limits';
 import type { Page } from './Page';
 import { READING_PIXELS, scaled, scaleToArea, toPicture, toThumbnail } from './picture';
 

@@ -1,3 +1,4 @@
+import { fileTypeOf, HEAD_BYTES } from '../../../../src/domain/documents/fileType';
 import { suggest } from '../../../../src/domain/documents/suggestion/suggest';
 import type {
   OwnCompany,
@@ -5,7 +6,6 @@ import type {
   Transcript,
 } from '../../../../src/domain/documents/suggestion/types';
 import { wordsOf } from '../../../../src/domain/text/fold';
-import { fileTypeOf } from './fileType';
 import type { Page } from './Page';
 import { type PageReading, readPage } from './readPage';
 
@@ -67,7 +67,7 @@ function withMissedLines(text: string, otherText: string): string {
 
 // The libraries behind these imports are slow to load, so a file loads only those that it needs.
 async function open(bytes: Buffer): Promise<Page[]> {
-  if (fileTypeOf(bytes) === 'application/pdf') {
+  if (fileTypeOf(bytes.toString('latin1', 0, HEAD_BYTES)) === 'application/pdf') {
     const { openPdf } = await import('./pdf');
     return openPdf(bytes);
   }
