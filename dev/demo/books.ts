@@ -25,9 +25,9 @@ import { buyFrom } from './purchases';
 import { SUPPLIERS } from './suppliers';
 
 const OPENING_LEI = {
-  workshop: { bank: 150_000, cash: 2400, stock: 18_600 },
+  workshop: { bank: 95_000, cash: 2400, stock: 18_600 },
   shop: { bank: 38_000, cash: 1500, stock: 44_000 },
-  studio: { bank: 16_000, cash: 2000, stock: 0 },
+  studio: { bank: 24_000, cash: 2000, stock: 0 },
 };
 
 /** What the merchandise sold had cost, as a percentage of sales. */
@@ -139,7 +139,6 @@ async function settleUp(books: Books, month: Month): Promise<void> {
     note,
   });
   if (books.trade === 'studio') {
-    const spare = shareOf(await read(books, 'bank', quarter), 1, 2);
-    await record(books, 'fundingOut', monthEnd, spare, { note: 'Dividende' });
+    await record(books, 'fundingOut', monthEnd, 6000_00, { note: 'Dividende' });
   }
 }

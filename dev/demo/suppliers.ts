@@ -97,7 +97,7 @@ export const SUPPLIERS: Record<Trade, Supplier[]> = {
       series: 'TS',
       sells: 'Tipar digital și mostre',
       dayOfMonth: 1,
-      price: { percent: 24 },
+      price: { percent: 16 },
       termDays: 15,
     },
     {

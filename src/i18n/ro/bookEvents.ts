@@ -1,15 +1,15 @@
 export const eventKinds = {
   tillSales: {
-    name: 'Vânzări prin casa de marcat',
-    hint: 'Totalul zilei, din raportul Z. Nu include vânzările pentru care ai emis factură în Răboj.',
+    name: 'Vânzări (raport Z)',
+    hint: 'Totalul zilei de la casa de marcat, fără vânzările facturate în Răboj.',
   },
   otherIncome: {
     name: 'Alt venit',
     hint: 'Bani încasați fără factură: dobânzi, despăgubiri, subvenții.',
   },
   stockUsed: {
-    name: 'Marfă vândută sau consumată',
-    hint: 'Descărcarea de gestiune, la prețul de achiziție. Stocul scade, iar cheltuielile cresc.',
+    name: 'Marfă ieșită din stoc',
+    hint: 'Marfa vândută sau consumată, la prețul de achiziție. Stocul scade, iar cheltuielile cresc.',
   },
   feePaid: {
     name: 'Comision sau dobândă',
