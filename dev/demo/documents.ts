@@ -32,6 +32,7 @@ const SUPPLIES: Record<Trade, papers.Supply> = {
   },
 };
 
+const SHEET = { width: 460, height: 650, margin: 32 };
 const TILL_ROLL = { width: 226, height: 280, margin: 18 };
 
 async function photoOf(pdf: Buffer): Promise<Buffer> {
@@ -66,7 +67,7 @@ async function addPapers(demo: Demo, trade: Trade): Promise<void> {
 
   async function file(name: string, daysIn: number, lines: string[]): Promise<void> {
     const day = addDays(demo.firstDay, daysIn);
-    const document = await upload(owner.on(day), company, name, textPdf(lines));
+    const document = await upload(owner.on(day), company, name, textPdf(lines, SHEET));
     await accountant
       .on(day)
       .call('documents', 'confirm', { documentId: document.id, ...filingOf(document) });
@@ -77,7 +78,7 @@ async function addPapers(demo: Demo, trade: Trade): Promise<void> {
 
   const supply = SUPPLIES[trade];
   const invoiced = addDays(demo.today, -2);
-  const invoice = textPdf(papers.supplierInvoice(company, invoiced, supply));
+  const invoice = textPdf(papers.supplierInvoice(company, invoiced, supply), SHEET);
   await upload(owner.on(invoiced), company, `Factura ${supply.series} 2041`, invoice);
 
   if (trade === 'workshop') {

@@ -1,21 +1,26 @@
-/** The Romanian letters that Helvetica's usual encoding lacks, by their glyphs' names. */
-const GLYPHS = {
-  ă: 'abreve',
-  Ă: 'Abreve',
-  ș: 'scommaaccent',
-  Ș: 'Scommaaccent',
-  ț: 'tcommaaccent',
-  Ț: 'Tcommaaccent',
-};
 const FIRST_CODE = 128;
-const LETTERS = Object.keys(GLYPHS);
+
+/** The built-in fonts lack these letters, so they are drawn plain and only the text keeps them. */
+const LETTERS = [...'ăĂșȘțȚ'];
+const ENCODING = `<< /BaseEncoding /WinAnsiEncoding /Differences [${FIRST_CODE} /a /A /s /S /t /T] >>`;
 
 const A4 = { width: 595, height: 842, margin: 64 };
 
 function font(name: string): string {
-  const differences = `[${FIRST_CODE} /${Object.values(GLYPHS).join(' /')}]`;
-  const encoding = `<< /BaseEncoding /WinAnsiEncoding /Differences ${differences} >>`;
-  return `<< /Type /Font /Subtype /Type1 /BaseFont /${name} /Encoding ${encoding} >>`;
+  return `<< /Type /Font /Subtype /Type1 /BaseFont /${name} /Encoding ${ENCODING} /ToUnicode 5 0 R >>`;
+}
+
+function stream(content: string): string {
+  return `<< /Length ${content.length} >>\nstream\n${content}\nendstream`;
+}
+
+function lettersMap(): string {
+  const pairs = LETTERS.map((letter, index) => {
+    const unicode = letter.charCodeAt(0).toString(16).padStart(4, '0');
+    return `<${(FIRST_CODE + index).toString(16)}> <${unicode}>`;
+  });
+  const codes = '1 begincodespacerange <00> <ff> endcodespacerange';
+  return `begincmap ${codes} ${pairs.length} beginbfchar ${pairs.join(' ')} endbfchar endcmap`;
 }
 
 function showLine(line: string): string {
@@ -37,7 +42,8 @@ export function textPdf([title, ...lines]: string[], { width, height, margin } =
     '<< /Type /Catalog /Pages 2 0 R >>',
     '<< /Type /Pages /Count 1 /Kids [3 0 R] >>',
     `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Contents 4 0 R /Resources ${fonts} >>`,
-    `<< /Length ${text.length} >>\nstream\n${text}\nendstream`,
+    stream(text),
+    stream(lettersMap()),
   ]);
 }
 

@@ -78,7 +78,8 @@ export const documents: Translation<typeof romanian> = {
     sure: 'We recognised: {{type}}, under {{category}}.',
     unsure: 'We are not sure. It may be: {{type}}, under {{category}}. Check before you confirm.',
     none: 'We did not recognise the document. Choose its category and type.',
-    confirmed: 'The document is confirmed.',
+    confirmAndBook: 'Confirm and book the purchase',
+    onlyConfirm: 'Only confirm',
   },
   figures: {
     title: 'What we read',

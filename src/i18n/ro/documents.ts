@@ -80,7 +80,8 @@ export const documents = {
     unsure:
       'Nu suntem siguri. Ar putea fi: {{type}}, din categoria {{category}}. Verifică înainte să confirmi.',
     none: 'Nu am recunoscut documentul. Alege tu categoria și tipul.',
-    confirmed: 'Documentul a fost confirmat.',
+    confirmAndBook: 'Confirmă și înregistrează achiziția',
+    onlyConfirm: 'Doar confirmă',
   },
   figures: {
     title: 'Date citite',

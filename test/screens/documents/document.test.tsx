@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openAppAs, press, see } from '../../support/app';
+import { field, fill, openAppAs, press, see } from '../../support/app';
 import { aDocument, namesFound } from '../../support/documents';
 import { anOwner } from '../../support/people';
 
@@ -19,7 +19,7 @@ test('an unsure suggestion says so, and the user files the document elsewhere', 
   await see(/Nu suntem siguri/);
   await press('Personal');
   await press('Confirmă');
-  await see('Documentul a fost confirmat.');
+  await see('Distribuie');
   expect(await namesFound(owner, '', { category: 'hr', type: 'other' })).toEqual(['Hârtie']);
 });
 
@@ -49,6 +49,8 @@ test('an archived document is found with the filter, and restored', async () => 
   await press('Înapoi');
   await see('Niciun document încă');
 
+  await press('Firmă');
+  await see('Niciun document în această categorie');
   await press('Filtre');
   await press('Arhivate');
   await press('Aplică');
@@ -57,4 +59,24 @@ test('an archived document is found with the filter, and restored', async () => 
   await see('Confirmă');
 
   expect(await namesFound(owner, '')).toEqual(['Hârtie']);
+});
+
+test('a scanned invoice is booked from what was read, and is not offered for booking again', async () => {
+  const purchase = {
+    supplierName: 'Molidul Alb SRL',
+    fiscalCode: '31415920',
+    number: 'MOL 204',
+    date: '2025-11-03',
+    vat: null,
+    gross: 121_000,
+  };
+  await openDocument({ category: 'accounting', type: 'purchaseInvoice', purchase });
+
+  await press('Confirmă și înregistrează achiziția');
+  expect(await field('Total cu TVA')).toHaveDisplayValue(/1\.?210/);
+  expect(await field('Din care TVA')).toHaveDisplayValue('');
+  await fill({ 'Din care TVA': '210' });
+  await press('Înregistrează achiziția');
+
+  expect(await see('Vezi achiziția înregistrată')).toBeOnTheScreen();
 });

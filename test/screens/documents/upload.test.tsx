@@ -112,3 +112,16 @@ test('a file that the company already has leads to its document', async () => {
   await press('Deschide-l');
   expect(await see('Încărcat de')).toBeOnTheScreen();
 });
+
+test('a post that attaches a file which the company already has shows that document', async () => {
+  const owner = await anOwner();
+  await uploadPdf(owner, LEASE_PDF);
+  await openAppAs(owner, { device: aPhone() });
+  await press(/^Flux/);
+  await press('Scrie un mesaj');
+  await press('Atașează un fișier');
+  await press('Alege din fișiere');
+  await see('Sediu');
+  await press('Publică');
+  expect(await see(/^Închiriere sau comodat/)).toBeOnTheScreen();
+});

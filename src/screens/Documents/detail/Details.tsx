@@ -14,7 +14,9 @@ export function Details({ document }: { document: CompanyDocument }): ReactEleme
   const { category, type, mime, sizeBytes, pageCount, createdAt } = document;
   const file = dotted(
     mime.split('/')[1].toUpperCase(),
-    pageCount !== null && t('documents.detail.pages', { count: pageCount }),
+    mime === 'application/pdf' &&
+      pageCount !== null &&
+      t('documents.detail.pages', { count: pageCount }),
     formatSize(sizeBytes),
   );
   const added = dotted(formatDay(dayInBucharest(createdAt)), timeInBucharest(createdAt));

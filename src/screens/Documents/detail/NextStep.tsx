@@ -1,9 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, useToast } from '../../../components';
-import { type CompanyDocument, type Filing } from '../../../domain/documents/document';
+import { purchasesOfDocumentSource } from '../../../api/books';
+import { Button } from '../../../components';
+import { useCompany } from '../../../context/CompanyContext';
+import {
+  type CompanyDocument,
+  type Filing,
+  isPurchasePaper,
+} from '../../../domain/documents/document';
 import { useCall } from '../../../hooks/useCall';
+import { useLiveList } from '../../../hooks/useLiveList';
 import { useStoredFile } from '../../../hooks/useStoredFile';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 
 interface NextStepProps {
   document: CompanyDocument;
@@ -14,11 +22,18 @@ interface NextStepProps {
 /** What the document needs next: restoring, confirming or booking. Otherwise it can be shared. */
 export function NextStep({ document, proposal }: NextStepProps): ReactElement {
   const { t } = useTranslation();
-  const toast = useToast();
+  const navigation = useAppNavigation();
   const stored = useStoredFile();
-  const confirm = useCall('documents', 'confirm');
   const restore = useCall('documents', 'restore');
   const documentId = document.id;
+  const [purchase] = useLiveList(purchasesOfDocumentSource(useCompany().id, documentId)).items;
+  const { type } = proposal ?? document;
+  const canBook = isPurchasePaper(type) && !purchase;
+
+  function book(): void {
+    const prefill = { ...document.suggestion?.purchase, isTillReceipt: type === 'tillReceipt' };
+    navigation.navigate('PurchaseForm', { documentId, prefill });
+  }
 
   if (document.archived) {
     return (
@@ -30,26 +45,56 @@ export function NextStep({ document, proposal }: NextStepProps): ReactElement {
       />
     );
   }
-  const confirmButton = proposal && (
-    <Button
-      label={t('common.confirm')}
-      busy={confirm.busy}
-      onPress={() =>
-        confirm.run({ documentId, ...proposal }, () =>
-          toast.success(t('documents.suggestion.confirmed')),
-        )
-      }
-    />
-  );
-  if (confirmButton) {
-    return confirmButton;
+  if (proposal) {
+    return <Confirming documentId={documentId} filing={proposal} onBook={canBook ? book : null} />;
   }
-  return (
+  if (canBook) {
+    return <Button label={t('documents.detail.book')} onPress={book} />;
+  }
+  return purchase ? (
+    <Button
+      variant="tonal"
+      icon="check-circle-outline"
+      label={t('documents.detail.seePurchase')}
+      onPress={() => navigation.navigate('Purchase', { id: purchase.id })}
+    />
+  ) : (
     <Button
       icon="share-variant"
       label={t('common.share')}
       busy={stored.busy}
       onPress={() => stored.share(document)}
     />
+  );
+}
+
+interface ConfirmingProps {
+  documentId: string;
+  filing: Filing;
+  onBook: (() => void) | null;
+}
+
+function Confirming({ documentId, filing, onBook }: ConfirmingProps): ReactElement {
+  const { t } = useTranslation();
+  const confirm = useCall('documents', 'confirm');
+  const save = (): Promise<void> => confirm.run({ documentId, ...filing });
+
+  function saveAndBook(): void {
+    save();
+    onBook?.();
+  }
+
+  return onBook ? (
+    <>
+      <Button label={t('documents.suggestion.confirmAndBook')} onPress={saveAndBook} />
+      <Button
+        variant="text"
+        label={t('documents.suggestion.onlyConfirm')}
+        busy={confirm.busy}
+        onPress={save}
+      />
+    </>
+  ) : (
+    <Button label={t('common.confirm')} busy={confirm.busy} onPress={save} />
   );
 }

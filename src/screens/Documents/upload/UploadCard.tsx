@@ -72,7 +72,7 @@ export function UploadCard({ upload }: { upload: WaitingUpload }): ReactElement 
           <Text variant="detail" tone={TONES[stage]}>
             {describeProblem(t, upload.problem)}
           </Text>
-          <Row weights={[1, 1]}>
+          <Row align="center" weights={[1, 1]}>
             <Button
               variant="text"
               label={t('common.cancel')}
