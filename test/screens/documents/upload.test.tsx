@@ -123,5 +123,6 @@ test('a post that attaches a file which the company already has shows that docum
   await press('Alege din fișiere');
   await see('Sediu');
   await press('Publică');
+  await press('Fișier atașat');
   expect(await see(/^Închiriere sau comodat/)).toBeOnTheScreen();
 });

@@ -1,6 +1,15 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionRow, Button, Card, Notice, Section, Segments, Sheet, Text } from '../../../components';
+import {
+  ActionRow,
+  Button,
+  Card,
+  Notice,
+  Section,
+  Segments,
+  Sheet,
+  Text,
+} from '../../../components';
 import { formatSize } from '../../../domain/documents/files';
 import type { DocumentCategory } from '../../../domain/documents/suggestion/types';
 import { useTask } from '../../../hooks/useTask';
@@ -65,7 +74,8 @@ export function UploadSheet({ files, firstCategory, onClose }: UploadSheetProps)
             ))}
           </Card>
           <Section title={t('documents.category')}>
-            <Segments label={t('documents.category')}
+            <Segments
+              label={t('documents.category')}
               options={[
                 { value: null, label: t('documents.upload.automatic') },
                 ...categoryOptions(t),
