@@ -90,7 +90,8 @@ service cloud.firestore {
         allow read: if collection in [
           'attendance', 'attendanceMonths', 'audit', 'bookEvents', 'customers', 'documents',
           'employees', 'generatedDocuments', 'invoices', 'issuedDrafts', 'items', 'ledger',
-          'personnelFiles', 'purchases', 'reports', 'series', 'statementLines'
+          'payrollRuns', 'payslips', 'personnelFiles', 'purchases', 'reports', 'series',
+          'statementLines'
         ] && isInside();
       }
 

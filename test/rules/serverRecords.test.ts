@@ -14,13 +14,23 @@ const READ_BY_INSIDERS = [
   'issuedDrafts',
   'items',
   'ledger',
+  'payrollRuns',
+  'payslips',
   'personnelFiles',
   'purchases',
   'reports',
   'series',
   'statementLines',
 ];
-const READ_BY_NOBODY = ['anythingElse', 'documentIndex', 'documentTexts', 'fileChunks', 'files'];
+const READ_BY_NOBODY = [
+  'anythingElse',
+  'documentIndex',
+  'documentTexts',
+  'fileChunks',
+  'files',
+  'payrollEntries',
+  'payrollLaw',
+];
 
 const TOP_LEVEL_READ_BY_NOBODY = ['invitations', 'looseCopies', 'readings'];
 
