@@ -15,7 +15,7 @@ import { isWithin, leaveOn, withLeave, withoutSpan } from './leaves';
 export const ATTENDANCE_CODES = ['W', 'V', 'ML', 'A', 'CL'] as const;
 export type AttendanceCode = (typeof ATTENDANCE_CODES)[number];
 
-export const LEAVE_CODES: Record<LeaveStatus, AttendanceCode> = {
+const LEAVE_CODES: Record<LeaveStatus, AttendanceCode> = {
   vacation: 'V',
   medical_leave: 'ML',
   childcare_leave: 'CL',

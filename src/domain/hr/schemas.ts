@@ -25,7 +25,7 @@ const endsAfterStart = z.refine<Span>(({ from, to }) => from <= to, {
   error: message('hr.endsBeforeStart'),
 });
 
-const leavesAfterHire = z.refine<ContractDates>(
+const lastDayFollowsHire = z.refine<ContractDates>(
   ({ hireDate, lastDay }) => lastDay === null || hireDate <= lastDay,
   { path: ['lastDay'], error: message('hr.beforeHire') },
 );
@@ -44,7 +44,7 @@ export const detailsSchema = z
     lastDay: daySchema.nullable(),
     carriedVacationDays: wholeNumber(0, 99),
   })
-  .check(leavesAfterHire);
+  .check(lastDayFollowsHire);
 
 export const termsSchema = z.object({
   grossSalary: positiveAmountSchema,
@@ -80,7 +80,7 @@ export const leaveSchema = z
   });
 
 /** Adds a leave, removes one, or puts one in another's place. */
-export const leaveChangeSchema = z.object({
+const leaveChangeSchema = z.object({
   before: leaveSchema.nullable(),
   after: leaveSchema.nullable(),
 });

@@ -39,7 +39,7 @@ export const hr: Translation<typeof romanian> = {
     month: 'Month',
     salaryCost: 'Salary cost',
     headcount: 'Headcount',
-    days: 'Working days',
+    days: 'Person-days',
     breakdown: 'Employees by status',
     asOf: 'on {{date}}',
     costNote:

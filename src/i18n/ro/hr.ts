@@ -39,7 +39,7 @@ export const hr = {
     month: 'Luna',
     salaryCost: 'Cost salarial',
     headcount: 'Număr de angajați',
-    days: 'Zile lucrătoare',
+    days: 'Zile lucrătoare cumulate',
     breakdown: 'Angajați după stare',
     asOf: 'la {{date}}',
     costNote:

@@ -4,7 +4,6 @@ import { ActionRow, Button, Card, Section, Text } from '../../../components';
 import { formatDay } from '../../../domain/dates/format';
 import { workingDaysBetween } from '../../../domain/dates/workingDays';
 import type { Employee, Leave } from '../../../domain/hr/employee';
-import { dotted } from '../../../domain/text/dotted';
 import { STATUS_LOOKS } from '../looks';
 import { LeaveSheet } from './LeaveSheet';
 
@@ -37,10 +36,10 @@ export function LeavesSection({ employee }: { employee: Employee }): ReactElemen
             key={leave.from}
             {...STATUS_LOOKS[leave.status]}
             title={t(`hr.employee.leaveKinds.${leave.status}`)}
-            subtitle={dotted(
+            subtitle={[
               `${formatDay(leave.from)} – ${formatDay(leave.to)}`,
               t('hr.workingDays', { count: workingDaysBetween(leave.from, leave.to).length }),
-            )}
+            ].join('\n')}
             onPress={() => setOpened({ leave })}
           />
         ))}

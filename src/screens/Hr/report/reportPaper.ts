@@ -15,6 +15,15 @@ import { chartsOf } from './charts';
 
 const FIGURES = ['headcount', 'days', 'salaryCost'] as const;
 
+// Tight enough for a year to fit on one page.
+const STYLE = `
+  h2 { margin: 10pt 0 2pt; }
+  table { margin: 6pt 0; }
+  td { padding: 1.5pt 5pt; }
+  tfoot { font-weight: bold; }
+  .note { font-size: 8pt; }
+`;
+
 function rowOf(label: string, ...figures: (string | number)[]): Html {
   return html`<tr>
     <td>${label}</td>
@@ -60,12 +69,11 @@ export function reportPaper(
   const body = html`<h1>${title}</h1>
     <p class="muted">${dotted(company.name, filter)}</p>
     ${monthsTable(t, language, report)}
-    <p class="muted">${t('hr.report.costNote')}</p>
+    <p class="muted note">${t('hr.report.costNote')}</p>
     <h2>${t('hr.report.breakdown')} ${t('hr.report.asOf', { date: formatDay(report.asOf) })}</h2>
     <table>
       ${statuses}
     </table>
     ${charts}`;
-  const style = 'table { margin: 8pt 0; } tfoot { font-weight: bold; }';
-  return { title, html: pageOf({ title, body, style }) };
+  return { title, html: pageOf({ title, body, style: STYLE }) };
 }
