@@ -3,7 +3,9 @@ import type { Client, Trade } from './cast';
 
 /** A message and its comments, in which the two take turns. `@other` mentions the other one. */
 export interface Conversation {
-  hoursAgo: number;
+  workingDaysAgo: number;
+  /** `HH:mm`, in winter time. */
+  time: string;
   startedBy: keyof Client;
   turns: string[];
   /** The other one's reaction to the message. */
@@ -13,7 +15,8 @@ export interface Conversation {
 export const CONVERSATIONS: Record<Trade, Conversation[]> = {
   workshop: [
     {
-      hoursAgo: 480,
+      workingDaysAgo: 14,
+      time: '10:12',
       startedBy: 'owner',
       turns: [
         'Vrem să luăm o mașină de aplicat cant, cam 38.000 de lei fără TVA. E mai bine în leasing sau o plătim odată?',
@@ -22,13 +25,15 @@ export const CONVERSATIONS: Record<Trade, Conversation[]> = {
       ],
     },
     {
-      hoursAgo: 288,
+      workingDaysAgo: 8,
+      time: '15:40',
       startedBy: 'accountant',
       turns: ['Am depus decontul de TVA și declarația 112. Ambele au recipisă fără erori.'],
       reaction: 'thanks',
     },
     {
-      hoursAgo: 72,
+      workingDaysAgo: 3,
+      time: '09:25',
       startedBy: 'accountant',
       turns: [
         '@other, îmi lipsește factura pentru ultima livrare de cherestea. O poți fotografia din aplicație?',
@@ -37,7 +42,8 @@ export const CONVERSATIONS: Record<Trade, Conversation[]> = {
       reaction: 'like',
     },
     {
-      hoursAgo: 0,
+      workingDaysAgo: 1,
+      time: '16:31',
       startedBy: 'owner',
       turns: [
         '@other, un client vrea să plătească 40% avans pentru o bucătărie. Îi fac proformă sau direct factură?',
@@ -46,13 +52,15 @@ export const CONVERSATIONS: Record<Trade, Conversation[]> = {
   ],
   shop: [
     {
-      hoursAgo: 216,
+      workingDaysAgo: 6,
+      time: '11:05',
       startedBy: 'accountant',
       turns: ['Te rog să treci rapoartele Z în fiecare seară, ca soldul casei să fie mereu la zi.'],
       reaction: 'done',
     },
     {
-      hoursAgo: 1,
+      workingDaysAgo: 1,
+      time: '13:48',
       startedBy: 'owner',
       turns: [
         'S-a stricat vitrina frigorifică și am aruncat lactate de vreo 600 de lei. Ce acte îți trebuie?',
@@ -63,7 +71,8 @@ export const CONVERSATIONS: Record<Trade, Conversation[]> = {
   ],
   studio: [
     {
-      hoursAgo: 144,
+      workingDaysAgo: 4,
+      time: '12:20',
       startedBy: 'owner',
       turns: [
         'M-a căutat o editură din Viena pentru niște coperți. Pot să le facturez, dacă nu sunt plătitoare de TVA?',
@@ -73,7 +82,8 @@ export const CONVERSATIONS: Record<Trade, Conversation[]> = {
       reaction: 'like',
     },
     {
-      hoursAgo: 2,
+      workingDaysAgo: 1,
+      time: '14:10',
       startedBy: 'accountant',
       turns: ['@other, mai am nevoie doar de extrasul de cont ca să închid luna trecută.'],
     },

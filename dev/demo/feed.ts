@@ -7,27 +7,26 @@ import {
 } from '../../functions/src/notifications/notify';
 import { sendReminders } from '../../functions/src/notifications/reminders';
 import { receiptsOf } from '../../functions/src/receipts/records';
-import { dayInBucharest } from '../../src/domain/dates/bucharest';
-import type { Instant } from '../../src/domain/dates/days';
+import { addDays, type Day, type Instant } from '../../src/domain/dates/days';
+import { workingDaysBetween } from '../../src/domain/dates/workingDays';
 import { commentAs, mention, postAs, reactAs } from '../posts';
 import type { Client, Demo, Trade } from './cast';
 import { type Conversation, CONVERSATIONS } from './conversations';
 
-const HOUR = 3_600_000;
 const BETWEEN_TURNS = 17 * 60_000;
 
-/** Now, or the end of the last working day, so that nobody in the demo writes at night. */
-function lastOfficeHour(now: Instant): Instant {
-  const evening = Date.parse(`${dayInBucharest(now)}T14:48:00Z`);
-  return now < evening - 6 * HOUR ? evening - 24 * HOUR : Math.min(now, evening);
+function instantOf(today: Day, workingDaysAgo: number, time: string): Instant {
+  const past = workingDaysBetween(addDays(today, -40), addDays(today, -1));
+  return Date.parse(`${past[past.length - workingDaysAgo]}T${time}+02:00`);
 }
 
-async function talk(client: Client, conversation: Conversation, latest: Instant): Promise<void> {
-  const { hoursAgo, startedBy, turns, reaction } = conversation;
+async function talk(client: Client, conversation: Conversation, today: Day): Promise<void> {
+  const { workingDaysAgo, time, startedBy, turns, reaction } = conversation;
+  const start = instantOf(today, workingDaysAgo, time);
   const pair =
     startedBy === 'owner' ? [client.owner, client.accountant] : [client.accountant, client.owner];
   const [message, ...comments] = turns.map((text, turn) => ({
-    author: pair[turn % 2].at(latest - hoursAgo * HOUR - (turns.length - turn) * BETWEEN_TURNS),
+    author: pair[turn % 2].at(start + turn * BETWEEN_TURNS),
     text: text.replace('@other', mention(pair[1 - (turn % 2)])),
   }));
   const postId = await postAs(message.author, message.text);
@@ -59,12 +58,11 @@ async function catchUp(companyId: string, readThrough: Instant): Promise<void> {
 }
 
 export async function addFeed(demo: Demo): Promise<void> {
-  const latest = lastOfficeHour(Date.now());
   for (const trade of Object.keys(CONVERSATIONS) as Trade[]) {
     const { companyId } = demo[trade].owner;
-    await Promise.all(CONVERSATIONS[trade].map(each => talk(demo[trade], each, latest)));
+    await Promise.all(CONVERSATIONS[trade].map(each => talk(demo[trade], each, demo.today)));
     await tellOfLastReceipt(companyId);
-    await catchUp(companyId, latest - 12 * HOUR);
+    await catchUp(companyId, instantOf(demo.today, 1, '00:00'));
   }
   await sendReminders(Date.now());
 }

@@ -79,7 +79,7 @@ export function CompaniesScreen({ navigation }: ScreenProps<'Companies'>): React
               onOpen={open}
             />
           )}
-          <FloatingButton {...add} />
+          {view === 'companies' && <FloatingButton {...add} />}
         </>
       )}
     </Screen>

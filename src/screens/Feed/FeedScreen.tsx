@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useReducer, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { postsSource } from '../../api/feed';
 import {
@@ -29,6 +29,7 @@ export function FeedScreen(): ReactElement {
   const news = useNewsOfThisVisit();
   const [kind, setKind] = useState<Post['kind'] | null>(null);
   const [chosen, setChosen] = useState<OwnWriting | null>(null);
+  const [listKey, scrollToTop] = useReducer((key: number) => key + 1, 0);
   const posts = useLiveList(postsSource(useCompany().id, kind));
   const items = postsAfter(posts.items, useWaitingChanges()).filter(
     post => !kind || post.kind === kind,
@@ -44,6 +45,7 @@ export function FeedScreen(): ReactElement {
   function write(): void {
     // The new message has to be in view on the way back.
     setKind(kind === 'event' ? null : kind);
+    scrollToTop();
     navigation.navigate('NewPost');
   }
 
@@ -53,7 +55,7 @@ export function FeedScreen(): ReactElement {
         <Segments options={kinds} value={kind} onChange={setKind} />
       </Toolbar>
       <PagedList
-        key={kind}
+        key={`${kind}-${listKey}`}
         list={{ ...posts, items }}
         header={
           <>

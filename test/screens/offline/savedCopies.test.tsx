@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { inventedFiscalCode } from '../../../dev/demo/invented';
+import { closeApp, openAppAs, press, see, startApp } from '../../support/app';
+import { aClientOf } from '../../support/clients';
+import { seeFigure } from '../../support/dashboard';
+import { mention, postAs } from '../../support/feed';
+import { openAppOnCuttableNetwork, openFeed, seeNoMore } from '../../support/feedScreens';
+import { anInvoice } from '../../support/invoices';
+import { aMemberOf, anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
+
+const BANNER = 'Fără conexiune. Vezi ultimele date salvate.';
+
+test('a cold start with no network shows the saved dashboard, and catches up later', async () => {
+  const owner = await anOwner();
+  await anInvoice(owner);
+  const phone = await openAppOnCuttableNetwork(owner);
+  await seeFigure('Creanțe', '238,00');
+  closeApp();
+  await anInvoice(owner);
+
+  const firebase = await aClientOf(owner, phone.network.ports);
+  phone.goOffline();
+  startApp({ firebase, device: phone.device });
+  await seeFigure('Creanțe', '238,00');
+  await see(BANNER);
+
+  phone.goOnline();
+  await seeNoMore(BANNER);
+  expect(await seeFigure('Creanțe', '476,00')).toBeOnTheScreen();
+});
+
+test('a server out of reach raises the banner, though the phone has a network', async () => {
+  const phone = await openAppOnCuttableNetwork(await anOwner());
+  await seeFigure('Creanțe', '0,00');
+  phone.network.cut();
+  await see(BANNER);
+  expect(await seeFigure('Creanțe', '0,00')).toBeOnTheScreen();
+});
+
+test('what a company was still loading does not show in the next one', async () => {
+  const owner = await anOwner();
+  const details = companyDetails({ name: 'A Doua SRL', fiscalCode: inventedFiscalCode(101) });
+  const second = owner.in((await owner.call('companies', 'create', details)).id);
+  const phone = await openAppOnCuttableNetwork(second);
+  await press('A Doua SRL');
+  await press('Gorun Mobilă SRL');
+  await screen.findAllByRole('tab', { name: /^Flux/ });
+
+  phone.network.cut();
+  await Promise.all([postAs(owner, 'Din prima firmă'), postAs(second, 'Din a doua firmă')]);
+  await openFeed();
+  await press('Gorun Mobilă SRL');
+  await press('A Doua SRL');
+  await openFeed();
+  phone.network.restore();
+  await see('Din a doua firmă');
+  expect(screen.queryByText('Din prima firmă')).toBeNull();
+});
+
+test('a removed member is shown out, and their phone keeps nothing of the company', async () => {
+  const { accountant } = await anAccountantAndClient();
+  const member = await aMemberOf(accountant);
+  await postAs(accountant, `${mention(member)} confidențial`);
+  const { device } = await openAppAs(member);
+  await press('Notificări (1)');
+  await see('Dan Ilie te-a menționat');
+  const saved = () => [...device.stored.values()].join();
+  expect(saved()).toContain('confidențial');
+
+  await accountant.call('firms', 'removeMember', { userId: member.userId });
+  await see('Adaugă prima ta firmă');
+  await waitFor(() => expect(saved()).not.toMatch(/confidențial|Gorun/));
+});
