@@ -7,8 +7,8 @@ import {
 } from '../../functions/src/notifications/notify';
 import { sendReminders } from '../../functions/src/notifications/reminders';
 import { receiptsOf } from '../../functions/src/receipts/records';
-import { addDays, type Day, type Instant } from '../../src/domain/dates/days';
-import { workingDaysBetween } from '../../src/domain/dates/workingDays';
+import type { Day, Instant } from '../../src/domain/dates/days';
+import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { commentAs, mention, postAs, reactAs } from '../posts';
 import type { Client, Demo, Trade } from './cast';
 import { type Conversation, CONVERSATIONS } from './conversations';
@@ -16,8 +16,7 @@ import { type Conversation, CONVERSATIONS } from './conversations';
 const BETWEEN_TURNS = 17 * 60_000;
 
 function instantOf(today: Day, workingDaysAgo: number, time: string): Instant {
-  const past = workingDaysBetween(addDays(today, -40), addDays(today, -1));
-  return Date.parse(`${past[past.length - workingDaysAgo]}T${time}+02:00`);
+  return Date.parse(`${addWorkingDays(today, -workingDaysAgo)}T${time}+02:00`);
 }
 
 async function talk(client: Client, conversation: Conversation, today: Day): Promise<void> {
