@@ -31,9 +31,10 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
   const dice = seededDice(lei);
   const company = found(await companies.doc(owner.companyId).get());
   const customers = await demoCustomersOf(owner);
+  let sales = 0;
 
   function saleOn(day: Day, percentOfUsual: number): InvoiceContent & { customerName: string } {
-    const { id, name } = dice.pick(customers);
+    const { id, name } = customers[sales++ % customers.length];
     const lines = linesWorth((lei * percentOfUsual) / 100, trade, dice);
     return { ...blankInvoice(company, day, id), customerName: name, series, lines };
   }

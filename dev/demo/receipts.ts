@@ -22,9 +22,9 @@ async function collect(owner: Actor, today: Day): Promise<void> {
   const halfPaid = newestFirst.filter(({ dueDate }) => dueDate >= today).pop();
 
   for (const invoice of newestFirst.filter(each => !late.includes(each)).reverse()) {
-    const isAdvance = invoice === halfPaid;
-    const date = addDays(invoice.issueDate, isAdvance ? 0 : dice.between(4, 14));
-    const amount = shareOf(invoice.balance, 1, isAdvance ? 2 : 1);
+    const isHalfPaid = invoice === halfPaid;
+    const date = isHalfPaid ? today : addDays(invoice.issueDate, dice.between(4, 14));
+    const amount = shareOf(invoice.balance, 1, isHalfPaid ? 2 : 1);
     if (date <= today) {
       const method = amount <= LARGEST_IN_CASH ? 'cash' : 'bank';
       await receiveAs(owner.on(date), invoice.id, { amount, date, method });

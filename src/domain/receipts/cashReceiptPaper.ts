@@ -9,7 +9,7 @@ import { amountInWords } from './inWords';
 import type { CashReceipt, Receipt } from './receipt';
 
 const STYLE = `
-  main { padding: 18pt; border: 1pt solid #6b7280; border-radius: 6pt; }
+  main { margin: 1pt; padding: 18pt; border: 1pt solid #6b7280; border-radius: 6pt; }
   header { display: flex; justify-content: space-between; gap: 24pt; }
   section { margin-top: 14pt; }
   .sum { padding: 8pt 10pt; background: #e0f2f1; font-size: 11pt; }

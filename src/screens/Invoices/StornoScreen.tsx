@@ -62,7 +62,7 @@ export function StornoScreen({ route, navigation }: ScreenProps<'Storno'>): Reac
           <TotalRows
             isStorno
             lines={previewStorno(invoice, watch('quantities'))}
-            sellerPaysVat={invoice.seller.vatPayer}
+            showsVat={invoice.seller.vatPayer}
           />
           <Button label={t('invoices.storno.issue')} busy={storno.busy} onPress={submit} />
         </>

@@ -6,11 +6,12 @@ import { totalOf, vatGroupsOf } from '../../domain/invoices/totals';
 
 interface TotalRowsProps {
   lines: InvoiceLine[];
-  sellerPaysVat: boolean;
+  /** Puts the net and the VAT above the total. */
+  showsVat: boolean;
   isStorno?: boolean;
 }
 
-export function TotalRows({ lines, sellerPaysVat, isStorno }: TotalRowsProps): ReactElement {
+export function TotalRows({ lines, showsVat, isStorno }: TotalRowsProps): ReactElement {
   const { t } = useTranslation();
   const { netTotal, vatTotal, grossTotal } = totalOf(lines);
   const groups = vatGroupsOf(lines);
@@ -18,7 +19,7 @@ export function TotalRows({ lines, sellerPaysVat, isStorno }: TotalRowsProps): R
     groups.length === 1 ? t('invoices.vatAt', { rate: groups[0].vatRate }) : t('invoices.vatTotal');
   return (
     <Column gap="xs">
-      {sellerPaysVat && (
+      {showsVat && (
         <>
           <DetailRow
             label={t('invoices.netTotal')}

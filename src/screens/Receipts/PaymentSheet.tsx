@@ -42,7 +42,8 @@ export function PaymentSheet({ kind, settlement, onClose }: PaymentSheetProps): 
   const openDays = useOpenDays();
   const { invoice } = settlement;
   const save = useSavePayment(kind, invoice);
-  const due = kind === 'payment' ? amountOpen(settlement) : invoice.refundDue;
+  const due =
+    kind === 'payment' ? Math.min(amountOpen(settlement), invoice.balance) : invoice.refundDue;
   const schema = typedPaymentSchema(payment => REFUSE_UNFIT[kind](settlement, payment));
   const { control, handleSubmit, formState, watch } = useSchemaForm(schema, {
     amount: amountAsTyped(due),

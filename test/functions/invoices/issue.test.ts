@@ -84,6 +84,21 @@ test('two phones that convert one proforma are shown one invoice', async () => {
   expect((await figuresOf(owner)).receivables).toBe(238_00);
 });
 
+test('a draft takes no number and counts in no figure until it is issued', async () => {
+  const owner = await anOwnerAfterNumber7();
+  const phone = await aClientOf(owner);
+  for (const id of ['discarded', 'kept', 'issued']) {
+    await changeDraft(phone, owner.companyId, {
+      id,
+      draft: aDraftRecord({ id, ownerId: owner.userId }),
+    });
+  }
+  await changeDraft(phone, owner.companyId, { id: 'discarded', draft: null });
+
+  expect((await anInvoice(owner, { draftId: 'issued' })).number).toBe(8);
+  expect((await figuresOf(owner)).receivables).toBe(238_00);
+});
+
 test('a draft is issued only once', async () => {
   const owner = await anOwner();
   await anInvoice(owner, { draftId: 'draft' });

@@ -64,12 +64,12 @@ test('ten phones that pay one invoice at once cannot overpay it', async () => {
       ),
     ),
   );
-  await untilPaid(210_00);
 
   expect(outcomes.sort()).toEqual([
     ...Array(3).fill('paid'),
     ...Array(7).fill('receipts.overpayment'),
   ]);
+  await untilPaid(210_00);
   expect(await figuresOf(owner)).toMatchObject({ bank: 210_00, receivables: 28_00 });
 });
 

@@ -119,7 +119,10 @@ describe('in the duplicate of a long invoice', () => {
     await duplicateWithLines(3);
     await press('Șterge linia');
     await see('5,95 lei');
-    expect(screen.getAllByText(/^Raft/).map(text => text.props.children)).toEqual(['Raft 2', 'Raft 3']);
+    expect(screen.getAllByText(/^Raft/).map(text => text.props.children)).toEqual([
+      'Raft 2',
+      'Raft 3',
+    ]);
   });
 
   test('issuing opens the closed line that has a mistake', async () => {

@@ -27,7 +27,7 @@ export function InvoiceLines({ invoice }: { invoice: Invoice }): ReactElement {
           />
         ))}
         <Column padding="md">
-          <TotalRows lines={lines} sellerPaysVat={seller.vatPayer} isStorno={stornoOf !== null} />
+          <TotalRows lines={lines} showsVat={seller.vatPayer} isStorno={stornoOf !== null} />
         </Column>
         {exemptionGround !== '' && (
           <ActionRow title={t('invoices.exemptionGround')} subtitle={exemptionGround} />

@@ -86,7 +86,7 @@ export function InvoiceFormScreen({
   return (
     <Screen
       title={t(params?.draft ? 'invoices.status.draft' : 'invoices.form.title')}
-      subtitle={dotted(company.name, t('invoices.form.numberedOnIssue'))}
+      subtitle={dotted(company.name, !params?.draft && t('invoices.form.numberedOnIssue'))}
       actions={
         draft.canDiscard && (
           <HeaderButton

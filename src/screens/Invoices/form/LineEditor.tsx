@@ -43,9 +43,11 @@ export function LineEditor({
   const name = `lines.${index}` as const;
   const typed = useWatch({ control, name });
   const [hasDiscount, setHasDiscount] = useState(typed.discountPercent !== '');
+  const [isSuggesting, setSuggesting] = useState(typed.unitPrice === '');
   const [line] = readableLines([typed], vatPayer);
 
   function takeItem(item: Item): void {
+    setSuggesting(false);
     setValue(name, lineFromItem(typed, item, suppliedOn), {
       shouldDirty: true,
       shouldValidate: true,
@@ -59,8 +61,8 @@ export function LineEditor({
         name={`${name}.description`}
         label={t('invoices.form.description')}
       />
-      {typed.unitPrice === '' && <ItemSuggestions typed={typed.description} onPick={takeItem} />}
-      <Row gap="xs" weights={[10, 11, 14, 11]}>
+      {isSuggesting && <ItemSuggestions typed={typed.description} onPick={takeItem} />}
+      <Row gap="xs" weights={[12, 10, 14, 11]}>
         <TextField
           control={control}
           name={`${name}.qty`}
