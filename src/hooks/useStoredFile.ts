@@ -1,7 +1,8 @@
 import { useCompany } from '../context/CompanyContext';
 import { useDevice } from '../context/ServicesContext';
 import type { LocalFile } from '../device/Device';
-import { fileKey, fileNameOf, type StoredFile } from '../domain/documents/files';
+import type { StoredFile } from '../domain/documents/files';
+import { localCopyOf } from '../services/localCopy';
 import { useOpenFile } from './useOpenFile';
 import { useTask } from './useTask';
 
@@ -17,12 +18,7 @@ export function useStoredFile(): StoredFileActions {
   const companyId = useCompany().id;
   const openFile = useOpenFile();
   const task = useTask();
-
-  async function download(file: StoredFile): Promise<LocalFile> {
-    const name = fileNameOf(file);
-    const uri = await media.getUrl(fileKey(companyId, file.fileId), name);
-    return { uri, name, mime: file.mime, sizeBytes: file.sizeBytes };
-  }
+  const download = (file: StoredFile): Promise<LocalFile> => localCopyOf(media, companyId, file);
 
   return {
     busy: task.busy,

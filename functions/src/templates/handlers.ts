@@ -1,3 +1,4 @@
 import type { Handlers } from '../core/context';
+import { archive, nextEntry } from './archive';
 
-export const handlers: Handlers<'templates'> = {};
+export const handlers: Handlers<'templates'> = { archive, nextEntry };

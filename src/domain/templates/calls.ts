@@ -1,3 +1,36 @@
-import type { CallGroup } from '../calls/definition';
+import { z } from 'zod';
+import { type CallGroup, companyChange, companyQuery } from '../calls/definition';
+import { daySchema } from '../dates/schemas';
+import { idSchema } from '../identifiers/schemas';
+import { requiredText } from '../text/schemas';
+import type { GeneratedDocument, RegisterEntry } from './archive';
+import { DOC_TYPES } from './docTypes';
+import { LONGEST_KEY, LONGEST_TITLE, LONGEST_VALUE, MOST_PLACEHOLDERS } from './limits';
 
-export const templatesCalls = {} satisfies CallGroup;
+const filledValue = z.object({ key: requiredText(LONGEST_KEY), text: requiredText(LONGEST_VALUE) });
+
+export type FilledValue = z.infer<typeof filledValue>;
+
+export const templatesCalls = {
+  /** Reserves nothing, so a paper that is never archived leaves no gap in the register. */
+  nextEntry: {
+    access: 'member',
+    input: companyQuery.extend({ paperId: idSchema }),
+    output: z.custom<{ entry: RegisterEntry; archived: GeneratedDocument | null }>(),
+  },
+  /** The request's id becomes the paper's. */
+  archive: {
+    access: 'member',
+    input: companyChange.extend({
+      /** As printed in the file. */
+      entry: z.object({ number: z.int().positive(), date: daySchema }),
+      fileId: idSchema,
+      title: requiredText(LONGEST_TITLE),
+      docType: z.enum(DOC_TYPES),
+      templateId: idSchema.nullable(),
+      employeeId: idSchema.nullable(),
+      values: z.array(filledValue).max(MOST_PLACEHOLDERS),
+    }),
+    output: z.custom<GeneratedDocument>(),
+  },
+} satisfies CallGroup;

@@ -1,1 +1,1 @@
-export type TemplatesError = never;
+export type TemplatesError = 'notAPdf' | 'numberTaken';
