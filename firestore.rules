@@ -74,6 +74,33 @@ service cloud.firestore {
       allow delete: if isUser(userId) && (resource == null || resource.data.startedAt == null);
     }
 
+    match /templates/{templateId} {
+      // Only the server marks a template as checked, and any edit takes the mark away.
+      function isOwnTemplate(template) {
+        return isUser(template.ownerId)
+          && hasExactly([
+            'ownerId', 'title', 'docType', 'bodyHtml', 'shared', 'checked', 'searchKeys', 'updatedAt'
+          ])
+          && isText(template.title, 1, 100) && isText(template.bodyHtml, 1, 30000)
+          && template.docType in [
+            'certificate', 'request', 'decision', 'notice', 'travelOrder', 'powerOfAttorney',
+            'report', 'contract', 'other'
+          ]
+          && template.shared is bool && template.checked == false
+          && template.searchKeys is map && template.searchKeys.size() <= 100
+          && template.searchKeys.keys().join('').size() <= 1200
+          && template.searchKeys.values().hasOnly([true])
+          && template.updatedAt == request.time;
+      }
+
+      allow read: if request.auth != null
+        && (resource == null || resource.data.shared == true || isUser(resource.data.ownerId));
+      allow create: if isOwnTemplate(incoming());
+      allow update: if isUser(resource.data.ownerId)
+        && (isOwnTemplate(incoming()) || (changesOnly(['shared']) && incoming().shared is bool));
+      allow delete: if request.auth != null && (resource == null || isUser(resource.data.ownerId));
+    }
+
     match /companies/{companyId} {
       function company() {
         return get(/databases/$(database)/documents/companies/$(companyId)).data;

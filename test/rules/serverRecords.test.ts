@@ -28,6 +28,9 @@ const READ_BY_NOBODY = [
   'documentTexts',
   'fileChunks',
   'files',
+  'generatedData',
+  'paperCounters',
+  'paperDefaults',
   'payrollEntries',
   'payrollLaw',
 ];
