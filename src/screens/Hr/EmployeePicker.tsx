@@ -13,7 +13,7 @@ interface EmployeePickerProps {
   onClose(): void;
 }
 
-function Choices({ onPick }: Pick<EmployeePickerProps, 'onPick'>): ReactElement {
+export function EmployeeChoices({ onPick }: Pick<EmployeePickerProps, 'onPick'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [search, setSearch] = useState('');
@@ -46,7 +46,7 @@ export function EmployeePicker({ visible, onPick, onClose }: EmployeePickerProps
 
   return (
     <Sheet visible={visible} title={t('hr.pick')} scroll={false} onClose={onClose}>
-      <Choices onPick={pick} />
+      <EmployeeChoices onPick={pick} />
     </Sheet>
   );
 }
