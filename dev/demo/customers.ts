@@ -31,7 +31,7 @@ const CUSTOMERS: Record<Trade, Row[]> = {
     ['Librăria Cetății SRL', 'vatPayer', 'Str. Cetății nr. 6', 'Sibiu', 'SB'],
     ['Brutăria Spicul SRL', 'vatPayer', 'Str. Lungă nr. 203', 'Codlea', 'BV'],
     ['Hotel Poiana Ursului SA', 'vatPayer', 'Bd. Carol I nr. 19', 'Sinaia', 'PH'],
-    ['Birou de Arhitectură Compas SRL', 'vatPayer', 'Str. Viitorului nr. 88', 'Sector 2', 'B'],
+    ['Compas Arhitectură SRL', 'vatPayer', 'Str. Viitorului nr. 88', 'Sector 2', 'B'],
     ['Grădinița Licurici SRL', 'noVat', 'Str. Morii nr. 14', 'Ghimbav', 'BV'],
     ['Irina Vlădescu', 'person', 'Str. Castanilor nr. 7, ap. 12', 'Brașov', 'BV'],
   ],

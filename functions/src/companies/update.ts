@@ -12,21 +12,28 @@ export const update: Handler<'companies', 'update'> = (input, context) =>
   once(input, context, async change => {
     const settings = companySettingsSchema.parse(input);
     if (settings.fiscalCode !== change.company.fiscalCode) {
-      await checkNewCode(change, settings.fiscalCode);
+      await checkNewCode(change, settings.fiscalCode, context.isAccountant);
     }
     change.tx.update(companies.doc(change.company.id), settings);
     return { subject: null, label: settings.name };
   });
 
 /** A mistyped code can be corrected, but not once a numbered paper carries it. */
-async function checkNewCode(change: Change, fiscalCode: FiscalCode): Promise<void> {
+async function checkNewCode(
+  change: Change,
+  fiscalCode: FiscalCode,
+  isAccountant: boolean,
+): Promise<void> {
   const { tx, company, userId } = change;
+  // By trying codes, a client could learn who else their firm serves.
+  if (!isAccountant) {
+    throw new AppError('companies.fiscalCodeByAccountant');
+  }
   if ((await readAllSeries(change)).some(isUsed)) {
     throw new AppError('companies.fiscalCodeInUse');
   }
   const twin = await findTwin(tx, { firmId: company.firmId, userId }, fiscalCode);
   if (twin) {
-    // A client may not learn the names of their firm's other clients.
-    throw new AppError('companies.alreadyAdded', { name: fiscalCode });
+    throw new AppError('companies.alreadyAdded', { name: twin.name });
   }
 }

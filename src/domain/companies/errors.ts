@@ -1,6 +1,7 @@
 export type CompaniesError =
   | 'alreadyAdded'
   | 'dateBeforeLast'
+  | 'fiscalCodeByAccountant'
   | 'fiscalCodeInUse'
   | 'invalidSeriesName'
   | 'lastSeries'

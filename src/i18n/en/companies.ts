@@ -62,6 +62,7 @@ export const companiesErrors: Record<CompaniesError, string> = {
   alreadyAdded: 'You already have a company with this fiscal code: {{name}}.',
   dateBeforeLast:
     'The last paper in series {{series}} is dated {{date}}. Choose that date or a later one.',
+  fiscalCodeByAccountant: 'Only the company’s accountant can correct its fiscal code.',
   fiscalCodeInUse: 'The fiscal code can no longer be changed: issued papers carry it.',
   invalidSeriesName: 'Use only plain letters, digits and hyphens.',
   lastSeries: 'Each kind of paper needs at least one series.',

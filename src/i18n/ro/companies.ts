@@ -60,6 +60,7 @@ export const companiesErrors: Record<CompaniesError, string> = {
   alreadyAdded: 'Ai deja o firmă cu acest cod fiscal: {{name}}.',
   dateBeforeLast:
     'Ultimul document din seria {{series}} este din {{date}}. Alege acea dată sau una ulterioară.',
+  fiscalCodeByAccountant: 'Doar contabilul firmei poate corecta codul fiscal.',
   fiscalCodeInUse: 'Codul fiscal nu se mai poate schimba: apare pe documente deja emise.',
   invalidSeriesName: 'Folosește doar litere fără diacritice, cifre și cratimă.',
   lastSeries: 'Fiecare tip de document are nevoie de cel puțin o serie.',

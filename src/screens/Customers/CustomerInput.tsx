@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { customerSource } from '../../api/customers';
+import { customerSource, customersSource } from '../../api/customers';
 import { PressableInput } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import type { Customer } from '../../domain/customers/customer';
+import { useLiveList } from '../../hooks/useLiveList';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { CustomerSheet } from './CustomerSheet';
 
@@ -26,10 +27,11 @@ export function CustomerInput({
   const { t } = useTranslation();
   const companyId = useCompany().id;
   const [isOpen, setOpen] = useState(false);
-  // Offline, a customer picked from the saved list may have no saved record of their own.
   const [picked, setPicked] = useState<Customer | null>(null);
   const live = useLiveRecord(value ? customerSource(companyId, value) : null);
-  const chosen = live.value ?? (picked?.id === value ? picked : null);
+  // Offline, a customer with no saved record of their own may still be in the saved list.
+  const saved = useLiveList(live.status === 'failed' ? customersSource(companyId, false) : null);
+  const chosen = [live.value, picked, ...saved.items].find(customer => customer?.id === value);
 
   function pick(customer: Customer): void {
     setPicked(customer);

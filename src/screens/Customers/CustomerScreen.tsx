@@ -53,7 +53,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
       {customer => (
         <Screen
           title={customer.name}
-          subtitle={printedCodeOf(customer) ?? t('customers.person')}
+          subtitle={customer.fiscalCode ? `CUI ${printedCodeOf(customer)}` : t('customers.person')}
           scroll={false}
           footer={
             !customer.archived && (

@@ -1,7 +1,7 @@
 import { seriesOf } from '../../../functions/src/companies/series';
 import { companies } from '../../../functions/src/core/firestore';
 import { anInvoice } from '../../support/invoices';
-import { anOwner, companyDetails } from '../../support/people';
+import { anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
 
 const ACCOUNT = { iban: 'RO49AAAA1B31007593840000', bank: 'Banca' };
 
@@ -48,6 +48,14 @@ test('the fiscal code cannot become that of the user’s other company', async (
   const owner = await anOwner();
   await owner.call('companies', 'create', companyDetails({ fiscalCode: '19' }));
   await expect(update(owner, { fiscalCode: '19' })).rejects.toThrow('companies.alreadyAdded');
+});
+
+test('a firm’s client changes the settings, but not the fiscal code', async () => {
+  const { client } = await anAccountantAndClient();
+  await update(client, { paymentTermDays: 30 });
+  await expect(update(client, { fiscalCode: '19' })).rejects.toThrow(
+    'companies.fiscalCodeByAccountant',
+  );
 });
 
 test('a company that arrives mid-year goes on from its own series and number', async () => {

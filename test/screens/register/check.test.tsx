@@ -37,7 +37,7 @@ test('a checked company is saved as a customer, and the check then leads to them
   await see(/Am completat din registru/);
   await press('Salvează clientul');
   await see('Fișa clientului');
-  await see('RO1973096');
+  await see('CUI RO1973096');
   await press('Înapoi');
   expect(await see('Deschide fișa clientului')).toBeOnTheScreen();
 });
