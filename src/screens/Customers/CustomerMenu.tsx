@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, HeaderButton } from '../../components';
+import { HeaderMenu } from '../../components/layout/HeaderMenu';
 import type { Customer } from '../../domain/customers/customer';
 import { useCall } from '../../hooks/useCall';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -14,41 +14,31 @@ interface CustomerMenuProps {
 export function CustomerMenu({ customer, canRemove, onRemove }: CustomerMenuProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const [isOpen, setOpen] = useState(false);
   const { id: customerId, name, fiscalCode, archived } = customer;
   const toggleArchived = useCall('customers', archived ? 'restore' : 'archive');
 
   return (
-    <>
-      <HeaderButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={name}
-        onClose={() => setOpen(false)}
-        actions={[
-          fiscalCode !== null && {
-            label: t('register.checkThis'),
-            icon: 'shield-search',
-            onPress: () => navigation.push('CompanyCheck', { fiscalCode }),
-          },
-          {
-            label: t(archived ? 'customers.restore' : 'common.archive'),
-            subtitle: archived ? undefined : t('customers.archiveHint'),
-            icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',
-            onPress: () => toggleArchived.run({ customerId }),
-          },
-          canRemove && {
-            label: t('common.delete'),
-            icon: 'trash-can-outline',
-            destructive: true,
-            onPress: onRemove,
-          },
-        ]}
-      />
-    </>
+    <HeaderMenu
+      title={name}
+      actions={[
+        fiscalCode !== null && {
+          label: t('register.checkThis'),
+          icon: 'shield-search',
+          onPress: () => navigation.push('CompanyCheck', { fiscalCode }),
+        },
+        {
+          label: t(archived ? 'customers.restore' : 'common.archive'),
+          subtitle: archived ? undefined : t('customers.archiveHint'),
+          icon: archived ? 'archive-arrow-up-outline' : 'archive-outline',
+          onPress: () => toggleArchived.run({ customerId }),
+        },
+        canRemove && {
+          label: t('common.delete'),
+          icon: 'trash-can-outline',
+          destructive: true,
+          onPress: onRemove,
+        },
+      ]}
+    />
   );
 }
