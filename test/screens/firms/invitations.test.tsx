@@ -1,7 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { field, fill, press, see } from '../../support/app';
 import { aCodeFrom, hasAccess } from '../../support/firms';
-import { aColleagueOf, aMemberOf, anAccountant, anAccountantWithCompany, anEntrepreneur, anOwner } from '../../support/people';
+import {
+  aColleagueOf,
+  aMemberOf,
+  anAccountant,
+  anAccountantWithCompany,
+  anEntrepreneur,
+  anOwner,
+} from '../../support/people';
 import { openSettingsAs } from '../../support/settings';
 
 const isGone = text => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
