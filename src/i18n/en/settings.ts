@@ -17,7 +17,7 @@ export const settings: Translation<typeof romanian> = {
     Members: { title: 'Members and access', hint: 'Who works in the company, and invitations' },
     BooksLock: {
       title: 'Lock on past months',
-      hint: 'The day up to which nothing can be recorded',
+      hint: 'Stops entries in months already filed',
     },
     Audit: { title: 'Audit trail', hint: 'Who changed what, and when' },
     CompanyCheck: { title: 'Check a company', hint: 'A partner’s details, by fiscal code' },

@@ -15,7 +15,7 @@ export const settings = {
     Members: { title: 'Membri și acces', hint: 'Cine lucrează în firmă și invitațiile trimise' },
     BooksLock: {
       title: 'Blocarea lunilor declarate',
-      hint: 'Până când nu se mai poate înregistra nimic',
+      hint: 'Oprește înregistrările în lunile trecute',
     },
     Audit: { title: 'Jurnalul modificărilor', hint: 'Cine, ce și când a modificat' },
     CompanyCheck: { title: 'Verifică o firmă', hint: 'Datele unui partener, după codul fiscal' },

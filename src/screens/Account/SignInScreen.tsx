@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { signIn } from '../../api/account';
 import { Button, Card, Column, Row, Text, TextField } from '../../components';
 import { useFirebase } from '../../context/ServicesContext';
@@ -59,7 +59,7 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           <Button label={t('account.signIn')} busy={task.busy} onPress={submit} />
         </Column>
       </Card>
-      <Column flex={1} justify="end">
+      <View style={styles.foot}>
         <Text variant="detail" muted align="center">
           {t('account.newHere')}
         </Text>
@@ -68,11 +68,12 @@ export function SignInScreen({ navigation }: AuthScreenProps<'SignIn'>): ReactEl
           label={t('account.startSignUp')}
           onPress={() => navigation.navigate('SignUp')}
         />
-      </Column>
+      </View>
     </Welcome>
   );
 }
 
 const styles = StyleSheet.create({
   card: { padding: spacing.lg, borderWidth: 0, borderRadius: radii.xl, boxShadow: shadows.high },
+  foot: { marginTop: 'auto', paddingTop: spacing.md, gap: spacing.sm },
 });

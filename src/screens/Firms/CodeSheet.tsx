@@ -19,8 +19,7 @@ export function CodeSheet({ invitation, onClose }: CodeSheetProps): ReactElement
   const validity = t('firms.code.validity', { until: formatDayAndTime(invitation.expiresAt) });
   const message = [
     t(`firms.code.greeting.${kind}`, { name }),
-    t('firms.code.steps'),
-    code,
+    `${t('firms.code.steps')} ${code}.`,
     validity,
   ].join('\n\n');
   const share = (): Promise<void> => task.run(() => device.shareText(message));

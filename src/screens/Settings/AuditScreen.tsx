@@ -1,35 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { auditSource } from '../../api/settings';
-import { Avatar, Icon, ListCard, PagedList, Screen } from '../../components';
+import { PagedList, Screen } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { formatDayAndTime } from '../../domain/dates/formatDayAndTime';
-import { dotted } from '../../domain/text/dotted';
+import { useFetched } from '../../hooks/useFetched';
 import { useLiveList } from '../../hooks/useLiveList';
-import { usePeople } from '../../hooks/usePeople';
-import { describeAction } from '../../i18n/describeAction';
-import { useOpenRecord } from '../../navigation/useOpenRecord';
+import { AuditCard } from './AuditCard';
 
 export function AuditScreen(): ReactElement {
   const { t } = useTranslation();
   const company = useCompany();
   const lines = useLiveList(auditSource(company.id));
-  const { nameOf } = usePeople();
-  const openRecord = useOpenRecord();
+  const userIds = [...new Set(lines.items.map(({ userId }) => userId))].sort();
+  const wanted = userIds.length > 0 ? { userIds } : null;
+  const names = useFetched('settings', 'auditNames', wanted, { saved: true }).value;
+  const nameOf = (userId: string): string =>
+    names ? (names[userId] ?? t('companies.formerMember')) : '…';
+
   return (
     <Screen title={t('settings.rows.Audit.title')} subtitle={company.name} scroll={false}>
       <PagedList
         list={lines}
         empty={{ icon: 'history', message: t('settings.noAudit') }}
-        renderItem={({ userId, action, label, subject, at }) => (
-          <ListCard
-            leading={<Avatar name={nameOf(userId)} size="small" />}
-            title={dotted(describeAction(t, action), label)}
-            subtitle={dotted(nameOf(userId), formatDayAndTime(at))}
-            trailing={subject && <Icon name="chevron-right" size={22} />}
-            onPress={subject ? () => openRecord(subject) : undefined}
-          />
-        )}
+        renderItem={line => <AuditCard line={line} author={nameOf(line.userId)} />}
       />
     </Screen>
   );

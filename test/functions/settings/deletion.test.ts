@@ -109,6 +109,15 @@ test('a deletion leaves the company’s books and figures unchanged', async () =
   expect(await readBooks()).toEqual(before);
 });
 
+test('a deleted user has no name in the audit trail', async () => {
+  const owner = await anOwner();
+  const { userId } = await aMemberOf(owner);
+  await deleteAccountOf({ userId });
+  expect(await owner.call('settings', 'auditNames', { userIds: [userId] })).toEqual({
+    [userId]: null,
+  });
+});
+
 test('a request waits while it can be withdrawn', async () => {
   const user = await anEntrepreneur();
   await askedForDeletion(user, 6);

@@ -44,7 +44,7 @@ test('a line of the audit trail says who did what, and opens its subject', async
   await openSettingsAs(owner);
   await press('Jurnalul modificărilor');
   await see(/^Ana Pop · \d\d\.\d\d\.\d{4}, \d\d:\d\d$/);
-  await press(/^A emis.* · GOR 0001$/);
+  await press(/^A emis/);
   expect(await see('Livrare la sediu')).toBeOnTheScreen();
 });
 
@@ -52,8 +52,9 @@ test('signing out warns of a message that has not been sent', async () => {
   const { device } = await openAppAs(await anOwner());
   await press('Flux');
   act(() => device.setOnline(false));
-  await fill({ 'Scrie un mesaj': 'Bună ziua' });
-  await press('Trimite');
+  await press('Scrie un mesaj');
+  await fill({ Mesaj: 'Bună ziua' });
+  await press('Publică');
   await see('În așteptare');
   await press('Setări');
   await press('Ieși din cont');

@@ -7,6 +7,7 @@ test.each([
   ' 7K2M 9QXD 01TB\n',
   '7K2M–9QXD–OlTB',
   '7K2M-9QXD-oITB.',
+  'Te invit în firma AGRO-TOUR-VEST SRL. Scrie codul: 7K2M-9QXD-01TB. Valabil o singură dată.',
 ])('%j is read as the same code', typed =>
   expect(parseOrRefuse(codeSchema, typed)).toBe('7K2M9QXD01TB'),
 );
