@@ -3,19 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { auditSource } from '../../api/settings';
 import { PagedList, Screen } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { useFetched } from '../../hooks/useFetched';
 import { useLiveList } from '../../hooks/useLiveList';
 import { AuditCard } from './AuditCard';
+import { useAuthorNames } from './useAuthorNames';
 
 export function AuditScreen(): ReactElement {
   const { t } = useTranslation();
   const company = useCompany();
   const lines = useLiveList(auditSource(company.id));
-  const userIds = [...new Set(lines.items.map(({ userId }) => userId))].sort();
-  const wanted = userIds.length > 0 ? { userIds } : null;
-  const names = useFetched('settings', 'auditNames', wanted, { saved: true }).value;
-  const nameOf = (userId: string): string =>
-    names ? (names[userId] ?? t('companies.formerMember')) : '…';
+  const nameOf = useAuthorNames(lines.items);
 
   return (
     <Screen title={t('settings.rows.Audit.title')} subtitle={company.name} scroll={false}>

@@ -2,7 +2,7 @@ import { act, waitFor } from '@testing-library/react-native';
 import { field, fill, openAppAs, press, see } from '../../support/app';
 import { deletionRequestOf, profileOf } from '../../support/firms';
 import { anInvoice } from '../../support/invoices';
-import { anEntrepreneur, anOwner } from '../../support/people';
+import { aMemberOf, anEntrepreneur, anOwner } from '../../support/people';
 import { openSettingsAs } from '../../support/settings';
 
 async function askForDeletion(password) {
@@ -38,12 +38,14 @@ test('offline, saving a name says that it needs a connection and keeps the text'
   expect(await field('Numele tău')).toHaveDisplayValue('Ana Popescu');
 });
 
-test('a line of the audit trail says who did what, and opens its subject', async () => {
+test('a line of the audit trail names its author, who has left, and opens its subject', async () => {
   const owner = await anOwner();
-  await anInvoice(owner, { notes: 'Livrare la sediu' });
+  const member = await aMemberOf(owner);
+  await anInvoice(member, { notes: 'Livrare la sediu' });
+  await member.call('firms', 'removeMember', { userId: member.userId });
   await openSettingsAs(owner);
   await press('Jurnalul modificărilor');
-  await see(/^Ana Pop · \d\d\.\d\d\.\d{4}, \d\d:\d\d$/);
+  await see(/^Vlad Ene · \d\d\.\d\d\.\d{4}, \d\d:\d\d$/);
   await press(/^A emis/);
   expect(await see('Livrare la sediu')).toBeOnTheScreen();
 });
