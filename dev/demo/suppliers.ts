@@ -36,7 +36,7 @@ export const SUPPLIERS: Record<Trade, Supplier[]> = {
       series: 'DF',
       sells: 'Mânere și corpuri de iluminat',
       dayOfMonth: 4,
-      price: { percent: 5 },
+      price: { percent: 6 },
       termDays: 15,
       details: MERCHANDISE,
     },

@@ -32,6 +32,8 @@ export function LineChart({ label, points, unit }: LineChartProps): ReactElement
     <View style={styles.frame} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
       {width > 0 && points.length > 0 && (
         <KitLineChart
+          // Otherwise the axis can keep the labels of its previous scale.
+          key={marks.join()}
           accessibilityLabel={`${label}: ${spoken.join('; ')}`}
           data={points}
           xKey="label"

@@ -2,8 +2,8 @@ import { axisMarksOf, type ChartPoint, type ChartUnit, formatAxisMark } from '..
 import { type Html, html } from './html';
 
 const WIDTH = 520;
-const HEIGHT = 130;
-const PLOT = { left: 62, right: 500, top: 8, bottom: 110 };
+const HEIGHT = 112;
+const PLOT = { left: 62, right: 500, top: 8, bottom: 92 };
 const INK = { line: '#00796b', grid: '#e5e7eb', text: '#4b5563' };
 
 /** The app's line chart, for a printed page. It takes the width of its container. */
