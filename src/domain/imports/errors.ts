@@ -1,1 +1,8 @@
-export type ImportsError = never;
+export type ImportsError =
+  | 'brokenXml'
+  | 'brokenZip'
+  | 'emptyFile'
+  | 'fileTooLarge'
+  | 'notUtf8'
+  | 'unpacksTooLarge'
+  | 'xmlDoctype';

@@ -1,0 +1,51 @@
+import { DOMParser, type Element, onErrorStopParsing } from '@xmldom/xmldom';
+import { AppError } from '../../../src/domain/errors/AppError';
+import { textOf } from './bytes';
+
+function rootOf(text: string): Element | null {
+  try {
+    const parser = new DOMParser({ onError: onErrorStopParsing, locator: false });
+    return parser.parseFromString(text, 'text/xml').documentElement;
+  } catch {
+    return null;
+  }
+}
+
+/** Gives the root. Only a DOCTYPE can declare entities or outside references, so it is refused. */
+export function parseXml(bytes: Uint8Array): Element {
+  const text = textOf(bytes).trim();
+  if (/<!DOCTYPE/i.test(text)) {
+    throw new AppError('imports.xmlDoctype');
+  }
+  const root = rootOf(text);
+  if (!root) {
+    throw new AppError('imports.brokenXml');
+  }
+  return root;
+}
+
+/** The elements at a path of local names, such as `Acct/Id/IBAN`, whatever their prefixes. */
+export function elementsAt(parent: Element, path: string): Element[] {
+  return path
+    .split('/')
+    .reduce((found, name) => found.flatMap(element => childrenNamed(element, name)), [parent]);
+}
+
+function childrenNamed(parent: Element, name: string): Element[] {
+  const children: Element[] = [];
+  for (let child = parent.firstChild; child; child = child.nextSibling) {
+    if (child.localName === name) {
+      children.push(child as Element);
+    }
+  }
+  return children;
+}
+
+export function textsAt(parent: Element, path: string): string[] {
+  return elementsAt(parent, path).map(element => element.textContent?.trim() ?? '');
+}
+
+/** The text of the first element at the path; empty when there is none. */
+export function textAt(parent: Element, path: string): string {
+  return textsAt(parent, path)[0] ?? '';
+}
