@@ -115,10 +115,10 @@ service cloud.firestore {
       // Records that the company's people read and only the server writes.
       match /{collection}/{recordId} {
         allow read: if collection in [
-          'attendance', 'attendanceMonths', 'audit', 'bookEvents', 'customers', 'documents',
-          'employees', 'generatedDocuments', 'invoices', 'issuedDrafts', 'items', 'ledger',
-          'payrollRuns', 'payslips', 'personnelFiles', 'purchases', 'reports', 'series',
-          'statementLines'
+          'attendance', 'attendanceMonths', 'audit', 'bankRows', 'bankStatements', 'bookEvents',
+          'customers', 'documents', 'employees', 'generatedDocuments', 'invoices', 'issuedDrafts',
+          'items', 'ledger', 'payrollRuns', 'payslips', 'personnelFiles', 'purchases', 'reports',
+          'series', 'statementLines'
         ] && isInside();
       }
 

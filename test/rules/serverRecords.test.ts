@@ -5,6 +5,8 @@ const READ_BY_INSIDERS = [
   'attendance',
   'attendanceMonths',
   'audit',
+  'bankRows',
+  'bankStatements',
   'bookEvents',
   'customers',
   'documents',
@@ -24,6 +26,7 @@ const READ_BY_INSIDERS = [
 ];
 const READ_BY_NOBODY = [
   'anythingElse',
+  'bankClaims',
   'documentIndex',
   'documentTexts',
   'fileChunks',
