@@ -1,4 +1,5 @@
 import { formatNumber } from '../../../src/domain/companies/series';
+import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { newId } from '../../../src/domain/identifiers/ids';
 import { composeOpening, numbered } from '../../../src/domain/invoices/compose';
@@ -26,9 +27,7 @@ async function refuseTakenNumber(change: Change, opening: Opening): Promise<void
 export const addOpening: Handler<'invoices', 'addOpening'> = (input, context) =>
   once(input, context, async change => {
     const { tx, company, userId, now } = change;
-    if (input.issueDate > context.today) {
-      throw new AppError('common.futureDate');
-    }
+    refuseIfFuture(input.issueDate, context.today);
     await refuseTakenNumber(change, input);
     const customer = found(await tx.get(customersOf(company.id).doc(input.customerId)));
 

@@ -1,6 +1,5 @@
 import { AppError } from '../../../src/domain/errors/AppError';
-import { movedTo } from '../../../src/domain/invoices/compose';
-import type { InvoiceContent } from '../../../src/domain/invoices/content';
+import { conversionOf } from '../../../src/domain/invoices/compose';
 import { awaitsConversion } from '../../../src/domain/invoices/state';
 import type { Handler } from '../core/context';
 import { once } from '../core/once';
@@ -18,12 +17,7 @@ export const convert: Handler<'invoices', 'convert'> = (input, context) =>
     if (!awaitsConversion(proforma)) {
       throw new AppError('invoices.notProforma');
     }
-    const content: InvoiceContent = {
-      ...proforma,
-      ...movedTo(context.today, proforma),
-      type: 'fiscal',
-      series: input.series,
-    };
+    const content = conversionOf(proforma, input.series, context.today);
     const invoice = await issueContent(change, content, proforma.id);
     updateInvoice(change, proforma, {
       ...proforma,

@@ -1,4 +1,4 @@
-import { AppError } from '../../../src/domain/errors/AppError';
+import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { compose } from '../../../src/domain/invoices/compose';
 import type { InvoiceContent } from '../../../src/domain/invoices/content';
 import type { Invoice } from '../../../src/domain/invoices/invoice';
@@ -38,9 +38,7 @@ export async function issueContent(
 
 export const issue: Handler<'invoices', 'issue'> = (input, context) =>
   once(input, context, async change => {
-    if (input.issueDate > context.today) {
-      throw new AppError('common.futureDate');
-    }
+    refuseIfFuture(input.issueDate, context.today);
     if (input.draftId) {
       await refuseIssuedDraft(change, input.draftId);
     }

@@ -1,4 +1,4 @@
-import { AppError } from '../../../src/domain/errors/AppError';
+import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { mentionOf } from '../../../src/domain/invoices/invoice';
 import { refuseUnfitRefund } from '../../../src/domain/receipts/slots';
 import type { Handler } from '../core/context';
@@ -9,9 +9,7 @@ import { recordMoney } from './settle';
 export const refund: Handler<'receipts', 'refund'> = (input, context) =>
   once(input, context, async change => {
     const { invoiceId, requestId, amount, date, method } = input;
-    if (date > context.today) {
-      throw new AppError('common.futureDate');
-    }
+    refuseIfFuture(date, context.today);
     const settlement = await readSettlement(change, invoiceId);
     refuseUnfitRefund(settlement, input);
     recordMoney(change, settlement, { kind: 'refund', requestId, amount: -amount, date, method });

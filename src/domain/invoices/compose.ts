@@ -12,6 +12,7 @@ import { keysOf } from './keys';
 import type { Opening } from './opening';
 import { isClaim, settled } from './state';
 import { priceLine, totalOf, type Totals } from './totals';
+import { rateAfterMove } from './vat';
 
 type Parties = Pick<Invoice, 'seller' | 'buyer'>;
 
@@ -83,6 +84,16 @@ type Term = Pick<Invoice, 'issueDate' | 'dueDate'>;
 /** The same payment term, counted from another day. */
 export function movedTo(issueDate: Day, term: Term): Term {
   return { issueDate, dueDate: addDays(issueDate, daysBetween(term.issueDate, term.dueDate)) };
+}
+
+/** A proforma as a fiscal invoice of today, with the same payment term. */
+export function conversionOf(proforma: Invoice, series: string, today: Day): InvoiceContent {
+  const { supplyDate, issueDate } = proforma;
+  const lines = proforma.lines.map(line => ({
+    ...line,
+    vatRate: rateAfterMove(line.vatRate, supplyDate ?? issueDate, supplyDate ?? today),
+  }));
+  return { ...proforma, ...movedTo(today, proforma), type: 'fiscal', series, lines };
 }
 
 export function numbered(

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { invoicesOf } from '../../../functions/src/invoices/records';
 import { Amount } from '../../../src/components/display/Amount';
 import { NO_ADDRESS } from '../../../src/domain/parties/address';
@@ -92,6 +92,21 @@ test('an earlier line is suggested, at the rate of the supply date', async () =>
 
   await see('119,00 lei');
   expect(await field('Descriere')).toHaveDisplayValue('Scaun din stejar');
+});
+
+test('the filter narrows the list by amount', async () => {
+  const owner = await anOwner();
+  await anInvoice(owner);
+  await anInvoice(owner, { lines: [aLine({ qty: '20' })] });
+  await openAppAs(owner);
+  await press('Facturare');
+  await press('Filtre');
+  await fill({ 'Total minim': '238,01' });
+  await press('Aplică');
+
+  await waitFor(() => expect(screen.queryByText('Aplică')).toBeNull());
+  await see(/^GOR 0002 · \d/);
+  expect(screen.queryByText(/^GOR 0001 · \d/)).toBeNull();
 });
 
 describe('in the duplicate of a long invoice', () => {

@@ -1,4 +1,5 @@
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
+import { conversionOf } from '../../../src/domain/invoices/compose';
 import { resume, withChanges } from '../../../src/domain/invoices/draft';
 import { obstacleToCancelling } from '../../../src/domain/invoices/state';
 import { duplicateOf, typedInvoiceSchema } from '../../../src/domain/invoices/typedInvoice';
@@ -44,6 +45,17 @@ test('a proforma needs no complete address, and nothing is owed on it', () => {
   const proforma = anInvoiceRecord({ type: 'proforma', buyer: { address: NO_ADDRESS } });
   expect(proforma).toMatchObject({ grossTotal: 238_00, balance: 0, isOpen: false });
 });
+
+test.each([
+  [null, 21],
+  ['2025-07-20', 19],
+])(
+  'a proforma of July 2025 with the supply date %s converts in August at %i percent',
+  (supplyDate, rate) => {
+    const proforma = anInvoiceRecord({ type: 'proforma', issueDate: '2025-07-28', supplyDate });
+    expect(conversionOf(proforma, 'GOR', '2025-08-04').lines[0].vatRate).toBe(rate);
+  },
+);
 
 test('a duplicate takes today’s date and standard rate, and keeps the payment term', () => {
   const old = anInvoiceRecord({ issueDate: '2025-07-01', dueDate: '2025-07-31' });

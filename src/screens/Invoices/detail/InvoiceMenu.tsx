@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, HeaderButton, useConfirm } from '../../../components';
+import { useConfirm } from '../../../components';
+import { HeaderMenu } from '../../../components/layout/HeaderMenu';
 import { useCompany } from '../../../context/CompanyContext';
 import { canBeCredited, obstacleToCancelling } from '../../../domain/invoices/state';
 import type { Verification } from '../../../domain/invoices/verification';
@@ -14,7 +15,6 @@ export function InvoiceMenu({ invoice, slots }: Settlement): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const [isOpen, setOpen] = useState(false);
   const [verification, setVerification] = useState<Verification | null>(null);
   const verify = useCall('invoices', 'verify');
   const final = {
@@ -38,15 +38,8 @@ export function InvoiceMenu({ invoice, slots }: Settlement): ReactElement {
 
   return (
     <>
-      <HeaderButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
+      <HeaderMenu
         title={number}
-        onClose={() => setOpen(false)}
         actions={[
           {
             label: t('invoices.verify.label'),

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Card,
   DateField,
   Row,
   SegmentsField,
   SelectField,
-  Sheet,
   TextField,
   useField,
 } from '../../../components';
+import { FilterFrame } from '../../../components/lists/FilterFrame';
 import {
   filterSchema,
   type InvoiceFilter,
@@ -41,21 +40,7 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
   }
 
   return (
-    <Sheet
-      visible
-      title={t('common.filters')}
-      onClose={onClose}
-      footer={
-        <Row weights={[1, 1]}>
-          <Button
-            variant="tonal"
-            label={t('common.clearFilters')}
-            onPress={() => apply(NO_FILTER)}
-          />
-          <Button label={t('common.apply')} onPress={handleSubmit(apply)} />
-        </Row>
-      }
-    >
+    <FilterFrame onClear={() => apply(NO_FILTER)} onApply={handleSubmit(apply)} onClose={onClose}>
       <Card>
         <SegmentsField
           control={control}
@@ -101,6 +86,6 @@ export function FilterSheet({ filter, onApply, onClose }: FilterSheetProps): Rea
           />
         </Row>
       </Card>
-    </Sheet>
+    </FilterFrame>
   );
 }
