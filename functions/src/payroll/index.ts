@@ -1,3 +1,4 @@
 import { callable } from '../core/callable';
 
-export const payroll = callable('payroll');
+// A run for thousands of people can outlast the default minute.
+export const payroll = callable('payroll', { timeoutSeconds: 300 });

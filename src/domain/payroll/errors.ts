@@ -1,1 +1,12 @@
-export type PayrollError = never;
+export type PayrollError =
+  | 'attendanceOpen'
+  | 'beforeTables'
+  | 'certificatesOverlap'
+  | 'closed'
+  | 'holdsAttendance'
+  | 'lawUnconfirmed'
+  | 'notClosed'
+  | 'overGross'
+  | 'stale'
+  | 'unfinished'
+  | 'unresolved';

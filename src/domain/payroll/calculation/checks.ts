@@ -1,0 +1,30 @@
+import { monthOf } from '../../dates/months';
+import type { DayCounts, Figures, Gap, Remark } from '../payslip';
+import { lastYouthMonthOf } from './deduction';
+import { mealTicketsOf } from './earnings';
+import { closingTermsOf, type PayFacts } from './facts';
+import { wholeLei } from './rounding';
+import { FULL_TIME_HOURS } from './taxes';
+
+export function thoseThatHold<Name extends string>(checks: Partial<Record<Name, boolean>>): Name[] {
+  return (Object.keys(checks) as Name[]).filter(name => checks[name]);
+}
+
+export function wageGapsOf(facts: PayFacts, days: DayCounts): Gap[] {
+  const { employee, entry, law, month } = facts;
+  return thoseThatHold<Gap>({
+    extraDays: days.extra > 0 && entry.overtimeHours === null,
+    unusedVacation: monthOf(employee.employedThrough) === month && entry.unusedVacationDays === null,
+    ticketOverCeiling: mealTicketsOf(facts).some(ticket => ticket > law.mealTicketCeiling),
+  });
+}
+
+export function remarksOf(facts: PayFacts, { net, withheld, deduction }: Figures): Remark[] {
+  const { grossSalary, hoursPerDay } = closingTermsOf(facts);
+  return thoseThatHold<Remark>({
+    belowMinimumWage: grossSalary < wholeLei(facts.law.minimumWage, hoursPerDay, FULL_TIME_HOURS),
+    turns26: deduction > 0 && facts.month === lastYouthMonthOf(facts),
+    // Labour Code art. 169(4).
+    withheldOverHalf: withheld * 2 > net,
+  });
+}

@@ -1,0 +1,44 @@
+import type { Day } from '../../dates/days';
+import { lastDayOf } from '../../dates/months';
+import { type Attendance, type AttendanceCode, countOf } from '../../hr/attendance';
+import { contractDaysOf, type EmployeeWithFile, type Terms } from '../../hr/employee';
+import { termsOn } from '../../hr/terms';
+import type { Entry } from '../entry';
+import type { LegalValues } from '../law';
+import type { DayCounts, Payslip } from '../payslip';
+
+/** All that one employee's pay for one month depends on. */
+export interface PayFacts extends Attendance, EmployeeWithFile {
+  law: LegalValues;
+  entry: Entry;
+  /** Their payslips from closed runs, for the months that `historyMonthsOf` names. */
+  history: Payslip[];
+}
+
+/** A blank working day counts as worked: the month closed because a free day made up for it. */
+export function daysMarked({ employee, month, cells }: Attendance, ...codes: AttendanceCode[]): Day[] {
+  return contractDaysOf(employee, month).filter(day => codes.includes(cells[day] ?? 'W'));
+}
+
+/** The days on which the contract is not suspended, and so earns its salary. */
+export function activeDaysOf(attendance: Attendance): Day[] {
+  return daysMarked(attendance, 'W', 'V');
+}
+
+export function dayCountsOf(attendance: Attendance): DayCounts {
+  const count = (code: AttendanceCode): number => daysMarked(attendance, code).length;
+  return {
+    worked: count('W'),
+    vacation: count('V'),
+    sick: count('ML'),
+    childcare: count('CL'),
+    absent: count('A'),
+    extra: countOf(attendance.cells, 'W') - count('W'),
+  };
+}
+
+/** The terms on the month's last day under contract. */
+export function closingTermsOf({ employee, file, month }: PayFacts): Terms {
+  const [day] = [lastDayOf(month), employee.employedThrough].sort();
+  return termsOn(file.terms, day);
+}
