@@ -10,7 +10,7 @@ import { typedAmount, unsignedAmountSchema } from '../../src/domain/money/schema
 import { payslipOf } from '../../src/domain/payroll/calculation/payslipOf';
 import { BLANK_ENTRY } from '../../src/domain/payroll/entry';
 import { legalValuesOf } from '../../src/domain/payroll/law';
-import { recordOf } from '../../src/domain/records/recordOf';
+import { objectOf } from '../../src/domain/records/objectOf';
 import { inventedCnp } from '../demo/inventedCnp';
 
 const SHOWN = ['gross', 'cas', 'cass', 'deduction', 'tax', 'net', 'cam'] as const;
@@ -56,5 +56,5 @@ export function inspect(bytes: Buffer): object {
   if (hasGaps) {
     throw new AppError('payroll.unresolved');
   }
-  return recordOf(SHOWN, figure => figures[figure] / 100);
+  return objectOf(SHOWN, figure => figures[figure] / 100);
 }

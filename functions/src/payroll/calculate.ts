@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import { addMonths, type Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { isLawConfirmed, legalValuesOf } from '../../../src/domain/payroll/law';
+import { legalValuesOf } from '../../../src/domain/payroll/law';
 import { EMPTY_TALLY, newRun, type PayrollRun, tallied, totalsOf } from '../../../src/domain/payroll/run';
 import type { Handler } from '../core/context';
 import { db } from '../core/firestore';
@@ -15,9 +15,9 @@ import { aboutRun, payslipsIn, payslipsOf, readChangeableRun, runsOf } from './r
 /** The run as it is about to be calculated. The first time, this also stores it. */
 function startRun(companyId: string, month: Month): Promise<PayrollRun> {
   return db.runTransaction(async tx => {
-    const { run, attendanceAt } = await readChangeableRun(tx, companyId, month);
+    const { run, attendanceAt, obstacle } = await readChangeableRun(tx, companyId, month);
     const last = (await tx.get(runsOf(companyId).doc(addMonths(month, -1)))).data();
-    if (!run?.lawConfirmedBy && !isLawConfirmed(month)) {
+    if (obstacle === 'lawUnconfirmed') {
       throw new AppError('payroll.lawUnconfirmed');
     }
     const law = run?.lawConfirmedBy ? run.law : legalValuesOf(month);
@@ -32,7 +32,7 @@ function startRun(companyId: string, month: Month): Promise<PayrollRun> {
 /** Writes only if nobody has changed or closed the run since this calculation last saw it. */
 function whileUnchanged(companyId: string, run: PayrollRun, write: (tx: Transaction) => void): Promise<void> {
   return db.runTransaction(async tx => {
-    const current = await readChangeableRun(tx, companyId, run.id);
+    const current = await readChangeableRun(tx, companyId, run.month);
     if (current.run?.revision !== run.revision || current.attendanceAt !== run.attendanceAt) {
       throw new AppError('common.busy');
     }
@@ -49,7 +49,7 @@ async function revise(
   const revision = run.revision + 1;
   await whileUnchanged(companyId, run, tx => {
     write(tx);
-    tx.update(runsOf(companyId).doc(run.id), { status: 'calculating', revision });
+    tx.update(runsOf(companyId).doc(run.month), { status: 'calculating', revision });
   });
   return { ...run, revision };
 }
@@ -57,7 +57,7 @@ async function revise(
 /** Drops those whom a reopened attendance took out of the month. */
 async function removeOthers(companyId: string, started: PayrollRun, keptIds: Set<string>): Promise<PayrollRun> {
   let run = started;
-  const stored = payslipsIn(companyId, run.id);
+  const stored = payslipsIn(companyId, run.month);
   if ((await stored.count().get()).data().count > keptIds.size) {
     for await (const page of pagesOf(stored)) {
       const others = page.docs.filter(({ id }) => !keptIds.has(id));
@@ -101,7 +101,8 @@ export const calculate: Handler<'payroll', 'calculate'> = async (input, context)
 export const confirmLaw: Handler<'payroll', 'confirmLaw'> = async (input, context) => {
   const { companyId, month, law } = input;
   await once(input, context, async ({ tx, userId }) => {
-    const { run = newRun(month, legalValuesOf(month)) } = await readChangeableRun(tx, companyId, month);
+    const stored = await readChangeableRun(tx, companyId, month);
+    const run = stored.run ?? newRun(month, legalValuesOf(month));
     tx.set(runsOf(companyId).doc(month), {
       ...run,
       law,

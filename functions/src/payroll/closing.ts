@@ -8,16 +8,16 @@ import { calculateRun } from './calculate';
 import { aboutRun, closedRunsAmong, readOpenRun, runsOf } from './records';
 
 async function setClosed(change: Change, run: PayrollRun, closed: boolean): Promise<Outcome<void>> {
-  const wages = await readWageMonth(change, run.id);
+  const wages = await readWageMonth(change, run.month);
   bookPayrollCost(change, wages, closed ? totalsOf(run).cost : null);
-  change.tx.update(runsOf(change.company.id).doc(run.id), { status: closed ? 'closed' : 'open' });
+  change.tx.update(runsOf(change.company.id).doc(run.month), { status: closed ? 'closed' : 'open' });
   announce(change, {
     name: closed ? 'payrollClosed' : 'payrollReopened',
-    subject: { type: 'payroll', id: run.id },
+    subject: { type: 'payroll', id: run.month },
     label: '',
     amount: null,
   });
-  return aboutRun(run.id);
+  return aboutRun(run.month);
 }
 
 /** Calculates once more first: if that changes any payslip, the accountant has to look again. */

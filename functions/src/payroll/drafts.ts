@@ -20,7 +20,7 @@ export async function withHistory(companyId: string, people: PayFacts[]): Promis
   const closed = await closedRunsAmong(companyId, wanted.map(({ month }) => month));
   const documents = await readAll(
     wanted
-      .filter(({ month }) => closed.some(run => run.id === month))
+      .filter(({ month }) => closed.some(run => run.month === month))
       .map(({ month, employeeId }) => payslipDocumentOf(companyId, month, employeeId)),
   );
   const payslips = documents.flatMap(document => document.data() ?? []);
@@ -33,7 +33,7 @@ export async function withHistory(companyId: string, people: PayFacts[]): Promis
 /** Calculates a page of people afresh, keeping what the accountant entered for them. */
 export async function draftPayslips(
   companyId: string,
-  { id: month, law, previous: previousRun }: PayrollRun,
+  { month, law, previous: previousRun }: PayrollRun,
   staff: EmployeeMonth[],
 ): Promise<Draft[]> {
   async function readPayslips(ofMonth: string): Promise<(Payslip | undefined)[]> {

@@ -4,7 +4,7 @@ import type { Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { monthInFigures } from '../../../src/domain/hr/closedMonths';
 import { type Payslip, payslipIdOf } from '../../../src/domain/payroll/payslip';
-import type { PayrollRun } from '../../../src/domain/payroll/run';
+import { type Obstacle, obstacleTo, type PayrollRun } from '../../../src/domain/payroll/run';
 import { companyCollection } from '../core/firestore';
 import type { Outcome } from '../core/once';
 import { attendanceMonthsOf } from '../hr/collections';
@@ -41,17 +41,19 @@ export async function closedRunsAmong(companyId: string, months: Month[]): Promi
   return runs.flatMap(run => run.data() ?? []).filter(({ status }) => status === 'closed');
 }
 
+interface Changeable {
+  run: PayrollRun | null;
+  attendanceAt: Instant;
+  obstacle: Obstacle | null;
+}
+
 /** A month's run, if it has one. Refuses unless its attendance is closed and the run is not. */
-export async function readChangeableRun(
-  tx: Transaction,
-  companyId: string,
-  month: Month,
-): Promise<{ run: PayrollRun | undefined; attendanceAt: Instant }> {
+export async function readChangeableRun(tx: Transaction, companyId: string, month: Month): Promise<Changeable> {
   const [runDocument, attendanceDocument] = await Promise.all([
     tx.get(runsOf(companyId).doc(month)),
     tx.get(attendanceMonthsOf(companyId).doc(month)),
   ]);
-  const run = runDocument.data();
+  const run = runDocument.data() ?? null;
   const attendance = attendanceDocument.data();
   if (run?.status === 'closed') {
     throw new AppError('payroll.closed');
@@ -59,13 +61,13 @@ export async function readChangeableRun(
   if (!attendance?.closed) {
     throw new AppError('payroll.attendanceOpen');
   }
-  return { run, attendanceAt: attendance.changedAt };
+  return { run, attendanceAt: attendance.changedAt, obstacle: obstacleTo(month, run, attendance) };
 }
 
 /** The same, for a change that needs the run fully calculated from the attendance as it stands. */
 export async function readOpenRun(tx: Transaction, companyId: string, month: Month): Promise<PayrollRun> {
-  const { run, attendanceAt } = await readChangeableRun(tx, companyId, month);
-  if (run?.status !== 'open' || run.attendanceAt !== attendanceAt) {
+  const { run, obstacle } = await readChangeableRun(tx, companyId, month);
+  if (!run || obstacle) {
     throw new AppError('payroll.unfinished');
   }
   return run;

@@ -3,7 +3,7 @@ import { type CallGroup, companyChange, companyQuery } from '../calls/definition
 import { monthSchema } from '../dates/schemas';
 import { idSchema } from '../identifiers/schemas';
 import { positiveAmountSchema, unsignedAmountSchema } from '../money/schemas';
-import { recordOf } from '../records/recordOf';
+import { objectOf } from '../records/objectOf';
 import { entrySchema } from './entry';
 import { LEGAL_AMOUNTS, LEGAL_RATES } from './law';
 import type { Payslip } from './payslip';
@@ -12,8 +12,8 @@ import type { Payslip } from './payslip';
 export const PAYSLIPS_PER_PAPER = 500;
 
 export const legalValuesSchema = z.object({
-  ...recordOf(LEGAL_AMOUNTS, () => unsignedAmountSchema),
-  ...recordOf(LEGAL_RATES, () => unsignedAmountSchema.max(50_00)),
+  ...objectOf(LEGAL_AMOUNTS, () => unsignedAmountSchema),
+  ...objectOf(LEGAL_RATES, () => unsignedAmountSchema.max(50_00)),
   minimumWage: positiveAmountSchema,
 });
 

@@ -30,7 +30,7 @@ export function duesOf(run: PayrollRun): Due[] {
   const totals = totalsOf(run);
   const { cas, cass, tax, casTopUp, cassTopUp } = totals;
   const wages = { kind: 'wagesPaid', dueDate: null } as const;
-  const taxes = { kind: 'wageTaxesPaid', dueDate: taxDayOf(run.id) } as const;
+  const taxes = { kind: 'wageTaxesPaid', dueDate: taxDayOf(run.month) } as const;
   const dues: Due[] = [
     { ...wages, payee: 'employees', amount: totals.toPay },
     { ...wages, payee: 'advances', amount: totals.advance },
@@ -42,13 +42,17 @@ export function duesOf(run: PayrollRun): Due[] {
   return dues.filter(({ amount }) => amount !== 0);
 }
 
-/** Negative when more was paid than is due. */
+export function totalDue(run: PayrollRun, kind: PaymentKind): Bani {
+  return sumOf(duesOf(run), due => (due.kind === kind ? due.amount : 0));
+}
+
+export function paymentsOfKind(payments: BookEvent[], kind: PaymentKind): BookEvent[] {
+  return payments.filter(payment => payment.kind === kind && !payment.reversal);
+}
+
+/** `payments` are those for the run's month. Negative when more was paid than is due. */
 export function leftToPay(run: PayrollRun, payments: BookEvent[], kind: PaymentKind): Bani {
-  const due = duesOf(run).filter(each => each.kind === kind);
-  const paid = payments.filter(
-    payment => payment.kind === kind && payment.wageMonth === run.id && !payment.reversal,
-  );
-  return sumOf(due, ({ amount }) => amount) - sumOf(paid, ({ amount }) => amount);
+  return totalDue(run, kind) - sumOf(paymentsOfKind(payments, kind), ({ amount }) => amount);
 }
 
 export function isPaid(run: PayrollRun, payments: BookEvent[]): boolean {

@@ -105,3 +105,14 @@ export function carriedInto(month: Month, previous: Entry = BLANK_ENTRY): Entry 
     ),
   };
 }
+
+/** A leave that outlasts its certificate lengthens it. Any other is proposed as a new illness. */
+export function proposedCertificates(entered: Certificate[], uncertified: Span[]): Certificate[] {
+  const proposed = uncertified.map(leave => ({
+    ...leave,
+    isOrdinaryIllness: true,
+    ...entered.find(certificate => overlap(certificate, leave)),
+    to: leave.to,
+  }));
+  return [...entered.filter(old => !proposed.some(each => overlap(each, old))), ...proposed];
+}

@@ -1,5 +1,5 @@
 import type { Month } from '../dates/months';
-import { recordOf } from '../records/recordOf';
+import { objectOf } from '../records/objectOf';
 import { type Figures, paidDaysOf, type Payslip } from './payslip';
 
 const CERTIFIED = ['gross', 'mealTickets', 'cas', 'cass', 'deduction', 'taxBase', 'tax', 'net'] as const;
@@ -11,5 +11,5 @@ export interface MonthIncome extends Pick<Figures, (typeof CERTIFIED)[number]> {
 }
 
 export function monthIncomeOf({ month, days, figures }: Payslip): MonthIncome {
-  return { month, paidDays: paidDaysOf(days), ...recordOf(CERTIFIED, figure => figures[figure]) };
+  return { month, paidDays: paidDaysOf(days), ...objectOf(CERTIFIED, figure => figures[figure]) };
 }

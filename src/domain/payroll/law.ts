@@ -1,6 +1,7 @@
-import type { Month } from '../dates/months';
+import { addMonths, type Month } from '../dates/months';
 import { AppError } from '../errors/AppError';
 import type { Bani } from '../money/bani';
+import { objectOf } from '../records/objectOf';
 
 /** In hundredths of a percent: `2_25` is 2.25%. */
 export type Rate = number;
@@ -12,6 +13,7 @@ export const LEGAL_AMOUNTS = [
   'mealTicketCeiling',
 ] as const;
 export const LEGAL_RATES = ['casRate', 'cassRate', 'taxRate', 'camRate'] as const;
+export const LEGAL_VALUES = [...LEGAL_AMOUNTS, ...LEGAL_RATES];
 
 /** The values that one month is calculated with. Its run keeps a copy. */
 export type LegalValues = Record<(typeof LEGAL_AMOUNTS)[number], Bani> &
@@ -70,4 +72,14 @@ export function legalValuesOf(month: Month): LegalValues {
     mealTicketCeiling: rowFor(MEAL_TICKETS, month).ceiling,
     ...rowFor(RATES, month).rates,
   };
+}
+
+/** The tables' values, except those that the accountant corrected in last month's run. */
+export function proposedValuesOf(month: Month, lastMonths?: LegalValues): LegalValues {
+  const tabled = legalValuesOf(month);
+  if (!lastMonths) {
+    return tabled;
+  }
+  const tabledBefore = legalValuesOf(addMonths(month, -1));
+  return objectOf(LEGAL_VALUES, name => (lastMonths[name] === tabledBefore[name] ? tabled : lastMonths)[name]);
 }

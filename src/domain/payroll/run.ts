@@ -1,9 +1,10 @@
 import type { Instant } from '../dates/days';
 import type { Month } from '../dates/months';
+import type { AttendanceMonth } from '../hr/attendance';
 import { sumOf } from '../money/bani';
-import { recordOf } from '../records/recordOf';
+import { objectOf } from '../records/objectOf';
 import { atRate } from './calculation/rounding';
-import type { LegalValues } from './law';
+import { isLawConfirmed, type LegalValues } from './law';
 import { FIGURES, type Figures, type Payslip } from './payslip';
 
 /** What a run's payslips add up to. */
@@ -18,6 +19,8 @@ export interface Tally {
 
 export interface PayrollRun {
   id: Month;
+  /** The id again, because a list cannot be ordered by ids, latest first. */
+  month: Month;
   /** A run stays `calculating` if it is interrupted, until it is calculated again. */
   status: 'calculating' | 'open' | 'closed';
   /** Moves with every change to a payslip, so that only the figures on screen can be closed. */
@@ -32,7 +35,7 @@ export interface PayrollRun {
 }
 
 export const EMPTY_TALLY: Tally = {
-  figures: recordOf(FIGURES, () => 0),
+  figures: objectOf(FIGURES, () => 0),
   headcount: 0,
   withGaps: 0,
   joined: 0,
@@ -42,6 +45,7 @@ export const EMPTY_TALLY: Tally = {
 export function newRun(month: Month, law: LegalValues): PayrollRun {
   return {
     id: month,
+    month,
     status: 'calculating',
     revision: 0,
     law,
@@ -61,7 +65,7 @@ export function tallied(tally: Tally, payslips: Payslip[], sign: 1 | -1 = 1): Ta
   const count = (holds: (payslip: Payslip) => boolean): number =>
     sign * payslips.filter(holds).length;
   return {
-    figures: recordOf(
+    figures: objectOf(
       FIGURES,
       figure => tally.figures[figure] + sign * sumOf(payslips, ({ figures }) => figures[figure]),
     ),
@@ -81,4 +85,18 @@ export function totalsOf({ tally: { figures }, law }: PayrollRun): Figures {
 /** How many of last month's people are not in this run. */
 export function leaversOf({ tally, previous }: PayrollRun): number {
   return previous ? previous.headcount - (tally.headcount - tally.joined) : 0;
+}
+
+export type Obstacle = 'attendanceOpen' | 'lawUnconfirmed' | 'unfinished';
+
+/** The first thing that keeps a month from having an up-to-date run. */
+export function obstacleTo(month: Month, run: PayrollRun | null, attendance: AttendanceMonth | null): Obstacle | null {
+  if (!attendance?.closed) {
+    return 'attendanceOpen';
+  }
+  if (!run?.lawConfirmedBy && !isLawConfirmed(month)) {
+    return 'lawUnconfirmed';
+  }
+  const isCurrent = run?.attendanceAt === attendance.changedAt && run.status !== 'calculating';
+  return isCurrent ? null : 'unfinished';
 }

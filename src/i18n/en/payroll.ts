@@ -46,6 +46,7 @@ export const payroll: Translation<typeof romanian> = {
   },
   list: {
     start: 'Calculate the payroll',
+    fullCost: 'full cost',
     emptyTitle: 'No payroll yet',
     empty: 'Close a month’s attendance, and the pay is calculated from it.',
   },
@@ -62,7 +63,6 @@ export const payroll: Translation<typeof romanian> = {
     changed: 'With a different net pay',
     unchanged: 'Nothing has changed since last month.',
     payslips: 'Payslips',
-    everyone: 'Everyone ({{number}})',
     withGaps: 'To complete ({{number}})',
     new: 'New',
     close: 'Close the payroll',
@@ -90,10 +90,9 @@ export const payroll: Translation<typeof romanian> = {
     title: 'Papers',
     sheet: 'Payroll sheet (PDF)',
     payslips: 'Payslips (PDF)',
-    archived: 'Kept in the archive',
+    hint: 'The PDFs are kept in the archive. The list for the bank has each person’s pay and IBAN.',
     payslip: 'Payslip PDF',
     spreadsheet: 'List for the bank (Excel)',
-    spreadsheetHint: 'Each person’s pay and IBAN',
     inParts: 'The paper has several parts. All of them are in the archive.',
   },
   payments: {
@@ -115,6 +114,7 @@ export const payroll: Translation<typeof romanian> = {
     overpaid: 'Overpaid',
     ticketsNote: 'The tickets’ value is already in the payroll’s cost. From the issuer’s invoice, book only the fee as a purchase.',
     fromFund: 'The health fund owes you {{amount}} for medical leave.',
+    taxesDueBy: 'Taxes are due by {{date}}',
     reminder: 'Wages or their taxes to pay',
   },
   law: {
@@ -134,7 +134,7 @@ export const payroll: Translation<typeof romanian> = {
     camRate: 'CAM',
   },
   report: {
-    fullCost: 'Employer’s full cost',
+    none: 'Shown once the payroll is closed.',
     note: 'From closed payrolls ({{closed}} of {{months}}), with meal tickets and the employer’s contributions.',
   },
   entry,

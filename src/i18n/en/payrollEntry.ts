@@ -3,17 +3,16 @@ import type { Translation } from '../Translation';
 
 export const entry: Translation<typeof romanian.entry> = {
   additions: 'Extras and bonuses',
-  permanentExtras: 'Permanent extras',
   permanentExtrasHint: 'Gross, for a whole month. They carry on into later months.',
   bonus: 'Bonuses (gross)',
   overtimeHours: 'Overtime hours',
   overtimePercent: 'Hourly premium',
+  vacationLeft: 'Vacation left, by the attendance',
   unusedVacationDays: 'Vacation days not taken',
   unusedVacationHint: 'They are paid when the contract ends. Type 0 if there are none.',
   withholdings: 'Advance and withholdings',
   certificates: 'Medical leave',
   certificatesHint: 'Enter a certificate and its continuations as one period.',
-  addCertificate: 'Add a certificate',
   removeCertificate: 'Remove the certificate',
   ordinaryIllness: 'Ordinary illness (code 01)',
   ordinaryIllnessHint: 'With no hospital stay, and outside the national health programmes.',

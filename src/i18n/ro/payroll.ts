@@ -12,6 +12,7 @@ export const payroll = {
   days: DAY_NAMES,
   list: {
     start: 'Calculează salariile',
+    fullCost: 'cost total',
     emptyTitle: 'Niciun stat de plată',
     empty: 'Închide pontajul unei luni, iar salariile se calculează din el.',
   },
@@ -28,7 +29,6 @@ export const payroll = {
     changed: 'Angajați cu alt net',
     unchanged: 'Nicio schimbare față de luna trecută.',
     payslips: 'Fluturași',
-    everyone: 'Toți ({{number}})',
     withGaps: 'De completat ({{number}})',
     new: 'Nou',
     close: 'Închide statul',
@@ -56,10 +56,9 @@ export const payroll = {
     title: 'Documente',
     sheet: 'Stat de plată (PDF)',
     payslips: 'Fluturași (PDF)',
-    archived: 'Se păstrează în arhivă',
+    hint: 'PDF-urile se păstrează în arhivă. Lista pentru bancă are restul de plată și IBAN-ul fiecăruia.',
     payslip: 'Fluturaș PDF',
     spreadsheet: 'Lista pentru bancă (Excel)',
-    spreadsheetHint: 'Restul de plată și IBAN-ul fiecăruia',
     inParts: 'Documentul are mai multe părți. Le găsești pe toate în arhivă.',
   },
   payments: {
@@ -74,6 +73,7 @@ export const payroll = {
     overpaid: 'Plătit în plus',
     ticketsNote: 'Valoarea tichetelor este deja în costul salariilor. Din factura emitentului, înregistrează ca achiziție doar comisionul.',
     fromFund: 'Ai de recuperat {{amount}} de la casa de sănătate pentru concediile medicale.',
+    taxesDueBy: 'Termenul taxelor: {{date}}',
     reminder: 'Salarii sau taxe de plătit',
   },
   law: {
@@ -93,7 +93,7 @@ export const payroll = {
     camRate: 'CAM',
   },
   report: {
-    fullCost: 'Cost total angajator',
+    none: 'Apare după închiderea statului de plată.',
     note: 'Din statele de plată închise ({{closed}} din {{months}}), cu tichete și contribuțiile firmei.',
   },
   entry,

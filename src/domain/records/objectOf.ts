@@ -1,5 +1,5 @@
 /** An object with a value for each of the keys. */
-export function recordOf<Key extends string, Value>(
+export function objectOf<Key extends string, Value>(
   keys: readonly Key[],
   valueOf: (key: Key) => Value,
 ): Record<Key, Value> {

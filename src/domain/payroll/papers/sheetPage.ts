@@ -1,0 +1,101 @@
+import { formatDay, formatMonth } from '../../dates/format';
+import { workingDaysOf } from '../../dates/workingDays';
+import { type Bani, formatAmount, formatLei } from '../../money/bani';
+import { type Html, html } from '../../papers/html';
+import { pageOf } from '../../papers/page';
+import { dotted } from '../../text/dotted';
+import { duesOf } from '../dues';
+import type { Figures, Payslip } from '../payslip';
+import { type PayrollRun, totalsOf } from '../run';
+import { FIGURE_NAMES, PAYEE_NAMES } from './wording';
+
+const TITLE = 'Stat de plată';
+
+const STYLE = `
+  h1 { font-size: 15pt; }
+  .people { margin-top: 8pt; }
+  .people th, .people td { padding: 3pt; font-size: 7.5pt; line-height: 1.25; }
+  .people th { white-space: normal; vertical-align: bottom; }
+  .total { font-weight: bold; }
+  .closing { display: flex; gap: 24pt; align-items: flex-start; margin-top: 12pt; font-size: 8.5pt; }
+  .closing td, .closing th { padding: 2pt 5pt; }
+  .signatures { display: flex; justify-content: space-around; margin-top: 14pt; }
+`;
+
+const COLUMNS: [title: string, amountOf: (figures: Figures) => Bani][] = [
+  ['Salariu realizat', ({ salary }) => salary],
+  ['Concediu odihnă', each => each.vacationPay + each.vacationCompensation],
+  ['Concediu medical', each => each.employerSickPay + each.fundSickPay],
+  ['Sporuri, altele', each => each.permanentExtras + each.overtime + each.bonus + each.adjustment],
+  ['Venit brut', ({ gross }) => gross],
+  ['Tichete', ({ mealTickets }) => mealTickets],
+  ['CAS', ({ cas }) => cas],
+  ['CASS', ({ cass }) => cass],
+  ['Deducere', ({ deduction }) => deduction],
+  ['Bază impozit', ({ taxBase }) => taxBase],
+  ['Impozit', ({ tax }) => tax],
+  ['Salariu net', ({ net }) => net],
+  ['Avans, rețineri', each => each.advance + each.withheld],
+  ['Rest de plată', ({ toPay }) => toPay],
+];
+
+const EMPLOYER_FIGURES = ['cam', 'casTopUp', 'cassTopUp', 'fundSickPay', 'cost'] as const;
+
+/** Some of a run's payslips, by name, and how many come before them. */
+export interface RunPart {
+  run: PayrollRun;
+  payslips: Payslip[];
+  offset: number;
+}
+
+function amountCellsOf(figures: Figures): Html[] {
+  // Nearly all are whole lei, and so many columns have no room for their zeros.
+  const amounts = COLUMNS.map(([, amountOf]) => formatAmount(amountOf(figures)).replace(',00', ''));
+  return amounts.map(amount => html`<td class="figure">${amount}</td>`);
+}
+
+function rowOf({ name, jobTitle, nationalId, days, figures }: Payslip, position: number): Html {
+  return html`<tr>
+    <td>${position}</td>
+    <td><b>${name}</b><p class="muted">${dotted(nationalId, jobTitle)}</p></td>
+    <td class="figure">${days.worked} / ${days.vacation} / ${days.sick}</td>
+    ${amountCellsOf(figures)}
+    <td></td>
+  </tr>`;
+}
+
+function closingOf(run: PayrollRun): Html {
+  const totals = totalsOf(run);
+  const dues = duesOf(run).map(
+    ({ payee, dueDate, amount }) =>
+      html`<tr><td>${PAYEE_NAMES[payee]}</td><td>${dueDate ? formatDay(dueDate) : 'conform contractului'}</td><td class="figure">${formatLei(amount)}</td></tr>`,
+  );
+  const costs = EMPLOYER_FIGURES.filter(figure => totals[figure] !== 0).map(
+    figure => html`<tr><td>${FIGURE_NAMES[figure]}</td><td class="figure">${formatLei(totals[figure])}</td></tr>`,
+  );
+  return html`<div class="whole">
+    <div class="closing">
+      <table><tr><th>De plătit</th><th>Termen</th><th class="figure">Suma</th></tr>${dues}</table>
+      <table><tr><th>Angajator</th><th class="figure">Suma</th></tr>${costs}</table>
+    </div>
+    <div class="signatures"><p>Întocmit,</p><p>Administrator,</p></div>
+  </div>`;
+}
+
+/** The totals and what is due close the last part. */
+export function sheetPage(issuer: string, { run, payslips, offset }: RunPart): string {
+  const isLast = offset + payslips.length >= run.tally.headcount;
+  const total = html`<tr class="total"><td colspan="3">Total general</td>${amountCellsOf(totalsOf(run))}<td></td></tr>`;
+  const body = html`<h1>${TITLE}, ${formatMonth(run.month, 'ro')}</h1>
+    <p class="muted">${dotted(issuer, `zile lucrătoare: ${workingDaysOf(run.month).length}`, 'sume în lei')}</p>
+    <table class="people">
+      <thead><tr>
+        <th>Nr.</th><th>Nume și prenume</th><th class="figure">Zile lucrate / CO / CM</th>
+        ${COLUMNS.map(([title]) => html`<th class="figure">${title}</th>`)}
+        <th>Semnătura</th>
+      </tr></thead>
+      ${payslips.map((payslip, index) => rowOf(payslip, offset + index + 1))} ${isLast && total}
+    </table>
+    ${isLast ? closingOf(run) : html`<p>Lista continuă în partea următoare.</p>`}`;
+  return pageOf({ title: TITLE, body, style: STYLE });
+}

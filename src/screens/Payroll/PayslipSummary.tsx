@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Amount, Card, Column, DetailRow, Divider, Notice, Text } from '../../components';
+import { formatDay } from '../../domain/dates/format';
+import { formatLei } from '../../domain/money/bani';
+import { DAY_KINDS, type Payslip } from '../../domain/payroll/payslip';
+
+export function PayslipSummary({ payslip }: { payslip: Payslip }): ReactElement {
+  const { t } = useTranslation();
+  const { figures, baseSalary, days, sickPay } = payslip;
+  return (
+    <Card gap="sm">
+      <Column gap="none">
+        <Text variant="label" muted>{t('payroll.figures.toPay')}</Text>
+        <Amount value={figures.toPay} size="large" />
+      </Column>
+      <Divider />
+      <DetailRow label={t('payroll.payslip.baseSalary')} value={formatLei(baseSalary)} />
+      {DAY_KINDS.filter(kind => days[kind] > 0).map(kind => (
+        <DetailRow key={kind} label={t(`payroll.days.${kind}`)} value={days[kind]} />
+      ))}
+      {sickPay.map(({ from, to, dailyBase, ...counts }) => (
+        <Notice
+          key={from}
+          title={t('payroll.payslip.sickPay', { from: formatDay(from), to: formatDay(to) })}
+          message={t('payroll.payslip.sickPayDetail', { ...counts, base: formatLei(dailyBase) })}
+        />
+      ))}
+    </Card>
+  );
+}
