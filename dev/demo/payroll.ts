@@ -17,7 +17,11 @@ async function fillGaps(accountant: Actor, month: Month): Promise<void> {
       certificates: proposedCertificates(entry.certificates, uncertified),
       unusedVacationDays: gaps.includes('unusedVacation') ? 0 : null,
     };
-    await accountant.call('payroll', 'saveEntry', { month, employeeId, entry: { ...entry, ...answers } });
+    await accountant.call('payroll', 'saveEntry', {
+      month,
+      employeeId,
+      entry: { ...entry, ...answers },
+    });
   }
 }
 
@@ -35,10 +39,15 @@ async function closeRun(accountant: Actor, month: Month): Promise<PayrollRun> {
 
 async function pay(owner: Actor, run: PayrollRun): Promise<void> {
   const wageMonth = run.month;
-  const dates = { wagesPaid: addWorkingDays(lastDayOf(wageMonth), 6), wageTaxesPaid: taxDayOf(wageMonth) };
+  const dates = {
+    wagesPaid: addWorkingDays(lastDayOf(wageMonth), 6),
+    wageTaxesPaid: taxDayOf(wageMonth),
+  };
   for (const kind of PAYMENT_KINDS) {
     const event = { kind, wageMonth, date: dates[kind], amount: totalDue(run, kind) };
-    await owner.on(event.date).call('books', 'recordEvent', { event: { ...event, account: 'bank' } });
+    await owner
+      .on(event.date)
+      .call('books', 'recordEvent', { event: { ...event, account: 'bank' } });
   }
 }
 

@@ -94,6 +94,7 @@ export const STAFF: Record<Trade, DemoEmployee[]> = {
       leaves: [
         ['vacation', [8, 11], 10],
         ['vacation', [2, 9], 8],
+        ['medical_leave', [1, 8], 7],
       ],
     },
     {

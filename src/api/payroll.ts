@@ -20,12 +20,20 @@ export function runsSource(companyId: string): ListSource<PayrollRun> {
   };
 }
 
-export function payslipSource(companyId: string, month: Month, employeeId: string): RecordSource<Payslip> {
+export function payslipSource(
+  companyId: string,
+  month: Month,
+  employeeId: string,
+): RecordSource<Payslip> {
   return { path: companyPath(companyId, 'payslips', payslipIdOf(month, employeeId)), saved: false };
 }
 
 /** By name. */
-export function payslipsSource(companyId: string, month: Month, onlyWithGaps: boolean): ListSource<Payslip> {
+export function payslipsSource(
+  companyId: string,
+  month: Month,
+  onlyWithGaps: boolean,
+): ListSource<Payslip> {
   const withGaps: Condition[] = onlyWithGaps ? [['hasGaps', '==', true]] : [];
   return {
     path: companyPath(companyId, 'payslips'),

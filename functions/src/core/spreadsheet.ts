@@ -2,8 +2,7 @@ import writeXlsxFile, { type Cell } from 'write-excel-file/node';
 import { type Bani, baniToLei } from '../../../src/domain/money/bani';
 
 export type Column<Row> = { title: string; /** In characters. */ width: number } & (
-  | { text(row: Row): string }
-  | { amount(row: Row): Bani }
+  { text(row: Row): string } | { amount(row: Row): Bani }
 );
 
 function cellOf<Row>(column: Column<Row>, row: Row): Cell {

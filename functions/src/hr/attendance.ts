@@ -12,6 +12,7 @@ import { isEmployedDuring } from '../../../src/domain/hr/employee';
 import type { Handler } from '../core/context';
 import { type Change, once, type Outcome } from '../core/once';
 import { announce } from '../feed/announce';
+import { refuseUnderClosedRun } from '../payroll/records';
 import { attendanceMonthsOf } from './collections';
 import { refuseClosed, rewriteMonth, rewriteSheets } from './sheets';
 import { hasStaffIn, isMonthClosed } from './staff';
@@ -88,5 +89,6 @@ export const reopenMonth: Handler<'hr', 'reopenMonth'> = (input, context) =>
     if (!(await isMonthClosed(input.companyId, input.month, change.tx))) {
       throw new AppError('hr.monthNotClosed');
     }
+    await refuseUnderClosedRun(change.tx, input.companyId, input.month);
     return setClosed(change, input.month, false);
   });

@@ -1,9 +1,11 @@
 import { spanOfMonths } from '../../../src/domain/hr/employee';
-import { addToReport, emptyReport } from '../../../src/domain/hr/report';
+import { addToReport, emptyReport, periodMonthsOf } from '../../../src/domain/hr/report';
+import { totalsOf } from '../../../src/domain/payroll/run';
 import { periodAround } from '../../../src/domain/reports/periods';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
+import { closedRunsAmong } from '../payroll/records';
 import { employedDuring } from './collections';
 import { withFiles } from './staff';
 
@@ -16,5 +18,9 @@ export const report: Handler<'hr', 'report'> = async (
   for await (const page of pagesOf(employedDuring(companyId, charted))) {
     figures = addToReport(figures, await withFiles(companyId, recordsOf(page)));
   }
-  return figures;
+  // A payroll is not split by status, so a filtered report shows none.
+  const months = status ? [] : periodMonthsOf(figures).map(each => each.month);
+  const runs = await closedRunsAmong(companyId, months);
+  const fullCosts = Object.fromEntries(runs.map(run => [run.month, totalsOf(run).cost]));
+  return { ...figures, fullCosts };
 };

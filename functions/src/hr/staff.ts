@@ -23,7 +23,9 @@ function read<T>(document: DocumentReference<T>, tx?: Transaction): Promise<Docu
 }
 
 /** `getAll` refuses an empty list, and forgets the records' type. */
-async function readAll<T>(documents: DocumentReference<T>[]): Promise<DocumentSnapshot<T>[]> {
+export async function readAll<T>(
+  documents: DocumentReference<T>[],
+): Promise<DocumentSnapshot<T>[]> {
   const snapshots =
     documents.length > 0 ? await db.getAll(...(documents as DocumentReference[])) : [];
   return snapshots as DocumentSnapshot<T>[];

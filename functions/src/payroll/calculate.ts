@@ -3,7 +3,13 @@ import type { Transaction } from 'firebase-admin/firestore';
 import { addMonths, type Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { legalValuesOf } from '../../../src/domain/payroll/law';
-import { EMPTY_TALLY, newRun, type PayrollRun, tallied, totalsOf } from '../../../src/domain/payroll/run';
+import {
+  EMPTY_TALLY,
+  newRun,
+  type PayrollRun,
+  tallied,
+  totalsOf,
+} from '../../../src/domain/payroll/run';
 import type { Handler } from '../core/context';
 import { db } from '../core/firestore';
 import { once } from '../core/once';
@@ -30,7 +36,11 @@ function startRun(companyId: string, month: Month): Promise<PayrollRun> {
 }
 
 /** Writes only if nobody has changed or closed the run since this calculation last saw it. */
-function whileUnchanged(companyId: string, run: PayrollRun, write: (tx: Transaction) => void): Promise<void> {
+function whileUnchanged(
+  companyId: string,
+  run: PayrollRun,
+  write: (tx: Transaction) => void,
+): Promise<void> {
   return db.runTransaction(async tx => {
     const current = await readChangeableRun(tx, companyId, run.month);
     if (current.run?.revision !== run.revision || current.attendanceAt !== run.attendanceAt) {
@@ -55,7 +65,11 @@ async function revise(
 }
 
 /** Drops those whom a reopened attendance took out of the month. */
-async function removeOthers(companyId: string, started: PayrollRun, keptIds: Set<string>): Promise<PayrollRun> {
+async function removeOthers(
+  companyId: string,
+  started: PayrollRun,
+  keptIds: Set<string>,
+): Promise<PayrollRun> {
   let run = started;
   const stored = payslipsIn(companyId, run.month);
   if ((await stored.count().get()).data().count > keptIds.size) {

@@ -10,7 +10,9 @@ import { aboutRun, closedRunsAmong, readOpenRun, runsOf } from './records';
 async function setClosed(change: Change, run: PayrollRun, closed: boolean): Promise<Outcome<void>> {
   const wages = await readWageMonth(change, run.month);
   bookPayrollCost(change, wages, closed ? totalsOf(run).cost : null);
-  change.tx.update(runsOf(change.company.id).doc(run.month), { status: closed ? 'closed' : 'open' });
+  change.tx.update(runsOf(change.company.id).doc(run.month), {
+    status: closed ? 'closed' : 'open',
+  });
   announce(change, {
     name: closed ? 'payrollClosed' : 'payrollReopened',
     subject: { type: 'payroll', id: run.month },

@@ -17,7 +17,10 @@ export async function withHistory(companyId: string, people: PayFacts[]): Promis
   const wanted = people.flatMap(facts =>
     historyMonthsOf(facts).map(month => ({ month, employeeId: facts.employee.id })),
   );
-  const closed = await closedRunsAmong(companyId, wanted.map(({ month }) => month));
+  const closed = await closedRunsAmong(
+    companyId,
+    wanted.map(({ month }) => month),
+  );
   const documents = await readAll(
     wanted
       .filter(({ month }) => closed.some(run => run.month === month))
@@ -37,7 +40,9 @@ export async function draftPayslips(
   staff: EmployeeMonth[],
 ): Promise<Draft[]> {
   async function readPayslips(ofMonth: string): Promise<(Payslip | undefined)[]> {
-    const documents = staff.map(({ employee }) => payslipDocumentOf(companyId, ofMonth, employee.id));
+    const documents = staff.map(({ employee }) =>
+      payslipDocumentOf(companyId, ofMonth, employee.id),
+    );
     return (await readAll(documents)).map(document => document.data());
   }
 

@@ -15,6 +15,8 @@ export async function incomeOf(
     months.push(month);
   }
   const runs = await closedRunsAmong(companyId, months);
-  const payslips = await readAll(runs.map(run => payslipDocumentOf(companyId, run.month, employeeId)));
+  const payslips = await readAll(
+    runs.map(run => payslipDocumentOf(companyId, run.month, employeeId)),
+  );
   return payslips.flatMap(payslip => payslip.data() ?? []).map(monthIncomeOf);
 }

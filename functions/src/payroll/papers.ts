@@ -29,7 +29,10 @@ export const payslips: Handler<'payroll', 'payslips'> = async ({ companyId, mont
   return recordsOf(await following.limit(PAYSLIPS_PER_PAPER).get());
 };
 
-export const netPaySpreadsheet: Handler<'payroll', 'netPaySpreadsheet'> = async ({ companyId, month }) => {
+export const netPaySpreadsheet: Handler<'payroll', 'netPaySpreadsheet'> = async ({
+  companyId,
+  month,
+}) => {
   await refuseUnlessClosed(companyId, month);
   const payable: Payslip[] = [];
   for await (const page of pagesOf(payslipsIn(companyId, month))) {

@@ -1,4 +1,9 @@
-import type { CollectionReference, DocumentReference, Query, Transaction } from 'firebase-admin/firestore';
+import type {
+  CollectionReference,
+  DocumentReference,
+  Query,
+  Transaction,
+} from 'firebase-admin/firestore';
 import type { Instant } from '../../../src/domain/dates/days';
 import type { Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
@@ -48,7 +53,11 @@ interface Changeable {
 }
 
 /** A month's run, if it has one. Refuses unless its attendance is closed and the run is not. */
-export async function readChangeableRun(tx: Transaction, companyId: string, month: Month): Promise<Changeable> {
+export async function readChangeableRun(
+  tx: Transaction,
+  companyId: string,
+  month: Month,
+): Promise<Changeable> {
   const [runDocument, attendanceDocument] = await Promise.all([
     tx.get(runsOf(companyId).doc(month)),
     tx.get(attendanceMonthsOf(companyId).doc(month)),
@@ -65,7 +74,11 @@ export async function readChangeableRun(tx: Transaction, companyId: string, mont
 }
 
 /** The same, for a change that needs the run fully calculated from the attendance as it stands. */
-export async function readOpenRun(tx: Transaction, companyId: string, month: Month): Promise<PayrollRun> {
+export async function readOpenRun(
+  tx: Transaction,
+  companyId: string,
+  month: Month,
+): Promise<PayrollRun> {
   const { run, obstacle } = await readChangeableRun(tx, companyId, month);
   if (!run || obstacle) {
     throw new AppError('payroll.unfinished');
@@ -73,7 +86,11 @@ export async function readOpenRun(tx: Transaction, companyId: string, month: Mon
   return run;
 }
 
-export async function refuseUnderClosedRun(tx: Transaction, companyId: string, month: Month): Promise<void> {
+export async function refuseUnderClosedRun(
+  tx: Transaction,
+  companyId: string,
+  month: Month,
+): Promise<void> {
   if ((await tx.get(runsOf(companyId).doc(month))).data()?.status === 'closed') {
     throw new AppError('payroll.holdsAttendance');
   }

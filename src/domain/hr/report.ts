@@ -34,6 +34,8 @@ export interface HrReport {
   asOf: Day;
   /** The period's employees, by their status on `asOf`. */
   breakdown: Record<EmployeeStatus, number>;
+  /** The employer's full cost, in the period's months that have a closed payroll. */
+  fullCosts: Record<Month, Bani>;
 }
 
 /** Medical and childcare leave bring an allowance, which is not salary. */
@@ -85,6 +87,7 @@ export function emptyReport(period: Period, status: EmployedStatus | null, today
     months: months.map(month => ({ month, salaryCost: 0, headcount: 0, days: 0 })),
     asOf,
     breakdown: { active: 0, vacation: 0, medical_leave: 0, childcare_leave: 0, terminated: 0 },
+    fullCosts: {},
   };
 }
 
@@ -113,4 +116,10 @@ export function periodFiguresOf(report: HrReport): MonthFigures {
     salaryCost: sumOf(own, ({ salaryCost }) => salaryCost),
     days: sumOf(own, ({ days }) => days),
   };
+}
+
+/** Null while none of the period's payrolls is closed. */
+export function fullCostOf({ fullCosts }: HrReport): Bani | null {
+  const costs = Object.values(fullCosts);
+  return costs.length > 0 ? sumOf(costs, cost => cost) : null;
 }

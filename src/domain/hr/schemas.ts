@@ -11,7 +11,7 @@ import { type ContractDates, LEAVE_STATUSES, type Span } from './employee';
 
 const LONGEST_LEAVE_YEARS = 3;
 
-function wholeNumber(min: number, max: number): z.ZodNumber {
+export function wholeNumber(min: number, max: number): z.ZodNumber {
   return z
     .number()
     .refine(
@@ -20,7 +20,7 @@ function wholeNumber(min: number, max: number): z.ZodNumber {
     );
 }
 
-const endsAfterStart = z.refine<Span>(({ from, to }) => from <= to, {
+export const endsAfterStart = z.refine<Span>(({ from, to }) => from <= to, {
   path: ['to'],
   error: message('hr.endsBeforeStart'),
 });

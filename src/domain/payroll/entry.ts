@@ -44,10 +44,13 @@ export const MANUAL_FIGURES = [
 
 export const manualFiguresSchema = z
   .record(z.enum(MANUAL_FIGURES), amount)
-  .refine(({ gross, fundSickPay, cas, cass, tax }) => Math.max(fundSickPay, cas + cass + tax) <= gross, {
-    path: ['gross'],
-    error: message('payroll.overGross'),
-  });
+  .refine(
+    ({ gross, fundSickPay, cas, cass, tax }) => Math.max(fundSickPay, cas + cass + tax) <= gross,
+    {
+      path: ['gross'],
+      error: message('payroll.overGross'),
+    },
+  );
 
 /** What the accountant adds to one employee's month. A null is a question not yet answered. */
 export const entrySchema = z.object({

@@ -2,7 +2,16 @@ import type { Month } from '../dates/months';
 import { objectOf } from '../records/objectOf';
 import { type Figures, paidDaysOf, type Payslip } from './payslip';
 
-const CERTIFIED = ['gross', 'mealTickets', 'cas', 'cass', 'deduction', 'taxBase', 'tax', 'net'] as const;
+const CERTIFIED = [
+  'gross',
+  'mealTickets',
+  'cas',
+  'cass',
+  'deduction',
+  'taxBase',
+  'tax',
+  'net',
+] as const;
 
 /** One row of an income certificate. */
 export interface MonthIncome extends Pick<Figures, (typeof CERTIFIED)[number]> {

@@ -81,5 +81,8 @@ export function proposedValuesOf(month: Month, lastMonths?: LegalValues): LegalV
     return tabled;
   }
   const tabledBefore = legalValuesOf(addMonths(month, -1));
-  return objectOf(LEGAL_VALUES, name => (lastMonths[name] === tabledBefore[name] ? tabled : lastMonths)[name]);
+  return objectOf(
+    LEGAL_VALUES,
+    name => (lastMonths[name] === tabledBefore[name] ? tabled : lastMonths)[name],
+  );
 }

@@ -90,7 +90,11 @@ export function leaversOf({ tally, previous }: PayrollRun): number {
 export type Obstacle = 'attendanceOpen' | 'lawUnconfirmed' | 'unfinished';
 
 /** The first thing that keeps a month from having an up-to-date run. */
-export function obstacleTo(month: Month, run: PayrollRun | null, attendance: AttendanceMonth | null): Obstacle | null {
+export function obstacleTo(
+  month: Month,
+  run: PayrollRun | null,
+  attendance: AttendanceMonth | null,
+): Obstacle | null {
   if (!attendance?.closed) {
     return 'attendanceOpen';
   }

@@ -9,6 +9,7 @@ export const hr: Translation<typeof romanian> = {
     employees: 'Staff',
     attendance: 'Attendance',
     certificates: 'Certificates',
+    payroll: 'Payroll',
     reports: 'Reports',
   },
   status: {

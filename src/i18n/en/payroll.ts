@@ -5,7 +5,13 @@ import { entry, gaps, remarks } from './payrollEntry';
 
 export const payroll: Translation<typeof romanian> = {
   title: 'Payroll',
-  status: { calculating: 'Unfinished', open: 'Open', closed: 'Closed', toPay: 'To pay', paid: 'Paid' },
+  status: {
+    calculating: 'Unfinished',
+    open: 'Open',
+    closed: 'Closed',
+    toPay: 'To pay',
+    paid: 'Paid',
+  },
   employees_one: '{{count}} employee',
   employees_other: '{{count}} employees',
   figures: {
@@ -81,7 +87,8 @@ export const payroll: Translation<typeof romanian> = {
     settlement: 'To pay',
     employer: 'The company’s cost',
     sickPay: 'Medical leave {{from}} – {{to}}',
-    sickPayDetail: '{{percent}}% of {{base}} a day. Days paid by the employer: {{employerDays}}; by the health fund: {{fundDays}}.',
+    sickPayDetail:
+      '{{percent}}% of {{base}} a day. Days paid by the employer: {{employerDays}}; by the health fund: {{fundDays}}.',
     manual: 'The accountant entered these figures.',
     edit: 'Extras, withholdings, leave',
     resolve: 'Fill in what is missing',
@@ -112,7 +119,8 @@ export const payroll: Translation<typeof romanian> = {
     paid: 'Paid on {{date}}',
     left: 'Still to pay',
     overpaid: 'Overpaid',
-    ticketsNote: 'The tickets’ value is already in the payroll’s cost. From the issuer’s invoice, book only the fee as a purchase.',
+    ticketsNote:
+      'The tickets’ value is already in the payroll’s cost. From the issuer’s invoice, book only the fee as a purchase.',
     fromFund: 'The health fund owes you {{amount}} for medical leave.',
     taxesDueBy: 'Taxes are due by {{date}}',
     reminder: 'Wages or their taxes to pay',
@@ -158,7 +166,8 @@ export const payrollErrors: Record<PayrollError, string> = {
   lawUnconfirmed: 'The accountant has to confirm this month’s legal values first.',
   notClosed: 'This month’s payroll is not closed.',
   overGross: 'The gross cannot be less than the taxes withheld, or than the health fund’s part.',
-  stale: 'Something changed meanwhile, and the payroll was recalculated. Check it and close it again.',
+  stale:
+    'Something changed meanwhile, and the payroll was recalculated. Check it and close it again.',
   unfinished: 'The payroll is not up to date. Recalculate it.',
   unresolved: 'Some payslips need figures from the accountant before the payroll can close.',
 };

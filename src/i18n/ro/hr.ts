@@ -6,6 +6,7 @@ export const hr = {
   views: {
     employees: 'Angajați',
     attendance: 'Pontaj',
+    payroll: 'Salarii',
     certificates: 'Adeverințe',
     reports: 'Rapoarte',
   },

@@ -4,7 +4,13 @@ import { entry, gaps, remarks } from './payrollEntry';
 
 export const payroll = {
   title: 'Stat de plată',
-  status: { calculating: 'Neterminat', open: 'În lucru', closed: 'Închis', toPay: 'De plătit', paid: 'Plătit' },
+  status: {
+    calculating: 'Neterminat',
+    open: 'În lucru',
+    closed: 'Închis',
+    toPay: 'De plătit',
+    paid: 'Plătit',
+  },
   employees_one: '{{count}} angajat',
   employees_few: '{{count}} angajați',
   employees_other: '{{count}} de angajați',
@@ -33,7 +39,8 @@ export const payroll = {
     new: 'Nou',
     close: 'Închide statul',
     closeQuestion: 'Închizi statul de plată pe {{month}}?',
-    closeWarning: 'Fluturașii nu se mai modifică, iar costul de {{cost}} intră în cheltuielile lunii.',
+    closeWarning:
+      'Fluturașii nu se mai modifică, iar costul de {{cost}} intră în cheltuielile lunii.',
     wasClosed: 'Statul de plată a fost închis.',
     reopen: 'Redeschide statul',
     reopenQuestion: 'Redeschizi statul de plată pe {{month}}?',
@@ -47,7 +54,8 @@ export const payroll = {
     settlement: 'De plată',
     employer: 'Costul firmei',
     sickPay: 'Concediu medical {{from}} – {{to}}',
-    sickPayDetail: '{{percent}}% din {{base}} pe zi. Zile plătite de firmă: {{employerDays}}; din FNUASS: {{fundDays}}.',
+    sickPayDetail:
+      '{{percent}}% din {{base}} pe zi. Zile plătite de firmă: {{employerDays}}; din FNUASS: {{fundDays}}.',
     manual: 'Sumele au fost introduse de contabil.',
     edit: 'Sporuri, rețineri, concedii',
     resolve: 'Completează datele',
@@ -64,14 +72,18 @@ export const payroll = {
   payments: {
     title: 'Plăți și documente',
     kinds: { wagesPaid: 'Salarii', wageTaxesPaid: 'Taxe' },
-    record: { wagesPaid: 'Înregistrează plata salariilor', wageTaxesPaid: 'Înregistrează plata taxelor' },
+    record: {
+      wagesPaid: 'Înregistrează plata salariilor',
+      wageTaxesPaid: 'Înregistrează plata taxelor',
+    },
     payees: PAYEE_NAMES,
     dueBy: 'Până pe {{date}}',
     dueByContract: 'La data din contract',
     paid: 'Plătit pe {{date}}',
     left: 'Rămas de plătit',
     overpaid: 'Plătit în plus',
-    ticketsNote: 'Valoarea tichetelor este deja în costul salariilor. Din factura emitentului, înregistrează ca achiziție doar comisionul.',
+    ticketsNote:
+      'Valoarea tichetelor este deja în costul salariilor. Din factura emitentului, înregistrează ca achiziție doar comisionul.',
     fromFund: 'Ai de recuperat {{amount}} de la casa de sănătate pentru concediile medicale.',
     taxesDueBy: 'Termenul taxelor: {{date}}',
     reminder: 'Salarii sau taxe de plătit',
@@ -117,7 +129,8 @@ export const payrollErrors: Record<PayrollError, string> = {
   lawUnconfirmed: 'Valorile legale ale acestei luni trebuie mai întâi confirmate de contabil.',
   notClosed: 'Statul de plată al acestei luni nu este închis.',
   overGross: 'Brutul nu poate fi mai mic decât taxele reținute sau decât partea din FNUASS.',
-  stale: 'Datele s-au schimbat între timp, iar statul a fost recalculat. Verifică-l și închide-l din nou.',
+  stale:
+    'Datele s-au schimbat între timp, iar statul a fost recalculat. Verifică-l și închide-l din nou.',
   unfinished: 'Statul de plată nu este la zi. Recalculează-l.',
   unresolved: 'Unii fluturași au date de completat. Rezolvă-i înainte să închizi statul.',
 };

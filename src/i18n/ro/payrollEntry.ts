@@ -14,7 +14,8 @@ export const entry = {
   ordinaryIllness: 'Boală obișnuită (cod 01)',
   ordinaryIllnessHint: 'Fără spitalizare și în afara programelor naționale de sănătate.',
   priorIncome: 'Venitul brut din lunile anterioare',
-  priorIncomeHint: 'Lunile fără stat de plată închis în Răboj, inclusiv cele de la alți angajatori.',
+  priorIncomeHint:
+    'Lunile fără stat de plată închis în Răboj, inclusiv cele de la alți angajatori.',
   priorDays: 'Zile {{month}}',
   manualTitle: 'Caz neacoperit de calcul',
   manual: 'Introdu sumele manual',

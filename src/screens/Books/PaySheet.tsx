@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { Button, Card, DateField, Row, SegmentsField, Sheet, TextField, useToast } from '../../components';
+import {
+  Button,
+  Card,
+  DateField,
+  Row,
+  SegmentsField,
+  Sheet,
+  TextField,
+  useToast,
+} from '../../components';
 import { MONEY_ACCOUNTS } from '../../domain/books/amounts';
 import { paymentSchema } from '../../domain/books/purchase';
 import { amountAsTyped, type Bani } from '../../domain/money/bani';
@@ -21,7 +30,14 @@ interface PaySheetProps {
 }
 
 /** Asks how much of a debt was paid, when, and from which account. */
-export function PaySheet({ title, proposed, amountRule, busy, onPay, onClose }: PaySheetProps): ReactElement {
+export function PaySheet({
+  title,
+  proposed,
+  amountRule,
+  busy,
+  onPay,
+  onClose,
+}: PaySheetProps): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
   const openDays = useOpenDays();
@@ -37,11 +53,28 @@ export function PaySheet({ title, proposed, amountRule, busy, onPay, onClose }: 
   );
 
   return (
-    <Sheet visible title={title} dirty={formState.isDirty} onClose={onClose} footer={<Button label={t('books.record')} busy={busy} onPress={submit} />}>
+    <Sheet
+      visible
+      title={title}
+      dirty={formState.isDirty}
+      onClose={onClose}
+      footer={<Button label={t('books.record')} busy={busy} onPress={submit} />}
+    >
       <Card>
-        <SegmentsField control={control} name="account" label={t('books.event.account')} options={accountOptions(t, MONEY_ACCOUNTS)} />
+        <SegmentsField
+          control={control}
+          name="account"
+          label={t('books.event.account')}
+          options={accountOptions(t, MONEY_ACCOUNTS)}
+        />
         <Row weights={[1, 1]}>
-          <TextField control={control} name="amount" kind="decimal" suffix="lei" label={t('books.amount')} />
+          <TextField
+            control={control}
+            name="amount"
+            kind="decimal"
+            suffix="lei"
+            label={t('books.amount')}
+          />
           <DateField control={control} name="date" label={t('books.date')} {...openDays} />
         </Row>
       </Card>

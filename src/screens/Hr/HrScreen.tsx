@@ -6,11 +6,12 @@ import { monthOf } from '../../domain/dates/months';
 import { workingDaysOf } from '../../domain/dates/workingDays';
 import { useToday } from '../../hooks/useToday';
 import type { TabRoutes } from '../../navigation/types';
+import { RunList } from '../Payroll/RunList';
 import { AttendanceView } from './attendance/AttendanceView';
 import { EmployeeList } from './EmployeeList';
 import { ReportView } from './report/ReportView';
 
-const VIEWS = ['employees', 'attendance', 'reports'] as const;
+const VIEWS = ['employees', 'attendance', 'payroll', 'reports'] as const;
 
 export function HrScreen({
   route,
@@ -41,6 +42,7 @@ export function HrScreen({
       </Toolbar>
       {view === 'employees' && <EmployeeList />}
       {view === 'attendance' && <AttendanceView key={monthOf(day)} day={day} onGoTo={setDay} />}
+      {view === 'payroll' && <RunList />}
       {view === 'reports' && <ReportView />}
     </>
   );

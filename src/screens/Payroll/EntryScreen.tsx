@@ -36,7 +36,9 @@ function EntryForm({ payslip }: { payslip: Payslip }): ReactElement {
   const { control, handleSubmit, formState } = useSchemaForm(formSchema, formValuesOf(payslip));
   const leave = useLeaveGuard(formState.isDirty);
   const { month, employeeId, days, gaps } = payslip;
-  const submit = handleSubmit(entry => saving.run({ month, employeeId, entry }, () => leave(navigation.goBack)));
+  const submit = handleSubmit(entry =>
+    saving.run({ month, employeeId, entry }, () => leave(navigation.goBack)),
+  );
   const wasSick = days.sick > 0 || payslip.entry.certificates.length > 0;
   const isLeaving = gaps.includes('unusedVacation') || payslip.entry.unusedVacationDays !== null;
 

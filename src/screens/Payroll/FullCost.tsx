@@ -11,7 +11,10 @@ export function FullCost({ report }: { report: HrReport }): ReactElement {
   const closed = Object.keys(report.fullCosts).length;
   return (
     <Column gap="none">
-      <DetailRow label={t('payroll.figures.cost')} value={cost === null ? null : <Amount value={cost} />} />
+      <DetailRow
+        label={t('payroll.figures.cost')}
+        value={cost === null ? null : <Amount value={cost} />}
+      />
       <Text variant="caption" muted>
         {cost === null ? t('payroll.report.none') : t('payroll.report.note', { closed, months })}
       </Text>

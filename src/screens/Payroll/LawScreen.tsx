@@ -2,14 +2,29 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { runSource } from '../../api/payroll';
-import { Button, Card, Loaded, Notice, Screen, Section, TextField, useLeaveGuard } from '../../components';
+import {
+  Button,
+  Card,
+  Loaded,
+  Notice,
+  Screen,
+  Section,
+  TextField,
+  useLeaveGuard,
+} from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { formatMonth } from '../../domain/dates/format';
 import { addMonths, type Month } from '../../domain/dates/months';
 import { amountAsTyped } from '../../domain/money/bani';
 import { typedAmount } from '../../domain/money/schemas';
 import { legalValuesSchema } from '../../domain/payroll/calls';
-import { LEGAL_AMOUNTS, LEGAL_RATES, LEGAL_VALUES, type LegalValues, proposedValuesOf } from '../../domain/payroll/law';
+import {
+  LEGAL_AMOUNTS,
+  LEGAL_RATES,
+  LEGAL_VALUES,
+  type LegalValues,
+  proposedValuesOf,
+} from '../../domain/payroll/law';
 import { objectOf } from '../../domain/records/objectOf';
 import { useCall } from '../../hooks/useCall';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -24,7 +39,9 @@ const GROUPS = [
 ] as const;
 
 // A rate is typed like an amount, since both are kept in hundredths.
-const formSchema = z.object(objectOf(LEGAL_VALUES, name => typedAmount(legalValuesSchema.shape[name])));
+const formSchema = z.object(
+  objectOf(LEGAL_VALUES, name => typedAmount(legalValuesSchema.shape[name])),
+);
 
 export function LawScreen({ route }: ScreenProps<'PayrollLaw'>): ReactElement {
   const { month } = route.params;
@@ -45,9 +62,14 @@ function LawForm({ month, proposed }: { month: Month; proposed: LegalValues }): 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const confirming = useCall('payroll', 'confirmLaw');
-  const { control, handleSubmit, formState } = useSchemaForm(formSchema, objectOf(LEGAL_VALUES, name => amountAsTyped(proposed[name])));
+  const { control, handleSubmit, formState } = useSchemaForm(
+    formSchema,
+    objectOf(LEGAL_VALUES, name => amountAsTyped(proposed[name])),
+  );
   const leave = useLeaveGuard(formState.isDirty);
-  const submit = handleSubmit(law => confirming.run({ month, law }, () => leave(navigation.goBack)));
+  const submit = handleSubmit(law =>
+    confirming.run({ month, law }, () => leave(navigation.goBack)),
+  );
 
   return (
     <Screen
@@ -60,7 +82,14 @@ function LawForm({ month, proposed }: { month: Month; proposed: LegalValues }): 
         <Section key={title} title={t(`payroll.law.${title}`)}>
           <Card>
             {names.map(name => (
-              <TextField key={name} control={control} name={name} kind="decimal" suffix={suffix} label={t(`payroll.law.${name}`)} />
+              <TextField
+                key={name}
+                control={control}
+                name={name}
+                kind="decimal"
+                suffix={suffix}
+                label={t(`payroll.law.${name}`)}
+              />
             ))}
           </Card>
         </Section>

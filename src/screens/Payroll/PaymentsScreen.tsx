@@ -43,7 +43,9 @@ function Dues({ run }: { run: PayrollRun }): ReactElement {
           {PAYMENT_KINDS.map(kind => (
             <DuesSection key={kind} run={run} kind={kind} payments={payments} />
           ))}
-          {fundSickPay > 0 && <Notice message={t('payroll.payments.fromFund', { amount: formatLei(fundSickPay) })} />}
+          {fundSickPay > 0 && (
+            <Notice message={t('payroll.payments.fromFund', { amount: formatLei(fundSickPay) })} />
+          )}
           {mealTickets > 0 && <Notice message={t('payroll.payments.ticketsNote')} />}
         </>
       )}

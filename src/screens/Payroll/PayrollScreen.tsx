@@ -15,7 +15,9 @@ export function PayrollScreen({ route }: ScreenProps<'Payroll'>): ReactElement {
   const month = route.params.id;
   const { t } = useTranslation();
   const { live, obstacle, calculation } = useRun(month);
-  const notice = obstacle && <ObstacleNotice month={month} obstacle={obstacle} calculation={calculation} />;
+  const notice = obstacle && (
+    <ObstacleNotice month={month} obstacle={obstacle} calculation={calculation} />
+  );
 
   return (
     <Screen

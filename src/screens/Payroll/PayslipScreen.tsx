@@ -34,7 +34,12 @@ export function PayslipScreen({ route }: ScreenProps<'Payslip'>): ReactElement {
           footer={run && hasButton && <PayslipButton run={run} payslip={payslip} />}
         >
           {payslip.gaps.map(gap => (
-            <Notice key={gap} tone="warning" title={t(`payroll.gaps.${gap}.name`)} message={t(`payroll.gaps.${gap}.help`)} />
+            <Notice
+              key={gap}
+              tone="warning"
+              title={t(`payroll.gaps.${gap}.name`)}
+              message={t(`payroll.gaps.${gap}.help`)}
+            />
           ))}
           {payslip.remarks.map(remark => (
             <Notice key={remark} message={t(`payroll.remarks.${remark}`)} />

@@ -26,7 +26,9 @@ function StepRow({ figure, amount, role }: Step): ReactElement {
       <DetailRow
         strong={isResult}
         label={t(`payroll.figures.${figure}`)}
-        value={<Amount value={amount} size={isResult ? 'medium' : 'small'} muted={role === 'basis'} />}
+        value={
+          <Amount value={amount} size={isResult ? 'medium' : 'small'} muted={role === 'basis'} />
+        }
       />
     </>
   );

@@ -11,7 +11,9 @@ export function PayslipSummary({ payslip }: { payslip: Payslip }): ReactElement 
   return (
     <Card gap="sm">
       <Column gap="none">
-        <Text variant="label" muted>{t('payroll.figures.toPay')}</Text>
+        <Text variant="label" muted>
+          {t('payroll.figures.toPay')}
+        </Text>
         <Amount value={figures.toPay} size="large" />
       </Column>
       <Divider />

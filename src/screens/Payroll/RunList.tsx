@@ -36,7 +36,11 @@ export function RunList(): ReactElement {
         )
       }
       renderItem={run => <RunCard run={run} />}
-      empty={{ icon: 'account-cash-outline', title: t('payroll.list.emptyTitle'), message: t('payroll.list.empty') }}
+      empty={{
+        icon: 'account-cash-outline',
+        title: t('payroll.list.emptyTitle'),
+        message: t('payroll.list.empty'),
+      }}
     />
   );
 }
@@ -47,7 +51,10 @@ function RunCard({ run }: { run: PayrollRun }): ReactElement {
   return (
     <ListCard
       title={formatMonth(run.month, useLanguage())}
-      subtitle={dotted(t('payroll.employees', { count: run.tally.headcount }), t('payroll.list.fullCost'))}
+      subtitle={dotted(
+        t('payroll.employees', { count: run.tally.headcount }),
+        t('payroll.list.fullCost'),
+      )}
       amount={totalsOf(run).cost}
       badge={useRunBadge(run)}
       onPress={() => navigation.navigate('Payroll', { id: run.month })}

@@ -34,7 +34,11 @@ export const payslipsPaper: RunPaper = (company, part) => ({
   html: entry => payslipsPage(issuerLineOf(company, entry), part.payslips),
 });
 
-export function payslipPaper(company: CompanyIdentity, { month, revision }: PayrollRun, payslip: Payslip): PaperToArchive {
+export function payslipPaper(
+  company: CompanyIdentity,
+  { month, revision }: PayrollRun,
+  payslip: Payslip,
+): PaperToArchive {
   return {
     id: `payslip-${month}-${revision}-${payslip.employeeId}`,
     docType: 'payslip',

@@ -6,7 +6,13 @@ import { isPaid } from '../../domain/payroll/dues';
 import type { PayrollRun } from '../../domain/payroll/run';
 import { useLiveList } from '../../hooks/useLiveList';
 
-const TONES = { calculating: 'warning', open: 'info', closed: 'neutral', toPay: 'warning', paid: 'positive' } as const;
+const TONES = {
+  calculating: 'warning',
+  open: 'info',
+  closed: 'neutral',
+  toPay: 'warning',
+  paid: 'positive',
+} as const;
 
 /** Null until the run is closed and its payments are known. */
 export function usePaymentStatus(run: PayrollRun | null): 'paid' | 'toPay' | null {

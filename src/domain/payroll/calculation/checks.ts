@@ -14,7 +14,8 @@ export function wageGapsOf(facts: PayFacts, days: DayCounts): Gap[] {
   const { employee, entry, law, month } = facts;
   return thoseThatHold<Gap>({
     extraDays: days.extra > 0 && entry.overtimeHours === null,
-    unusedVacation: monthOf(employee.employedThrough) === month && entry.unusedVacationDays === null,
+    unusedVacation:
+      monthOf(employee.employedThrough) === month && entry.unusedVacationDays === null,
     ticketOverCeiling: mealTicketsOf(facts).some(ticket => ticket > law.mealTicketCeiling),
   });
 }

@@ -9,7 +9,8 @@ import { activeDaysOf, closingTermsOf, daysMarked, type PayFacts } from './facts
 import { wholeLei } from './rounding';
 
 type RegularPay = Pick<Figures, 'salary' | 'permanentExtras'>;
-type Wages = RegularPay & Pick<Figures, 'vacationPay' | 'vacationCompensation' | 'overtime' | 'bonus'>;
+type Wages = RegularPay &
+  Pick<Figures, 'vacationPay' | 'vacationCompensation' | 'overtime' | 'bonus'>;
 
 /** Oldest first. */
 export function monthsBefore(month: Month, count: number): Month[] {

@@ -16,7 +16,10 @@ export interface PayFacts extends Attendance, EmployeeWithFile {
 }
 
 /** A blank working day counts as worked: the month closed because a free day made up for it. */
-export function daysMarked({ employee, month, cells }: Attendance, ...codes: AttendanceCode[]): Day[] {
+export function daysMarked(
+  { employee, month, cells }: Attendance,
+  ...codes: AttendanceCode[]
+): Day[] {
   return contractDaysOf(employee, month).filter(day => codes.includes(cells[day] ?? 'W'));
 }
 

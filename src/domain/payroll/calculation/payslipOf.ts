@@ -29,7 +29,10 @@ export function historyMonthsOf(facts: PayFacts): Month[] {
   ];
 }
 
-function assess(facts: PayFacts, sickPay: Pick<Figures, 'employerSickPay' | 'fundSickPay'>): Assessed {
+function assess(
+  facts: PayFacts,
+  sickPay: Pick<Figures, 'employerSickPay' | 'fundSickPay'>,
+): Assessed {
   const earnings = { ...wagesOf(facts), ...sickPay, adjustment: 0 };
   const income = {
     ...earnings,
@@ -73,7 +76,10 @@ export function payslipOf(facts: PayFacts, kept: Kept = NOTHING_KEPT): Payslip {
   const manualBasis = basis && (kept.manualBasis ?? basis);
   const gaps = [
     ...(entry.manual ? [] : [...sickGaps, ...wageGapsOf(facts, days)]),
-    ...thoseThatHold<Gap>({ manualOutdated: manualBasis !== basis, overWithheld: figures.toPay < 0 }),
+    ...thoseThatHold<Gap>({
+      manualOutdated: manualBasis !== basis,
+      overWithheld: figures.toPay < 0,
+    }),
   ];
   return {
     ...kept,

@@ -142,7 +142,9 @@ function totalOf(shares: Shares[]): Shares {
 
 function uncertifiedLeavesOf(facts: PayFacts): Span[] {
   const { certificates } = facts.entry;
-  const days = daysMarked(facts, 'ML').filter(day => !certificates.some(each => isWithin(each, day)));
+  const days = daysMarked(facts, 'ML').filter(
+    day => !certificates.some(each => isWithin(each, day)),
+  );
   return facts.employee.leaves
     .filter(leave => days.some(day => isWithin(leave, day)))
     .map(({ from, to }) => ({ from, to }));

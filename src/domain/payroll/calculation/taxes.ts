@@ -55,7 +55,8 @@ function untaxedPartOf(facts: PayFacts, gross: Bani): Bani {
 function topUpsOf(facts: PayFacts, wageBase: Bani): TopUps {
   const { law, file } = facts;
   const days = activeDaysOf(facts).filter(day => !termsOn(file.terms, day).minimumBaseExempt);
-  const minimumBase = shareFor(facts, days, law.minimumWage) - shareFor(facts, days, law.untaxedPart);
+  const minimumBase =
+    shareFor(facts, days, law.minimumWage) - shareFor(facts, days, law.untaxedPart);
   const gapAt = (rate: Rate): Bani =>
     wageBase < minimumBase ? atRate(minimumBase, rate) - atRate(wageBase, rate) : 0;
   return { casTopUp: gapAt(law.casRate), cassTopUp: gapAt(law.cassRate) };

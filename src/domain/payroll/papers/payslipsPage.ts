@@ -27,18 +27,32 @@ function tableOf(title: string, figures: Figures, stages: Stage[]): Html {
     .flatMap(stage => stepsOf(figures, stage))
     .map(
       ({ figure, amount, role }) =>
-        html`<tr class="${role}"><td>${FIGURE_NAMES[figure]}</td><td class="figure">${formatAmount(amount)}</td></tr>`,
+        html`<tr class="${role}">
+          <td>${FIGURE_NAMES[figure]}</td>
+          <td class="figure">${formatAmount(amount)}</td>
+        </tr>`,
     );
-  return html`<table><tr><th>${title}</th><th class="figure">lei</th></tr>${rows}</table>`;
+  return html`<table>
+    <tr>
+      <th>${title}</th>
+      <th class="figure">lei</th>
+    </tr>
+    ${rows}
+  </table>`;
 }
 
 function sickPayLineOf({ from, to, percent, dailyBase }: SickPay): Html {
-  return html`<p class="muted">Concediu medical ${formatDay(from)} – ${formatDay(to)}: ${percent}% din ${formatLei(dailyBase)} pe zi.</p>`;
+  return html`<p class="muted">
+    Concediu medical ${formatDay(from)} – ${formatDay(to)}: ${percent}% din ${formatLei(dailyBase)}
+    pe zi.
+  </p>`;
 }
 
 function sectionOf(payslip: Payslip, issuer: string): Html {
   const { month, name, jobTitle, nationalId, baseSalary, days, figures, iban } = payslip;
-  const dayCounts = DAY_KINDS.filter(kind => days[kind] > 0).map(kind => `${DAY_NAMES[kind]}: ${days[kind]}`);
+  const dayCounts = DAY_KINDS.filter(kind => days[kind] > 0).map(
+    kind => `${DAY_NAMES[kind]}: ${days[kind]}`,
+  );
   return html`<section class="whole">
     <h1>${TITLE}, ${formatMonth(month, 'ro')}</h1>
     <p class="muted">${issuer}</p>
@@ -46,7 +60,10 @@ function sectionOf(payslip: Payslip, issuer: string): Html {
     <p>${dotted(jobTitle, `CNP ${nationalId}`, `Salariu de bază: ${formatLei(baseSalary)}`)}</p>
     <p>${dotted(...dayCounts)}</p>
     <div class="tables">
-      <div>${tableOf('Drepturi', figures, ['earnings'])} ${tableOf('Costul angajatorului', figures, ['employer'])}</div>
+      <div>
+        ${tableOf('Drepturi', figures, ['earnings'])}
+        ${tableOf('Costul angajatorului', figures, ['employer'])}
+      </div>
       <div>${tableOf('Taxe și rețineri', figures, ['taxes', 'settlement'])}</div>
     </div>
     ${payslip.sickPay.map(sickPayLineOf)}

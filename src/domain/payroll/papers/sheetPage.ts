@@ -57,7 +57,10 @@ function amountCellsOf(figures: Figures): Html[] {
 function rowOf({ name, jobTitle, nationalId, days, figures }: Payslip, position: number): Html {
   return html`<tr>
     <td>${position}</td>
-    <td><b>${name}</b><p class="muted">${dotted(nationalId, jobTitle)}</p></td>
+    <td>
+      <b>${name}</b>
+      <p class="muted">${dotted(nationalId, jobTitle)}</p>
+    </td>
     <td class="figure">${days.worked} / ${days.vacation} / ${days.sick}</td>
     ${amountCellsOf(figures)}
     <td></td>
@@ -68,32 +71,66 @@ function closingOf(run: PayrollRun): Html {
   const totals = totalsOf(run);
   const dues = duesOf(run).map(
     ({ payee, dueDate, amount }) =>
-      html`<tr><td>${PAYEE_NAMES[payee]}</td><td>${dueDate ? formatDay(dueDate) : 'conform contractului'}</td><td class="figure">${formatLei(amount)}</td></tr>`,
+      html`<tr>
+        <td>${PAYEE_NAMES[payee]}</td>
+        <td>${dueDate ? formatDay(dueDate) : 'conform contractului'}</td>
+        <td class="figure">${formatLei(amount)}</td>
+      </tr>`,
   );
   const costs = EMPLOYER_FIGURES.filter(figure => totals[figure] !== 0).map(
-    figure => html`<tr><td>${FIGURE_NAMES[figure]}</td><td class="figure">${formatLei(totals[figure])}</td></tr>`,
+    figure =>
+      html`<tr>
+        <td>${FIGURE_NAMES[figure]}</td>
+        <td class="figure">${formatLei(totals[figure])}</td>
+      </tr>`,
   );
   return html`<div class="whole">
     <div class="closing">
-      <table><tr><th>De plătit</th><th>Termen</th><th class="figure">Suma</th></tr>${dues}</table>
-      <table><tr><th>Angajator</th><th class="figure">Suma</th></tr>${costs}</table>
+      <table>
+        <tr>
+          <th>De plătit</th>
+          <th>Termen</th>
+          <th class="figure">Suma</th>
+        </tr>
+        ${dues}
+      </table>
+      <table>
+        <tr>
+          <th>Angajator</th>
+          <th class="figure">Suma</th>
+        </tr>
+        ${costs}
+      </table>
     </div>
-    <div class="signatures"><p>Întocmit,</p><p>Administrator,</p></div>
+    <div class="signatures">
+      <p>Întocmit,</p>
+      <p>Administrator,</p>
+    </div>
   </div>`;
 }
 
 /** The totals and what is due close the last part. */
 export function sheetPage(issuer: string, { run, payslips, offset }: RunPart): string {
   const isLast = offset + payslips.length >= run.tally.headcount;
-  const total = html`<tr class="total"><td colspan="3">Total general</td>${amountCellsOf(totalsOf(run))}<td></td></tr>`;
+  const total = html`<tr class="total">
+    <td colspan="3">Total general</td>
+    ${amountCellsOf(totalsOf(run))}
+    <td></td>
+  </tr>`;
   const body = html`<h1>${TITLE}, ${formatMonth(run.month, 'ro')}</h1>
-    <p class="muted">${dotted(issuer, `zile lucrătoare: ${workingDaysOf(run.month).length}`, 'sume în lei')}</p>
+    <p class="muted">
+      ${dotted(issuer, `zile lucrătoare: ${workingDaysOf(run.month).length}`, 'sume în lei')}
+    </p>
     <table class="people">
-      <thead><tr>
-        <th>Nr.</th><th>Nume și prenume</th><th class="figure">Zile lucrate / CO / CM</th>
-        ${COLUMNS.map(([title]) => html`<th class="figure">${title}</th>`)}
-        <th>Semnătura</th>
-      </tr></thead>
+      <thead>
+        <tr>
+          <th>Nr.</th>
+          <th>Nume și prenume</th>
+          <th class="figure">Zile lucrate / CO / CM</th>
+          ${COLUMNS.map(([title]) => html`<th class="figure">${title}</th>`)}
+          <th>Semnătura</th>
+        </tr>
+      </thead>
       ${payslips.map((payslip, index) => rowOf(payslip, offset + index + 1))} ${isLast && total}
     </table>
     ${isLast ? closingOf(run) : html`<p>Lista continuă în partea următoare.</p>`}`;

@@ -1,13 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionSheet, Button, IconButton, Row } from '../../../components';
+import { ActionSheet, Button, IconButton, Row, type SheetAction } from '../../../components';
 import { useIsAccountant } from '../../../context/CompanyContext';
 import { useDevice } from '../../../context/ServicesContext';
 import type { Day } from '../../../domain/dates/days';
 import { formatMonth } from '../../../domain/dates/format';
 import { isComplete, withMark } from '../../../domain/hr/attendance';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { marksAhead } from '../../../store/marksStore';
 import type { GridProps } from './Grid';
 import { useMonthActions } from './useMonthActions';
@@ -21,13 +22,14 @@ function useIsComplete({ rows, marks }: GridProps): boolean {
   );
 }
 
-/** The button is the month's next step: fill it in, close it, then print it. */
+/** The button is the month's next step: fill it in, close it, then run its payroll. */
 export function MonthActions({
   onGoTo,
   ...grid
 }: GridProps & { onGoTo(day: Day): void }): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
+  const navigation = useAppNavigation();
   const { DatePicker } = useDevice();
   const isAccountant = useIsAccountant();
   const [shown, setShown] = useState<'menu' | 'calendar' | null>(null);
@@ -35,6 +37,11 @@ export function MonthActions({
   const { fill, close, reopen } = useMonthActions(week.month, marks);
   const print = useTimesheetExport(grid);
   const nextWhileOpen = useIsComplete(grid) ? close : fill;
+  const payroll: SheetAction = {
+    icon: 'account-cash-outline',
+    label: t('payroll.title'),
+    onPress: () => navigation.navigate('Payroll', { id: week.month }),
+  };
   const hide = (): void => setShown(null);
 
   function goTo(day: Day): void {
@@ -46,7 +53,7 @@ export function MonthActions({
     <>
       <Row weights={[1, 0]} align="center">
         <Button
-          {...(page.isClosed ? print : nextWhileOpen)}
+          {...(page.isClosed ? payroll : nextWhileOpen)}
           busy={[fill, close, reopen, print].some(({ busy }) => busy)}
         />
         <IconButton

@@ -17,7 +17,7 @@ import { amountAsTyped } from '../../../domain/money/bani';
 import { typedAmount } from '../../../domain/money/schemas';
 
 /** A blank counts as zero. */
-function typedCount(rule: z.ZodNumber): z.ZodType<number, string> {
+export function typedCount(rule: z.ZodNumber): z.ZodType<number, string> {
   return z.string().transform(Number).pipe(rule);
 }
 

@@ -9,6 +9,7 @@ import { formatPeriod } from '../../../domain/reports/periods';
 import { dotted } from '../../../domain/text/dotted';
 import { useLanguage } from '../../../hooks/useLanguage';
 import { usePrint } from '../../../hooks/usePrint';
+import { FullCost } from '../../Payroll/FullCost';
 import { chartsOf } from './charts';
 import { reportPaper } from './reportPaper';
 import { StatusBreakdown } from './StatusBreakdown';
@@ -48,6 +49,7 @@ export function ReportFigures({ report }: { report: HrReport }): ReactElement {
               {t('hr.report.costNote')}
             </Text>
           )}
+          {figure === 'salaryCost' && !report.status && <FullCost report={report} />}
         </Card>
       ))}
       <StatusBreakdown report={report} />

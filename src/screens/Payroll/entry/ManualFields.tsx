@@ -11,10 +11,22 @@ export function ManualFields({ control }: FieldsProps): ReactElement {
   return (
     <Section title={t('payroll.entry.manualTitle')}>
       <Card>
-        <SwitchField control={control} name="manual.isOn" label={t('payroll.entry.manual')} hint={t('payroll.entry.manualHint')} />
+        <SwitchField
+          control={control}
+          name="manual.isOn"
+          label={t('payroll.entry.manual')}
+          hint={t('payroll.entry.manualHint')}
+        />
         {isOn &&
           MANUAL_FIGURES.map(figure => (
-            <TextField key={figure} control={control} name={`manual.figures.${figure}`} kind="decimal" suffix="lei" label={t(`payroll.figures.${figure}`)} />
+            <TextField
+              key={figure}
+              control={control}
+              name={`manual.figures.${figure}`}
+              kind="decimal"
+              suffix="lei"
+              label={t(`payroll.figures.${figure}`)}
+            />
           ))}
       </Card>
     </Section>

@@ -14,9 +14,19 @@ export function PayFields({ control }: FieldsProps): ReactElement {
           <TextField {...amount} name="bonus" label={t('payroll.entry.bonus')} />
           <Row weights={[1, 1]}>
             <TextField {...count} name="overtimeHours" label={t('payroll.entry.overtimeHours')} />
-            <TextField {...count} name="overtimePercent" suffix="%" label={t('payroll.entry.overtimePercent')} />
+            <TextField
+              {...count}
+              name="overtimePercent"
+              suffix="%"
+              label={t('payroll.entry.overtimePercent')}
+            />
           </Row>
-          <TextField {...amount} name="permanentExtras" label={t('payroll.figures.permanentExtras')} hint={t('payroll.entry.permanentExtrasHint')} />
+          <TextField
+            {...amount}
+            name="permanentExtras"
+            label={t('payroll.figures.permanentExtras')}
+            hint={t('payroll.entry.permanentExtrasHint')}
+          />
         </Card>
       </Section>
       <Section title={t('payroll.entry.withholdings')}>

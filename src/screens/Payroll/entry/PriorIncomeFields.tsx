@@ -16,12 +16,25 @@ export function PriorIncomeFields({ control }: FieldsProps): ReactElement | null
   }
   return (
     <Section title={t('payroll.entry.priorIncome')}>
-      <Text variant="caption" muted>{t('payroll.entry.priorIncomeHint')}</Text>
+      <Text variant="caption" muted>
+        {t('payroll.entry.priorIncomeHint')}
+      </Text>
       <Card>
         {fields.map(({ id, month }, index) => (
           <Row key={id} weights={[3, 2]}>
-            <TextField control={control} name={`priorIncome.${index}.gross`} kind="decimal" suffix="lei" label={formatMonth(month, language)} />
-            <TextField control={control} name={`priorIncome.${index}.days`} kind="integer" label={t('payroll.entry.priorDays', { month: monthInFigures(month) })} />
+            <TextField
+              control={control}
+              name={`priorIncome.${index}.gross`}
+              kind="decimal"
+              suffix="lei"
+              label={formatMonth(month, language)}
+            />
+            <TextField
+              control={control}
+              name={`priorIncome.${index}.days`}
+              kind="integer"
+              label={t('payroll.entry.priorDays', { month: monthInFigures(month) })}
+            />
           </Row>
         ))}
       </Card>

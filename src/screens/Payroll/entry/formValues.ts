@@ -2,7 +2,13 @@ import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 import { amountAsTyped, type Bani } from '../../../domain/money/bani';
 import { typedAmount, unsignedAmountSchema } from '../../../domain/money/schemas';
-import { entrySchema, MANUAL_FIGURES, manualFiguresSchema, priorIncomeSchema, proposedCertificates } from '../../../domain/payroll/entry';
+import {
+  entrySchema,
+  MANUAL_FIGURES,
+  manualFiguresSchema,
+  priorIncomeSchema,
+  proposedCertificates,
+} from '../../../domain/payroll/entry';
 import type { Payslip } from '../../../domain/payroll/payslip';
 import { objectOf } from '../../../domain/records/objectOf';
 import { blankOr, requiredText } from '../../../domain/text/schemas';
@@ -59,7 +65,11 @@ function blankIfNone(value: Bani): string {
 /** Proposes the attendance's medical leave as certificates, and the calculated figures as manual. */
 export function formValuesOf({ entry, figures, uncertified, missingIncome }: Payslip): Typed {
   const priorIncome = [
-    ...entry.priorIncome.map(({ month, gross, days }) => ({ month, gross: amountAsTyped(gross), days: String(days) })),
+    ...entry.priorIncome.map(({ month, gross, days }) => ({
+      month,
+      gross: amountAsTyped(gross),
+      days: String(days),
+    })),
     ...missingIncome.map(month => ({ month, gross: '', days: '' })),
   ];
   return {
@@ -72,6 +82,9 @@ export function formValuesOf({ entry, figures, uncertified, missingIncome }: Pay
     withheld: blankIfNone(entry.withheld),
     certificates: proposedCertificates(entry.certificates, uncertified),
     priorIncome: priorIncome.sort((first, second) => (first.month < second.month ? -1 : 1)),
-    manual: { isOn: entry.manual !== null, figures: objectOf(MANUAL_FIGURES, figure => amountAsTyped(figures[figure])) },
+    manual: {
+      isOn: entry.manual !== null,
+      figures: objectOf(MANUAL_FIGURES, figure => amountAsTyped(figures[figure])),
+    },
   };
 }

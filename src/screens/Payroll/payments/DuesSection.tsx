@@ -27,7 +27,11 @@ export function DuesSection({ run, kind, payments }: DuesSectionProps): ReactEle
           <ActionRow
             key={payee}
             title={t(`payroll.payments.payees.${payee}`)}
-            subtitle={dueDate ? t('payroll.payments.dueBy', { date: formatDay(dueDate) }) : t('payroll.payments.dueByContract')}
+            subtitle={
+              dueDate
+                ? t('payroll.payments.dueBy', { date: formatDay(dueDate) })
+                : t('payroll.payments.dueByContract')
+            }
             trailing={<Amount value={amount} size="small" />}
           />
         ))}
@@ -45,8 +49,21 @@ export function DuesSection({ run, kind, payments }: DuesSectionProps): ReactEle
           trailing={<Amount value={Math.abs(left)} tone={left === 0 ? 'positive' : 'warning'} />}
         />
       </Card>
-      {left > 0 && <Button variant="tonal" label={t(`payroll.payments.record.${kind}`)} onPress={() => setPaying(true)} />}
-      {isPaying && <WagePaymentSheet month={run.month} kind={kind} left={left} onClose={() => setPaying(false)} />}
+      {left > 0 && (
+        <Button
+          variant="tonal"
+          label={t(`payroll.payments.record.${kind}`)}
+          onPress={() => setPaying(true)}
+        />
+      )}
+      {isPaying && (
+        <WagePaymentSheet
+          month={run.month}
+          kind={kind}
+          left={left}
+          onClose={() => setPaying(false)}
+        />
+      )}
     </Section>
   );
 }

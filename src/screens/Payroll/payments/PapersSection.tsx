@@ -13,9 +13,21 @@ export function PapersSection({ run }: { run: PayrollRun }): ReactElement {
   return (
     <Section title={t('payroll.papers.title')}>
       <Button variant="tonal" icon="file-pdf-box" label={t('payroll.papers.sheet')} {...sheet} />
-      <Button variant="tonal" icon="file-pdf-box" label={t('payroll.papers.payslips')} {...payslips} />
-      <Button variant="tonal" icon="file-excel-outline" label={t('payroll.papers.spreadsheet')} {...spreadsheet} />
-      <Text variant="caption" muted>{t('payroll.papers.hint')}</Text>
+      <Button
+        variant="tonal"
+        icon="file-pdf-box"
+        label={t('payroll.papers.payslips')}
+        {...payslips}
+      />
+      <Button
+        variant="tonal"
+        icon="file-excel-outline"
+        label={t('payroll.papers.spreadsheet')}
+        {...spreadsheet}
+      />
+      <Text variant="caption" muted>
+        {t('payroll.papers.hint')}
+      </Text>
     </Section>
   );
 }

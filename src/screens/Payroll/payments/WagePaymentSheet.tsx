@@ -14,7 +14,12 @@ interface WagePaymentSheetProps {
   onClose(): void;
 }
 
-export function WagePaymentSheet({ month, kind, left, onClose }: WagePaymentSheetProps): ReactElement {
+export function WagePaymentSheet({
+  month,
+  kind,
+  left,
+  onClose,
+}: WagePaymentSheetProps): ReactElement {
   const { t } = useTranslation();
   const record = useCall('books', 'recordEvent');
   return (
@@ -23,7 +28,9 @@ export function WagePaymentSheet({ month, kind, left, onClose }: WagePaymentShee
       proposed={left}
       amountRule={positiveAmountSchema}
       busy={record.busy}
-      onPay={(payment, onDone) => record.run({ event: { ...payment, kind, wageMonth: month } }, onDone)}
+      onPay={(payment, onDone) =>
+        record.run({ event: { ...payment, kind, wageMonth: month } }, onDone)
+      }
       onClose={onClose}
     />
   );

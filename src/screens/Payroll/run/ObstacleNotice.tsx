@@ -14,7 +14,11 @@ interface ObstacleNoticeProps {
   calculation: Calculation;
 }
 
-export function ObstacleNotice({ month, obstacle, calculation }: ObstacleNoticeProps): ReactElement {
+export function ObstacleNotice({
+  month,
+  obstacle,
+  calculation,
+}: ObstacleNoticeProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
@@ -22,11 +26,19 @@ export function ObstacleNotice({ month, obstacle, calculation }: ObstacleNoticeP
   if (calculation.busy) {
     return <Notice message={t('payroll.run.calculating')} />;
   }
-  const review = { label: t('payroll.law.review'), onPress: () => navigation.navigate('PayrollLaw', { month }) };
+  const review = {
+    label: t('payroll.law.review'),
+    onPress: () => navigation.navigate('PayrollLaw', { month }),
+  };
   const remedies: Record<Obstacle, Action | undefined> = {
-    attendanceOpen: { label: t('payroll.run.toAttendance'), onPress: () => openRecord({ type: 'attendance', id: month }) },
+    attendanceOpen: {
+      label: t('payroll.run.toAttendance'),
+      onPress: () => openRecord({ type: 'attendance', id: month }),
+    },
     lawUnconfirmed: isAccountant ? review : undefined,
     unfinished: { label: t('payroll.run.recalculate'), onPress: calculation.start },
   };
-  return <Notice tone="warning" message={t(`errors.payroll.${obstacle}`)} action={remedies[obstacle]} />;
+  return (
+    <Notice tone="warning" message={t(`errors.payroll.${obstacle}`)} action={remedies[obstacle]} />
+  );
 }

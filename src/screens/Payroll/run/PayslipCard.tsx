@@ -36,12 +36,19 @@ export function PayslipCard({ payslip, hasLastMonth }: PayslipCardProps): ReactE
       {payslip.hasGaps && (
         <Row wrap>
           {gaps.map(gap => (
-            <Badge key={gap} tone="warning" icon="alert-circle-outline" label={t(`payroll.gaps.${gap}.name`)} />
+            <Badge
+              key={gap}
+              tone="warning"
+              icon="alert-circle-outline"
+              label={t(`payroll.gaps.${gap}.name`)}
+            />
           ))}
         </Row>
       )}
       {remarks.map(remark => (
-        <Text key={remark} variant="caption" tone="info">{t(`payroll.remarks.${remark}`)}</Text>
+        <Text key={remark} variant="caption" tone="info">
+          {t(`payroll.remarks.${remark}`)}
+        </Text>
       ))}
     </ListCard>
   );

@@ -17,14 +17,19 @@ export function PayslipList({ run, children }: PayslipListProps): ReactElement {
   const { t } = useTranslation();
   const { headcount, withGaps } = run.tally;
   const [wantsGaps, setWantsGaps] = useState(false);
-  const payslips = useLiveList(payslipsSource(useCompany().id, run.month, wantsGaps && withGaps > 0));
+  const payslips = useLiveList(
+    payslipsSource(useCompany().id, run.month, wantsGaps && withGaps > 0),
+  );
   return (
     <PagedList
       list={payslips}
       header={
         <>
           {children}
-          <Section title={t('payroll.run.payslips')} note={t('payroll.employees', { count: headcount })} />
+          <Section
+            title={t('payroll.run.payslips')}
+            note={t('payroll.employees', { count: headcount })}
+          />
           {withGaps > 0 && (
             <Chips
               wrap

@@ -27,7 +27,11 @@ export function RunActions({ run, calculation }: RunActionsProps): ReactElement 
     label: t('payroll.payments.title'),
     onPress: () => navigation.navigate('PayrollPayments', { month }),
   };
-  const recalculate: SheetAction = { icon: 'refresh', label: t('payroll.run.recalculate'), onPress: calculation.start };
+  const recalculate: SheetAction = {
+    icon: 'refresh',
+    label: t('payroll.run.recalculate'),
+    onPress: calculation.start,
+  };
   const reviewLaw: SheetAction = {
     icon: 'scale-balance',
     label: t('payroll.law.review'),
@@ -41,7 +45,11 @@ export function RunActions({ run, calculation }: RunActionsProps): ReactElement 
     <>
       <Row weights={[1, 0]} align="center">
         <Button {...(isClosed ? pay : close)} busy={busy || calculation.busy} />
-        <IconButton icon="dots-horizontal" label={t('common.moreActions')} onPress={() => setMenuShown(true)} />
+        <IconButton
+          icon="dots-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => setMenuShown(true)}
+        />
       </Row>
       <ActionSheet
         visible={isMenuShown}

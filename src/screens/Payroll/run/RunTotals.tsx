@@ -12,7 +12,9 @@ export function RunTotals({ run }: { run: PayrollRun }): ReactElement {
     <Card>
       <Row justify="between" align="start">
         <Column gap="none" flex={1}>
-          <Text variant="label" muted>{t('payroll.figures.cost')}</Text>
+          <Text variant="label" muted>
+            {t('payroll.figures.cost')}
+          </Text>
           <Amount value={cost} size="large" />
         </Column>
         <Badge {...useRunBadge(run)} />

@@ -6,7 +6,11 @@ import { type PayrollRun, totalsOf } from '../../../domain/payroll/run';
 import { useCall } from '../../../hooks/useCall';
 import { useLanguage } from '../../../hooks/useLanguage';
 
-export function useClosing(run: PayrollRun): { busy: boolean; close: SheetAction; reopen: SheetAction } {
+export function useClosing(run: PayrollRun): {
+  busy: boolean;
+  close: SheetAction;
+  reopen: SheetAction;
+} {
   const { t } = useTranslation();
   const language = useLanguage();
   const toast = useToast();
