@@ -52,6 +52,7 @@ test('a month is filled with one tap, corrected for a range of days, closed and 
   await see('Închizi pontajul pe martie 2026?');
   await press('Închide luna');
   await see('Pontajul a fost închis.');
+  await press('Mai multe acțiuni');
   await press('Foaia de prezență (PDF)');
   await screen.findByTestId('pdf-view');
 

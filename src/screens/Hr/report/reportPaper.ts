@@ -2,8 +2,13 @@ import type { TFunction } from 'i18next';
 import type { CompanyIdentity } from '../../../domain/companies/company';
 import { formatDay, formatMonth } from '../../../domain/dates/format';
 import { EMPLOYEE_STATUSES } from '../../../domain/hr/employee';
-import { type HrReport, periodFiguresOf, periodMonthsOf } from '../../../domain/hr/report';
-import { formatLei } from '../../../domain/money/bani';
+import {
+  fullCostOf,
+  type HrReport,
+  periodFiguresOf,
+  periodMonthsOf,
+} from '../../../domain/hr/report';
+import { type Bani, formatLei } from '../../../domain/money/bani';
 import { type Html, html } from '../../../domain/papers/html';
 import { lineChartSvg } from '../../../domain/papers/lineChartSvg';
 import { pageOf } from '../../../domain/papers/page';
@@ -31,19 +36,30 @@ function rowOf(label: string, ...figures: (string | number)[]): Html {
   </tr>`;
 }
 
+function leiOrDash(amount: Bani | null): string {
+  return amount === null ? '–' : formatLei(amount);
+}
+
 function monthsTable(t: TFunction, language: Language, report: HrReport): Html {
   const totals = periodFiguresOf(report);
   const rows = periodMonthsOf(report).map(({ month, headcount, days, salaryCost }) =>
-    rowOf(formatMonth(month, language), headcount, days, formatLei(salaryCost)),
+    rowOf(
+      formatMonth(month, language),
+      headcount,
+      days,
+      formatLei(salaryCost),
+      leiOrDash(report.fullCosts[month] ?? null),
+    ),
   );
   return html`<table>
     <tr>
       <th>${t('hr.report.month')}</th>
       ${FIGURES.map(figure => html`<th class="figure">${t(`hr.report.${figure}`)}</th>`)}
+      <th class="figure">${t('payroll.figures.cost')}</th>
     </tr>
     ${rows}
     <tfoot>
-      ${rowOf(t('common.total'), '', totals.days, formatLei(totals.salaryCost))}
+      ${rowOf(t('common.total'), '', totals.days, formatLei(totals.salaryCost), leiOrDash(fullCostOf(report)))}
     </tfoot>
   </table>`;
 }
