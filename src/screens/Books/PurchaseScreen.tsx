@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { purchaseSource } from '../../api/books';
-import { ActionSheet, Button, HeaderButton, Loaded, Screen } from '../../components';
+import { Button, Loaded, Screen, type SheetAction } from '../../components';
+import { HeaderMenu } from '../../components/layout/HeaderMenu';
 import { useCompany } from '../../context/CompanyContext';
 import { isCreditNote, type Purchase, standingPayments } from '../../domain/books/purchase';
 import { useCall } from '../../hooks/useCall';
@@ -33,7 +34,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
   const today = useToday();
   const { nameOf } = usePeople();
   const reverse = useCall('books', 'reversePurchase');
-  const [sheet, setSheet] = useState<'menu' | 'payment' | 'reversal' | null>(null);
+  const [sheet, setSheet] = useState<'payment' | 'reversal' | null>(null);
   const close = (): void => setSheet(null);
   const payLabel = t(isCreditNote(purchase) ? 'books.payments.addRefund' : 'books.payments.add');
 
@@ -43,6 +44,15 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
     });
   const bookAgain = (): void =>
     navigation.replace('PurchaseForm', { prefill: purchase, documentId: purchase.documentId });
+  const menu: (SheetAction | false)[] = [
+    { label: t('books.purchase.repeat'), icon: 'content-copy', onPress: copy },
+    !purchase.reversal && {
+      label: t('books.purchase.reverse'),
+      icon: 'undo-variant',
+      destructive: true,
+      onPress: () => setSheet('reversal'),
+    },
+  ];
   const footers = {
     open: <Button label={payLabel} onPress={() => setSheet('payment')} />,
     paid: null,
@@ -53,13 +63,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
     <Screen
       title={purchase.supplierName}
       subtitle={t('books.purchase.title')}
-      actions={
-        <HeaderButton
-          icon="dots-vertical"
-          label={t('common.moreActions')}
-          onPress={() => setSheet('menu')}
-        />
-      }
+      actions={<HeaderMenu title={t('books.purchase.title')} actions={menu} />}
       footer={footers[purchase.status]}
     >
       <PurchaseSummary purchase={purchase} />
@@ -67,20 +71,6 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
       {purchase.payments.length > 0 && <PurchasePayments purchase={purchase} nameOf={nameOf} />}
       <TrailSection trail={purchase} nameOf={nameOf} />
 
-      <ActionSheet
-        visible={sheet === 'menu'}
-        title={t('books.purchase.title')}
-        onClose={close}
-        actions={[
-          { label: t('books.purchase.repeat'), icon: 'content-copy', onPress: copy },
-          !purchase.reversal && {
-            label: t('books.purchase.reverse'),
-            icon: 'undo-variant',
-            destructive: true,
-            onPress: () => setSheet('reversal'),
-          },
-        ]}
-      />
       {sheet === 'payment' && <PaymentSheet title={payLabel} purchase={purchase} onClose={close} />}
       {sheet === 'reversal' && (
         <ReverseSheet
