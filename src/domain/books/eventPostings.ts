@@ -16,6 +16,8 @@ function movementsOf({ kind, amount, account, vat, byCard }: EventDetails): Move
     case 'wageTaxesPaid':
     case 'oldDebtPaid':
       return { payable: -amount, [account]: -amount };
+    case 'sickPayRefunded':
+      return { payable: amount, bank: amount };
     case 'vatPaid':
       return { vat_out: -amount, [account]: -amount };
     case 'vatRefunded':

@@ -27,6 +27,10 @@ export const eventKinds = {
     name: 'Wage taxes paid',
     hint: 'CAS, CASS, income tax and CAM. The cost counts once, with or without payroll in Răboj.',
   },
+  sickPayRefunded: {
+    name: 'Sick pay refunded',
+    hint: 'What the health fund paid back for medical leave. If you do not run payroll in Răboj, record it as other income.',
+  },
   vatPaid: { name: 'VAT paid', hint: 'Paying a VAT return. Profit does not change.' },
   vatRefunded: {
     name: 'VAT refunded',

@@ -27,6 +27,10 @@ export const eventKinds = {
     name: 'Taxe pe salarii plătite',
     hint: 'CAS, CASS, impozit și CAM. Cheltuiala apare o singură dată, cu sau fără stat de plată în Răboj.',
   },
+  sickPayRefunded: {
+    name: 'Concedii medicale recuperate',
+    hint: 'Indemnizații primite înapoi de la casa de sănătate. Dacă nu faci statul de plată în Răboj, trece-le la „Alt venit”.',
+  },
   vatPaid: { name: 'TVA plătită', hint: 'Plata decontului de TVA. Nu schimbă profitul.' },
   vatRefunded: {
     name: 'TVA rambursată',

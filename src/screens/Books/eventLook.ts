@@ -14,6 +14,7 @@ export const EVENT_LOOKS: Record<EventKind, { group: EventGroup; icon: IconName 
   vatRefunded: { group: 'costs', icon: 'cash-refund' },
   wagesPaid: { group: 'wages', icon: 'account-cash-outline' },
   wageTaxesPaid: { group: 'wages', icon: 'account-group-outline' },
+  sickPayRefunded: { group: 'wages', icon: 'cash-refund' },
   cashDeposited: { group: 'money', icon: 'bank-transfer-in' },
   cashWithdrawn: { group: 'money', icon: 'bank-transfer-out' },
   fundingIn: { group: 'money', icon: 'hand-coin-outline' },

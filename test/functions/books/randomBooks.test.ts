@@ -97,7 +97,9 @@ const MOVES = {
     invoice => invoice.paidTotal === 0,
     (owner, { id }) => owner.call('invoices', 'cancel', { invoiceId: id }),
   ),
-  storno: onOne(invoicesOf, canBeCredited, (owner, invoice) => aStorno(owner, invoice)),
+  storno: onOne(invoicesOf, canBeCredited, (owner, invoice, { amount }) =>
+    aStorno(owner, invoice, [String(1 + (amount % 3))]),
+  ),
   stornoOfPaid: onOne(
     invoicesOf,
     invoice => invoice.paidTotal > 0,
@@ -149,15 +151,23 @@ const anySequence = fc
   .shuffledSubarray(everyMove, { minLength: everyMove.length })
   .chain(names => fc.tuple(...names.map(anyStep)));
 
-/** Gives the names of the moves that went through. A refusal is a fair outcome of a random move. */
+/** Gives the names of the moves that went through. One that is refused gets a second turn. */
 async function play(owner, steps) {
   const { id: customerId } = await aCustomer(owner);
   const played = new Set();
-  for (const [index, step] of steps.entries()) {
-    await MOVES[step.name](owner.at(owner.now() + index), { ...step, customerId }).then(
-      () => played.add(step.name),
-      error => (error instanceof AppError ? null : Promise.reject(error)),
-    );
+  const turns = [...steps];
+  for (const [index, step] of turns.entries()) {
+    try {
+      await MOVES[step.name](owner.at(owner.now() + index), { ...step, customerId });
+      played.add(step.name);
+    } catch (error) {
+      if (!(error instanceof AppError)) {
+        throw error;
+      }
+      if (index < steps.length) {
+        turns.push(step);
+      }
+    }
   }
   return played;
 }

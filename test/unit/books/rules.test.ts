@@ -33,6 +33,7 @@ test.each([
   ['stockUsed', { account: 'stock' }, { stock: -121, expense: 121 }],
   ['feePaid', {}, { expense: 121, bank: -121 }],
   ['taxPaid', { account: 'cash' }, { expense: 121, cash: -121 }],
+  ['sickPayRefunded', {}, { bank: 121, payable: 121 }],
   ['vatPaid', {}, { bank: -121, vat_out: -121 }],
   ['vatRefunded', {}, { bank: 121, vat_in: -121 }],
   ['cashDeposited', {}, { cash: -121, bank: 121 }],
