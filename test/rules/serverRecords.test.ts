@@ -36,6 +36,7 @@ const READ_BY_NOBODY = [
   'paperDefaults',
   'payrollEntries',
   'payrollLaw',
+  'wageMonths',
 ];
 
 const TOP_LEVEL_READ_BY_NOBODY = ['invitations', 'looseCopies', 'readings'];
