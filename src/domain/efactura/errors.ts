@@ -1,1 +1,9 @@
-export type EfacturaError = never;
+export type EfacturaError =
+  | 'notAnInvoice'
+  | 'notForEfactura'
+  | 'otherBuyer'
+  | 'ownInvoice'
+  | 'rejection'
+  | 'severalInvoices'
+  | 'unreadableField'
+  | 'vatDrift';
