@@ -115,7 +115,7 @@ service cloud.firestore {
       // Records that the company's people read and only the server writes.
       match /{collection}/{recordId} {
         allow read: if collection in [
-          'attendance', 'attendanceMonths', 'audit', 'bankRows', 'bankStatements', 'bookEvents',
+          'attendance', 'attendanceMonths', 'audit', 'bankPages', 'bankStatements', 'bookEvents',
           'customers', 'documents', 'employees', 'generatedDocuments', 'invoices', 'issuedDrafts',
           'items', 'ledger', 'payrollRuns', 'payslips', 'personnelFiles', 'purchases', 'reports',
           'series', 'statementLines'

@@ -5,7 +5,7 @@ const READ_BY_INSIDERS = [
   'attendance',
   'attendanceMonths',
   'audit',
-  'bankRows',
+  'bankPages',
   'bankStatements',
   'bookEvents',
   'customers',
