@@ -57,6 +57,9 @@ async function catchUp(companyId: string, readThrough: Instant): Promise<void> {
 }
 
 export async function addFeed(demo: Demo): Promise<void> {
+  for (const workingDaysAgo of [25, 15, 8, 4, 2]) {
+    await sendReminders(instantOf(demo.today, workingDaysAgo, '08:00'));
+  }
   for (const trade of Object.keys(CONVERSATIONS) as Trade[]) {
     const { companyId } = demo[trade].owner;
     await Promise.all(CONVERSATIONS[trade].map(each => talk(demo[trade], each, demo.today)));

@@ -9,13 +9,6 @@ import { type Subscription, useLive } from './useLive';
 import { useOnline } from './useOnline';
 import { useStable } from './useStable';
 
-interface Options {
-  /** Tells apart uses of one call whose replies must not stand in for each other. */
-  view?: string;
-  /** Plain data whose change means that the reply is out of date. */
-  refreshOn?: unknown;
-}
-
 /**
  * The reply to a call that lists rows of several companies. The last reply is saved, and stays in
  * view while a changed input is asked for. A null input asks nothing.
@@ -24,7 +17,8 @@ export function useAcrossCompanies<A extends Area, N extends Action<A>>(
   area: A,
   action: N,
   input: Request<A, N> | null,
-  { view = '', refreshOn }: Options = {},
+  /** Plain data whose change means that the reply is out of date. */
+  refreshOn?: unknown,
 ): LiveValue<Output<A, N>> {
   const firebase = useFirebase();
   // It is not live, so it asks again when the connection or the user comes back.
@@ -33,11 +27,11 @@ export function useAcrossCompanies<A extends Area, N extends Action<A>>(
   const subscription = useMemo<Subscription<Output<A, N>> | null>(
     () =>
       wanted && {
-        key: `${ACROSS_COMPANIES}${area}.${action}/${view}`,
+        key: `${ACROSS_COMPANIES}${area}.${action}`,
         saved: true,
         watch: watcher => watchCall(firebase, area, action, wanted.input, watcher),
       },
-    [firebase, area, action, view, wanted],
+    [firebase, area, action, wanted],
   );
   return useLive(subscription);
 }

@@ -2,7 +2,7 @@ import type { Query } from 'firebase-admin/firestore';
 import type { Profile } from '../../../src/domain/account/profile';
 import type { Day } from '../../../src/domain/dates/days';
 import { addMonths, monthOf } from '../../../src/domain/dates/months';
-import { type Attention, needsAttention } from '../../../src/domain/feed/clients';
+import type { Attention } from '../../../src/domain/feed/clients';
 import { readThroughOf } from '../../../src/domain/feed/post';
 import type { Handler } from '../core/context';
 import { companyCollection, found, users } from '../core/firestore';
@@ -44,6 +44,5 @@ export const attention: Handler<'feed', 'attention'> = async (
 ) => {
   const profile = found(await users.doc(userId).get());
   const open = await companiesOpenTo(profile, companyIds);
-  const all = await Promise.all([...open.keys()].map(id => attentionIn(id, profile, today)));
-  return all.filter(needsAttention);
+  return Promise.all([...open.keys()].map(id => attentionIn(id, profile, today)));
 };

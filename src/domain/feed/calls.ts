@@ -12,7 +12,7 @@ export const feedCalls = {
     input: companyQuery.extend({ postId: idSchema, commentId: idSchema.nullable() }),
     output: z.void(),
   },
-  /** Only those of the companies that the caller can open, and in which something waits. */
+  /** Leaves out the companies that the caller cannot open. */
   attention: {
     access: 'user',
     input: z.object({ companyIds: z.array(idSchema).min(1).max(MAX_COMPANIES_AT_ONCE) }),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Icon, IconTile, Row, Text } from '../../components';
 import type { Post } from '../../domain/feed/post';
@@ -12,11 +12,21 @@ interface NewCommentProps {
 }
 
 /** Leads to an unread comment, whose post may lie far down the feed. */
-export function NewComment({ post, people, onPress }: NewCommentProps): ReactElement {
+export function NewComment({ post, people, onPress }: NewCommentProps): ReactElement | null {
   const { t } = useTranslation();
   const { detail } = useGist(post, people.nameOf);
+  const [seenThrough, setSeenThrough] = useState(0);
+  if (seenThrough >= post.lastAt) {
+    return null;
+  }
+
+  function open(): void {
+    setSeenThrough(post.lastAt);
+    onPress();
+  }
+
   return (
-    <Card onPress={onPress}>
+    <Card onPress={open}>
       <Row gap="md">
         <IconTile icon="comment-text-outline" />
         <Column flex={1} gap="none">

@@ -21,7 +21,7 @@ export function useNotifications(): LiveList<DescribedNotification> {
     'notifications',
     'describe',
     count > 0 ? { count } : null,
-    { refreshOn: ids },
+    ids,
   );
   const items = list.items.flatMap(notification => {
     const description = descriptions?.find(({ id }) => id === notification.id);
