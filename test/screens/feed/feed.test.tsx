@@ -109,3 +109,13 @@ test('an event reaches the open dashboard, and opens its record', async () => {
   await press(/^Factură emisă · 238,00/);
   expect(await screen.findByRole('heading', { name: /GOR 0001/ })).toBeOnTheScreen();
 });
+
+test('the feed can be narrowed to its messages', async () => {
+  const owner = await anOwner();
+  await Promise.all([anInvoice(owner), postAs(owner, 'De reținut')]);
+  await openAppAs(owner);
+  await openFeed();
+  await press('Mesaje');
+  await see('De reținut');
+  expect(screen.queryByText(/^Factură emisă/)).toBeNull();
+});
