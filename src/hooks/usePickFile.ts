@@ -1,6 +1,6 @@
 import { useServices } from '../context/ServicesContext';
-import { AppError } from '../domain/errors/AppError';
-import { MEGABYTE, MOST_FILE_MEGABYTES, type SentFile } from '../domain/imports/sentFile';
+import type { SentFile } from '../domain/imports/sentFile';
+import { readToSend } from '../services/readToSend';
 import { useTask } from './useTask';
 
 interface FilePicker {
@@ -17,16 +17,8 @@ export function usePickFile(): FilePicker {
 
   async function pickAndSend(send: (file: SentFile) => Promise<void>): Promise<void> {
     const [file] = await pickers.pickFiles({ accept: 'any', multiple: false });
-    if (!file) {
-      return;
-    }
-    try {
-      if (file.sizeBytes > MOST_FILE_MEGABYTES * MEGABYTE) {
-        throw new AppError('imports.fileTooLarge', { max: MOST_FILE_MEGABYTES });
-      }
-      await send({ name: file.name, base64: await files.readBase64(file) });
-    } finally {
-      await files.discard(file);
+    if (file) {
+      await send(await readToSend(files, file));
     }
   }
 

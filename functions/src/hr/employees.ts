@@ -44,7 +44,7 @@ async function lastClosedOf({ tx, company }: Change, months: Month[]): Promise<M
   return months.filter((_, index) => closed[index]).pop();
 }
 
-function store({ tx, company }: Change, { employee, file }: EmployeeWithFile): void {
+export function storeEmployee({ tx, company }: Change, { employee, file }: EmployeeWithFile): void {
   tx.set(employeesOf(company.id).doc(employee.id), employee);
   tx.set(personnelFilesOf(company.id).doc(employee.id), file);
 }
@@ -67,7 +67,7 @@ async function revise(
     throw new AppError('hr.wouldChangeClosedMonth', { month: monthInFigures(closed) });
   }
 
-  store(change, after);
+  storeEmployee(change, after);
   const { sortKey } = after.employee;
   sheets
     .filter(sheet => sheet.sortKey !== sortKey)
@@ -80,7 +80,7 @@ export const addEmployee: Handler<'hr', 'addEmployee'> = (input, context) =>
     const { id } = employeesOf(input.companyId).doc();
     const records = newEmployeeRecords(id, input, context.today);
     await refuseTwin(change, records);
-    store(change, records);
+    storeEmployee(change, records);
     return { ...about(records.employee), reply: { id } };
   });
 

@@ -1,3 +1,3 @@
 import { callable } from '../core/callable';
 
-export const statements = callable('statements');
+export const statements = callable('statements', { memory: '1GiB', timeoutSeconds: 120 });

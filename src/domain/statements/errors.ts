@@ -1,1 +1,13 @@
-export type StatementsError = never;
+export type StatementsError =
+  | 'alreadyDone'
+  | 'badEntry'
+  | 'cutShort'
+  | 'doesNotFit'
+  | 'entryTaken'
+  | 'foreignCurrency'
+  | 'hasDoneRows'
+  | 'noAmount'
+  | 'noRows'
+  | 'notAStatement'
+  | 'proposalsChanged'
+  | 'tooManyRows';

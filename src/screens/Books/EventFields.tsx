@@ -21,7 +21,7 @@ import { useOpenDays } from '../../hooks/useOpenDays';
 import { accountOptions } from './accountOptions';
 import { VatShortcuts } from './VatShortcuts';
 
-function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {
+export function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {
   const lastYear = Array.from({ length: 12 }, (_, back) => addMonths(monthOf(paidOn), -back));
   return lastYear.map(value => ({ value, label: formatMonth(value, language) }));
 }

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, FloatingButton, Row, SearchBox, Toolbar } from '../../components';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ImportButton } from '../Imports/ImportButton';
 import { CustomerResults } from './CustomerResults';
 
 /** The customers' part of the invoicing tab. */
@@ -15,7 +16,10 @@ export function CustomerList(): ReactElement {
   return (
     <>
       <Toolbar>
-        <SearchBox value={search} onChange={setSearch} placeholder={t('customers.search')} />
+        <Row weights={[1, 0]}>
+          <SearchBox value={search} onChange={setSearch} placeholder={t('customers.search')} />
+          <ImportButton list="customers" />
+        </Row>
         <Row justify="between" wrap>
           <Chip
             label={t('customers.archivedOnes')}

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FloatingButton, PagedList, SearchBox, Toolbar } from '../../components';
+import { FloatingButton, PagedList, Row, SearchBox, Toolbar } from '../../components';
 import { EMPLOYEE_STATUSES, type EmployeeStatus } from '../../domain/hr/employee';
 import { useEmployees } from '../../hooks/useEmployees';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { ImportButton } from '../Imports/ImportButton';
 import { EmployeeCard } from './EmployeeCard';
 import { StatusChips } from './StatusChips';
 
@@ -20,7 +21,10 @@ export function EmployeeList(): ReactElement {
   return (
     <>
       <Toolbar>
-        <SearchBox value={search} onChange={setSearch} placeholder={t('hr.search')} />
+        <Row weights={[1, 0]}>
+          <SearchBox value={search} onChange={setSearch} placeholder={t('hr.search')} />
+          <ImportButton list="employees" />
+        </Row>
         <StatusChips statuses={EMPLOYEE_STATUSES} value={status} onChange={setStatus} />
       </Toolbar>
       <PagedList

@@ -37,6 +37,12 @@ export function ReceiptsSummary(): ReactElement {
         subtitle={t('receipts.report.hint')}
         onPress={() => navigation.navigate('ReceiptsReport')}
       />
+      <ActionRow
+        icon="bank-outline"
+        title={t('statements.title')}
+        subtitle={t('statements.about')}
+        onPress={() => navigation.navigate('Statements')}
+      />
     </Card>
   );
 }

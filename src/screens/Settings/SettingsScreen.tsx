@@ -7,6 +7,7 @@ import { useCompanyIfAny } from '../../context/CompanyContext';
 import { useProfile } from '../../context/ProfileContext';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import type { ScreenProps } from '../../navigation/types';
+import { ImportSection } from '../Imports/ImportSection';
 import { CompanySection } from './CompanySection';
 import { PendingDeletion } from './PendingDeletion';
 import { Preferences } from './Preferences';
@@ -26,6 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <ProfileCard />
       {deletion && <PendingDeletion request={deletion} />}
       {company && <CompanySection />}
+      {company && <ImportSection />}
       <Section title={t('settings.together')}>
         <Card divided>
           {firmId !== null && (

@@ -1,5 +1,13 @@
 import type { Screens } from '../../navigation/types';
+import { StatementScreen } from './StatementScreen';
+import { StatementsScreen } from './StatementsScreen';
 
-export type StatementsRoutes = {};
+export type StatementsRoutes = {
+  Statements: undefined;
+  Statement: { id: string };
+};
 
-export const statementsScreens: Screens<StatementsRoutes> = {};
+export const statementsScreens: Screens<StatementsRoutes> = {
+  Statements: () => StatementsScreen,
+  Statement: () => StatementScreen,
+};

@@ -1,0 +1,10 @@
+import { AppError } from '../../../../src/domain/errors/AppError';
+import type { ErrorCode } from '../../../../src/domain/errors/codes';
+import type { Cell } from './grids';
+
+const LONGEST_QUOTED = 40;
+
+/** A refusal that names the value and its line. */
+export function cellError(code: ErrorCode, cell: Cell, line: number): AppError {
+  return new AppError(code, { value: String(cell).slice(0, LONGEST_QUOTED), line });
+}

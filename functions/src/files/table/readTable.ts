@@ -1,0 +1,121 @@
+import { AppError } from '../../../../src/domain/errors/AppError';
+import { wordsOf } from '../../../../src/domain/text/fold';
+import { type Cell, type Grid, gridsOf } from './grids';
+
+const MOST_LINES_ABOVE_HEADER = 100;
+
+export interface Layout<Column extends string> {
+  /** The headings that each column goes by. Where a file has several, the earliest here wins. */
+  headings: Record<Column, string[]>;
+  /** The header is the first line with a column from each of these groups. */
+  needs: NoInfer<Column>[][];
+}
+
+export interface TableRow<Column extends string> {
+  /** As a spreadsheet numbers it. */
+  line: number;
+  /** Blank for a column that the file lacks. */
+  cells: Record<Column, Cell>;
+  all: Cell[];
+  /** It has values past the header's end, as when a separator was typed inside a value. */
+  isTooWide: boolean;
+}
+
+export interface Table<Column extends string> {
+  above: Cell[][];
+  /** The columns found, as the file spells them. */
+  headings: Partial<Record<Column, string>>;
+  /** Without empty lines and repeats of the header. */
+  rows: TableRow<Column>[];
+}
+
+interface Header<Column extends string> {
+  positions: Map<Column, number>;
+  width: number;
+  missing: Column[][];
+}
+
+/** `Sumă debit (lei)`, `SUMA_DEBIT` and `SumaDebit` are one heading. */
+function keyOf(heading: Cell): string {
+  return wordsOf(String(heading).replace(/\([^()]*\)| (lei|ron|eur|usd)$/gi, '')).join('');
+}
+
+function headerReader<Column extends string>({
+  headings,
+  needs,
+}: Layout<Column>): (line: Cell[]) => Header<Column> {
+  const wanted = (Object.keys(headings) as Column[]).flatMap(column =>
+    headings[column].map(heading => ({ column, key: keyOf(heading) })),
+  );
+  return line => {
+    const keys = line.map(keyOf);
+    const positions = new Map<Column, number>();
+    for (const { column, key } of wanted) {
+      if (!positions.has(column) && keys.includes(key)) {
+        positions.set(column, keys.indexOf(key));
+      }
+    }
+    const missing = needs.filter(group => !group.some(column => positions.has(column)));
+    return { positions, width: line.length, missing };
+  };
+}
+
+function isFilled(cell: Cell): boolean {
+  return cell !== '';
+}
+
+function tableFrom<Column extends string>(
+  { lines, brokenLine }: Grid,
+  start: number,
+  layout: Layout<Column>,
+): Table<Column> {
+  if (brokenLine !== null) {
+    throw new AppError('imports.unclosedQuote', { line: brokenLine });
+  }
+  const readHeader = headerReader(layout);
+  const columns = Object.keys(layout.headings) as Column[];
+  const titles = lines[start].filter(isFilled);
+  let header = readHeader(lines[start]);
+  const headings = [...header.positions].map(([column, at]) => [column, lines[start][at]]);
+
+  const rows: TableRow<Column>[] = [];
+  for (let index = start + 1; index < lines.length; index++) {
+    const all = lines[index];
+    if (titles.every(title => all.includes(title))) {
+      // A header that is repeated on each page can have its columns elsewhere.
+      header = readHeader(all);
+    } else if (all.some(isFilled)) {
+      const { positions, width } = header;
+      const cells = columns.map(column => [column, all[positions.get(column) ?? all.length] ?? '']);
+      const isTooWide = all.slice(width).some(isFilled);
+      rows.push({ line: index + 1, cells: Object.fromEntries(cells), all, isTooWide });
+    }
+  }
+  return { above: lines.slice(0, start), headings: Object.fromEntries(headings), rows };
+}
+
+/** Reads a CSV or XLSX file, and finds its columns by name, under any title. */
+export async function readTable<Column extends string>(
+  bytes: Buffer,
+  layout: Layout<Column>,
+): Promise<Table<Column>> {
+  const readHeader = headerReader(layout);
+  let fewestMissing: Column[][] = layout.needs;
+  for await (const grid of gridsOf(bytes)) {
+    for (const [index, line] of grid.lines.slice(0, MOST_LINES_ABOVE_HEADER + 1).entries()) {
+      const { missing } = readHeader(line);
+      if (missing.length === 0) {
+        return tableFrom(grid, index, layout);
+      }
+      fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
+    }
+  }
+  const columns = fewestMissing.map(([column]) => layout.headings[column][0]).join(', ');
+  throw new AppError('imports.missingColumns', { columns });
+}
+
+export function refuseIfTooWide({ isTooWide, line }: TableRow<string>): void {
+  if (isTooWide) {
+    throw new AppError('imports.rowTooWide', { line });
+  }
+}

@@ -1,0 +1,21 @@
+import { fold } from '../../../src/domain/text/fold';
+import { isBlank } from '../files/table/amounts';
+import { cellError } from '../files/table/cellError';
+import type { Cell } from '../files/table/grids';
+
+const YES = ['da', 'd', 'yes', 'y', 'true', 'adevarat', 'x', '1', 'platitor'];
+const NO = ['nu', 'n', 'no', 'false', 'fals', '0', 'neplatitor'];
+
+/** People fill an empty cell with a dash or `N/A`. */
+export function textIn(cell: Cell): string {
+  return isBlank(cell) || /^(#?n\/a|null)$/i.test(String(cell)) ? '' : String(cell);
+}
+
+/** Null for a blank. */
+export function answerIn(cell: Cell, line: number): boolean | null {
+  const word = fold(textIn(cell));
+  if (word !== '' && !YES.includes(word) && !NO.includes(word)) {
+    throw cellError('imports.notYesOrNo', cell, line);
+  }
+  return word === '' ? null : YES.includes(word);
+}

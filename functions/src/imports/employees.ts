@@ -1,0 +1,152 @@
+import { dayInBucharest } from '../../../src/domain/dates/bucharest';
+import { formatDay } from '../../../src/domain/dates/format';
+import { parseOrRefuse } from '../../../src/domain/errors/validation';
+import { newEmployeeRecords } from '../../../src/domain/hr/records';
+import { type NewEmployee, newEmployeeSchema, USUAL_TERMS } from '../../../src/domain/hr/schemas';
+import { formatLei } from '../../../src/domain/money/bani';
+import { dotted } from '../../../src/domain/text/dotted';
+import { recordsOf } from '../core/firestore';
+import { amountReader, type AmountReader } from '../files/table/amounts';
+import { dayReader, type DayReader } from '../files/table/days';
+import type { TableRow } from '../files/table/readTable';
+import { employeesOf, personnelFilesOf } from '../hr/collections';
+import { storeEmployee } from '../hr/employees';
+import { answerIn, textIn } from './cells';
+import type { List } from './List';
+
+const headings = {
+  name: [
+    'Nume și prenume',
+    'Numele și prenumele',
+    'Nume prenume',
+    'Nume complet',
+    'Nume',
+    'Numele',
+    'Nume de familie',
+    'Nume salariat',
+    'Nume angajat',
+    'Salariat',
+    'Angajat',
+    'Full name',
+    'Name',
+    'Last name',
+    'Surname',
+    'Employee',
+  ],
+  firstName: ['Prenume', 'Prenumele', 'First name'],
+  nationalId: ['CNP', 'Cod numeric personal', 'National ID'],
+  jobTitle: ['Funcție', 'Funcția', 'Post', 'Ocupație', 'Meserie', 'Job title', 'Position'],
+  hireDate: [
+    'Data angajării',
+    'Data angajare',
+    'Angajat la',
+    'Data începerii',
+    'Data început',
+    'Hire date',
+    'Start date',
+  ],
+  grossSalary: [
+    'Salariu brut',
+    'Salariul brut',
+    'Salariu de bază',
+    'Salariul de bază',
+    'Salariu de încadrare',
+    'Brut',
+    'Salariu',
+    'Gross salary',
+    'Gross',
+    'Salary',
+  ],
+  lastDay: [
+    'Ultima zi',
+    'Data încetării',
+    'Data încetare',
+    'Data plecării',
+    'Last day',
+    'End date',
+  ],
+  idCard: ['Act de identitate', 'Carte de identitate', 'CI', 'Serie și număr CI', 'ID card'],
+  address: ['Adresă', 'Domiciliu', 'Address'],
+  iban: ['IBAN', 'Cont IBAN', 'Cont bancar', 'Bank account'],
+  contractNumber: ['Nr. contract', 'Număr contract', 'Contract', 'Contract number'],
+  hoursPerDay: ['Ore pe zi', 'Ore/zi', 'Normă', 'Hours per day', 'Hours a day'],
+  vacationDaysPerYear: ['Zile de concediu', 'Zile concediu', 'Zile CO', 'Vacation days'],
+  dependants: ['Persoane în întreținere', 'Dependants', 'Dependents'],
+  schoolChildren: ['Copii la școală', 'School children'],
+  mealTicket: ['Tichet de masă', 'Valoare tichet', 'Meal ticket'],
+  mainJob: ['Funcție de bază', 'Funcția de bază', 'Main job'],
+};
+
+type Column = keyof typeof headings;
+type Row = TableRow<Column>;
+
+const TEXTS = ['nationalId', 'jobTitle', 'idCard', 'address', 'iban', 'contractNumber'] as const;
+const COUNTS = ['hoursPerDay', 'vacationDaysPerYear', 'dependants', 'schoolChildren'] as const;
+
+function nameIn({ cells }: Row): string {
+  const [name, firstName] = [cells.name, cells.firstName].map(textIn);
+  return name.includes(` ${firstName}`) ? name : `${name} ${firstName}`.trim();
+}
+
+function detailsIn(row: Row, readDay: DayReader): object {
+  const { cells, line } = row;
+  return {
+    ...Object.fromEntries(TEXTS.map(column => [column, textIn(cells[column])])),
+    name: nameIn(row),
+    hireDate: readDay(cells.hireDate, line),
+    lastDay: textIn(cells.lastDay) === '' ? null : readDay(cells.lastDay, line),
+    carriedVacationDays: 0,
+  };
+}
+
+/** `8`, `8,0` or `8 ore`. */
+function countIn(text: string): number {
+  return Number(text.replace(/ ?(h|ore|zile|hours|days)(\/zi)?$/i, '').replace(',', '.'));
+}
+
+function termsIn({ cells, line }: Row, readAmount: AmountReader): object {
+  const stated = COUNTS.filter(column => textIn(cells[column]) !== '');
+  return {
+    ...USUAL_TERMS,
+    ...Object.fromEntries(stated.map(column => [column, countIn(textIn(cells[column]))])),
+    grossSalary: readAmount(cells.grossSalary, line),
+    mealTicket: readAmount(cells.mealTicket, line),
+    mainJob: answerIn(cells.mainJob, line) ?? USUAL_TERMS.mainJob,
+  };
+}
+
+export const employeeList: List<Column, NewEmployee> = {
+  layout: {
+    headings,
+    needs: [['name'], ['nationalId'], ['jobTitle'], ['hireDate'], ['grossSalary']],
+  },
+  nameIn,
+
+  readerOf(rows) {
+    const readDay = dayReader(rows.flatMap(({ cells }) => [cells.hireDate, cells.lastDay]));
+    const readAmount = amountReader(
+      rows.flatMap(({ cells }) => [cells.grossSalary, cells.mealTicket]),
+    );
+    return row =>
+      parseOrRefuse(newEmployeeSchema, {
+        details: detailsIn(row, readDay),
+        terms: termsIn(row, readAmount),
+        leave: null,
+      });
+  },
+
+  summaryOf: ({ details, terms }) =>
+    dotted(details.jobTitle, formatDay(details.hireDate), formatLei(terms.grossSalary)),
+  keyOf: ({ details }) => details.nationalId,
+
+  async storedKeys(companyId, employees, get) {
+    const codes = employees.map(({ details }) => details.nationalId);
+    const files = await get(personnelFilesOf(companyId).where('nationalId', 'in', codes));
+    return recordsOf(files).map(({ nationalId }) => nationalId);
+  },
+
+  store(change, employee) {
+    const { id } = employeesOf(change.company.id).doc();
+    storeEmployee(change, newEmployeeRecords(id, employee, dayInBucharest(change.now)));
+  },
+};

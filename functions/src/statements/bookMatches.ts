@@ -1,0 +1,134 @@
+import { eventSchema } from '../../../src/domain/books/event';
+import { eventPostings } from '../../../src/domain/books/eventPostings';
+import { paymentPosting, type Purchase } from '../../../src/domain/books/purchase';
+import type { WageMonth } from '../../../src/domain/books/wages';
+import { AppError } from '../../../src/domain/errors/AppError';
+import { parseOrRefuse } from '../../../src/domain/errors/validation';
+import { newId } from '../../../src/domain/identifiers/ids';
+import { receiptPosting } from '../../../src/domain/receipts/postings';
+import type { Settlement } from '../../../src/domain/receipts/slots';
+import { type Match, type Part, partsOf } from '../../../src/domain/statements/match';
+import type { OpenEntry } from '../../../src/domain/statements/matching/openEntries';
+import { goesWith, paperOfPurchase } from '../../../src/domain/statements/matching/openPaper';
+import type { BankRow, Claim } from '../../../src/domain/statements/statement';
+import { bookEvent } from '../books/events';
+import { bookPayment } from '../books/payPurchase';
+import { readPurchase } from '../books/purchases';
+import { readWageMonth } from '../books/wages';
+import type { Change } from '../core/once';
+import { readSettlement } from '../receipts/records';
+import { recordBankPayment } from '../receipts/settle';
+import { claimOn, claimsOnPosting, moveClaims, readOpenEntry } from './claims';
+
+const LONGEST_NOTE = 60;
+
+export type MatchedRow = BankRow & { match: Match };
+
+/** A change with all that its rows touch, by id. Each row leaves them as the next will find them. */
+interface Booking extends Change {
+  settlements: Record<string, Settlement>;
+  purchases: Record<string, Purchase>;
+  entries: Record<string, OpenEntry>;
+  wageMonths: Record<string, WageMonth>;
+}
+
+async function readBooking(change: Change, matches: Match[]): Promise<Booking> {
+  async function readEach<T>(
+    ids: string[],
+    read: (change: Change, id: string) => Promise<T>,
+  ): Promise<Record<string, T>> {
+    return Object.fromEntries(
+      await Promise.all([...new Set(ids)].map(async id => [id, await read(change, id)])),
+    );
+  }
+  const idsOf = (kind: Match['kind']): string[] =>
+    matches
+      .filter(match => match.kind === kind)
+      .flatMap(partsOf)
+      .map(({ id }) => id);
+  const months = matches.flatMap(match => (match.kind === 'event' && match.wageMonth) || []);
+
+  const [settlements, purchases, entries, wageMonths] = await Promise.all([
+    readEach(idsOf('invoices'), readSettlement),
+    readEach(idsOf('purchases'), readPurchase),
+    readEach(idsOf('recorded'), readOpenEntry),
+    readEach(months, readWageMonth),
+  ]);
+  return { ...change, settlements, purchases, entries, wageMonths };
+}
+
+function collectInvoice(booking: Booking, { date }: BankRow, { id, amount }: Part): Claim[] {
+  const paid = { amount, date, requestId: newId() };
+  const { invoice, slots } = recordBankPayment(booking, booking.settlements[id], paid);
+  booking.settlements[id] = { invoice, slots };
+  const receipt = { ...slots[slots.length - 1], method: 'bank' } as const;
+  return claimsOnPosting(booking, receiptPosting(receipt, invoice, {}));
+}
+
+function payPurchase(booking: Booking, row: BankRow, { id, amount }: Part): Claim[] {
+  if (!goesWith(paperOfPurchase(booking.purchases[id]), row)) {
+    throw new AppError('statements.doesNotFit');
+  }
+  const paid = bookPayment(booking, booking.purchases[id], {
+    amount,
+    date: row.date,
+    account: 'bank',
+  });
+  booking.purchases[id] = paid;
+  return claimsOnPosting(booking, paymentPosting(paid, paid.payments[paid.payments.length - 1]));
+}
+
+function tieToEntry({ entries }: Booking, row: BankRow, { id, amount }: Part): Claim[] {
+  const entry = entries[id];
+  if (entry.account !== 'bank' || Math.sign(entry.amount) !== Math.sign(row.amount)) {
+    throw new AppError('statements.doesNotFit');
+  }
+  if (amount > entry.open) {
+    throw new AppError('statements.entryTaken');
+  }
+  entry.open -= amount;
+  return [claimOn(entry, amount)];
+}
+
+function recordEvent(
+  booking: Booking,
+  row: BankRow,
+  { event: kind, wageMonth }: Match & { kind: 'event' },
+): Claim[] {
+  // Other rows' texts can name a person, and the books name nobody.
+  const note = kind === 'feePaid' && row.partyName === '' ? row.text.slice(0, LONGEST_NOTE) : '';
+  const details = {
+    kind,
+    wageMonth,
+    note,
+    date: row.date,
+    amount: Math.abs(row.amount),
+    account: 'bank',
+  };
+  const wages = wageMonth === null ? null : booking.wageMonths[wageMonth];
+  const event = bookEvent(booking, parseOrRefuse(eventSchema, details), wages);
+  return eventPostings(event, wages).flatMap(posting => claimsOnPosting(booking, posting));
+}
+
+const BOOK_PART = { invoices: collectInvoice, purchases: payPurchase, recorded: tieToEntry };
+
+function bookMatch(booking: Booking, row: MatchedRow): Claim[] {
+  const { match } = row;
+  if ('parts' in match) {
+    return match.parts.flatMap(part => BOOK_PART[match.kind](booking, row, part));
+  }
+  return match.kind === 'event' ? recordEvent(booking, row, match) : [];
+}
+
+/** Reads, then writes. Returns the rows as done, for the caller to store in the same change. */
+export async function bookMatches(change: Change, rows: MatchedRow[]): Promise<BankRow[]> {
+  const booking = await readBooking(
+    change,
+    rows.map(row => row.match),
+  );
+  return rows.map(row => {
+    const claims = bookMatch(booking, row);
+    moveClaims(change, claims, 'take');
+    return { ...row, state: 'done', claims };
+  });
+}

@@ -1,0 +1,32 @@
+import { AppError } from '../../../../src/domain/errors/AppError';
+import { MEGABYTE, MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
+import type { BankFile } from '../../../../src/domain/statements/movement';
+import { MOST_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
+import { textOf } from '../../files/bytes';
+import { parseXml } from '../../files/xml';
+import { readCamt } from './camt';
+import { isMt940, readMt940 } from './mt940';
+import { readBankTable } from './table';
+
+function isXml(bytes: Buffer): boolean {
+  return bytes.toString('utf8', 0, 100).trimStart().startsWith('<');
+}
+
+async function readAnyFormat(bytes: Buffer): Promise<BankFile> {
+  if (isXml(bytes)) {
+    return readCamt(parseXml(bytes));
+  }
+  return isMt940(bytes) ? readMt940(textOf(bytes)) : readBankTable(bytes);
+}
+
+/** Banks name their files anyhow, so the content decides the format. */
+export async function readBankFile(bytes: Buffer): Promise<BankFile> {
+  if (bytes.length > MOST_FILE_MEGABYTES * MEGABYTE) {
+    throw new AppError('imports.fileTooLarge', { max: MOST_FILE_MEGABYTES });
+  }
+  const file = await readAnyFormat(bytes);
+  if (file.movements.length > MOST_STATEMENT_ROWS) {
+    throw new AppError('statements.tooManyRows', { max: MOST_STATEMENT_ROWS });
+  }
+  return file;
+}

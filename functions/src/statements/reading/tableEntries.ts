@@ -1,0 +1,58 @@
+import { AppError } from '../../../../src/domain/errors/AppError';
+import { wordsOf } from '../../../../src/domain/text/fold';
+import { isBlank, looksLikeAmount } from '../../files/table/amounts';
+import { looksLikeDay } from '../../files/table/days';
+import type { Cell } from '../../files/table/grids';
+import { refuseIfTooWide } from '../../files/table/readTable';
+import type { BankLine } from './tableLayout';
+
+const NOT_BOOKED =
+  /^(pending|declined|failed|reverted|cancel|in asteptare|in curs|respins|refuzat|anulat|blocat)/;
+const SUMMARY = /^(sold|total|subtotal|grand total|rulaj|(opening|closing) balance)/;
+/** Stricter, since a dated line can be a payment to a firm called Total. */
+const DATED_SUMMARY =
+  /^((sold (contabil )?(initial|final|anterior|precedent)|(opening|closing) balance|rulaj|total)( (zi|cont|total|\d+))*)$/;
+
+/** A payment's own line, with the text of the undated lines that continue it. */
+export interface Entry extends BankLine {
+  more: string[];
+}
+
+function says(pattern: RegExp, cell: Cell): boolean {
+  return cell !== '' && pattern.test(wordsOf(String(cell)).join(' '));
+}
+
+function isPayment({ cells, all, line }: BankLine): boolean {
+  const { date, startedOn, state, details, debit, credit, amount } = cells;
+  const sums = [debit, credit, amount];
+  if (says(NOT_BOOKED, state) || (date === '' && startedOn !== '')) {
+    return false;
+  }
+  if (!looksLikeDay(date)) {
+    // Money with no readable date counts as a payment, so that it is refused rather than lost.
+    const hasMoney = sums.some(cell => looksLikeAmount(cell) && /[1-9]/.test(String(cell)));
+    return hasMoney && (date !== '' || details !== '') && !all.some(cell => says(SUMMARY, cell));
+  }
+  if (says(DATED_SUMMARY, details)) {
+    return false;
+  }
+  if (sums.every(isBlank) && details !== '') {
+    throw new AppError('statements.noAmount', { line });
+  }
+  return !sums.every(isBlank);
+}
+
+/** Leaves out totals, page footers and what the bank has not booked. */
+export function entriesOf(lines: BankLine[]): Entry[] {
+  const entries: Entry[] = [];
+  for (const line of lines) {
+    const { details } = line.cells;
+    if (line.all.every(cell => cell === '' || cell === details)) {
+      entries.at(-1)?.more.push(String(details));
+    } else if (isPayment(line)) {
+      refuseIfTooWide(line);
+      entries.push({ ...line, more: [] });
+    }
+  }
+  return entries;
+}

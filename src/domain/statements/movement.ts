@@ -1,0 +1,46 @@
+import type { Day } from '../dates/days';
+import type { Bani } from '../money/bani';
+
+export const BOOKS_CURRENCY = 'RON';
+
+export type StatementFormat = 'table' | 'mt940' | 'camt';
+
+/** One row of a bank's file. */
+export interface Movement {
+  /** The company's IBAN, if the file names it. */
+  account: string | null;
+  /** The day on which the bank booked it. */
+  date: Day;
+  /** In hundredths of its currency. Money out is negative, and the row's own fee is included. */
+  amount: Bani;
+  currency: string;
+  /** All that the bank says of it, with the other party's name and IBAN. */
+  text: string;
+  /** Empty unless the file has a place for it. */
+  partyName: string;
+  /** The bank's own code calls it a charge. */
+  isFee: boolean;
+}
+
+export interface NewMovement extends Movement {
+  /** An earlier statement has a row that could be this one, so only the user can tell. */
+  mayRepeat: boolean;
+}
+
+export type Balance = Pick<Movement, 'account' | 'date' | 'amount' | 'currency'>;
+
+export interface BankFile {
+  format: StatementFormat;
+  movements: Movement[];
+  /** A file of daily statements has one for each day and account. */
+  closings: Balance[];
+}
+
+export function byDate(one: { date: Day }, other: { date: Day }): number {
+  return Number(one.date > other.date) - Number(one.date < other.date);
+}
+
+/** Quicker than `daysBetween`, as matching compares dates by the ten thousand. */
+export function daysApart(one: { date: Day }, other: { date: Day }): number {
+  return Math.abs(Date.parse(one.date) - Date.parse(other.date)) / (24 * 60 * 60 * 1000);
+}

@@ -1,0 +1,68 @@
+import { groupBy } from '../lists/groups';
+import { wordsOf } from '../text/fold';
+import { type BankFile, daysApart, type Movement, type NewMovement } from './movement';
+import type { BankPage } from './statement';
+
+/** One format dates a card payment when it was made, and another when it was settled. */
+export const MOST_DAYS_BETWEEN_FORMATS = 4;
+
+type Known = Movement & Pick<BankPage, 'statementId' | 'format'>;
+
+interface Sifted {
+  fresh: NewMovement[];
+  /** A statement that holds some of the other rows. */
+  earlierId: string | null;
+}
+
+const byAmount = ({ currency, amount }: Movement): string => `${currency} ${amount}`;
+const byDay = (row: Movement): string => `${byAmount(row)} ${row.date}`;
+const byWords = (row: Movement): string => `${byDay(row)} ${wordsOf(row.text).join('')}`;
+
+function mayShareAccount(one: Movement, other: Movement): boolean {
+  return one.account === null || other.account === null || one.account === other.account;
+}
+
+/** Each stored row stands for one row of the file, so two identical payments stay two. */
+export function withoutRepeats({ format, movements }: BankFile, pages: BankPage[]): Sifted {
+  const unpaired = new Set<Known>(
+    pages.flatMap(page =>
+      page.rows.map(row => ({ ...row, statementId: page.statementId, format: page.format })),
+    ),
+  );
+  const twins = new Map<Movement, Known>();
+
+  function pair(
+    keyOf: (row: Movement) => string,
+    accepts: (row: Movement, known: Known) => boolean,
+  ): void {
+    const groups = groupBy([...unpaired], keyOf);
+    for (const row of movements.filter(each => !twins.has(each))) {
+      const group = groups.get(keyOf(row)) ?? [];
+      const at = group.findIndex(known => mayShareAccount(row, known) && accepts(row, known));
+      if (at >= 0) {
+        const [twin] = group.splice(at, 1);
+        twins.set(row, twin);
+        unpaired.delete(twin);
+      }
+    }
+  }
+
+  pair(byWords, () => true);
+  // Formats word a row differently, so there the account has to vouch for it.
+  pair(
+    byDay,
+    (row, known) => known.format !== format && row.account !== null && known.account !== null,
+  );
+  const [firstTwin] = twins.values();
+  const fresh = movements.filter(row => !twins.has(row));
+
+  pair(byDay, () => true);
+  pair(
+    byAmount,
+    (row, known) => known.format !== format && daysApart(row, known) <= MOST_DAYS_BETWEEN_FORMATS,
+  );
+  return {
+    fresh: fresh.map(row => ({ ...row, mayRepeat: twins.has(row) })),
+    earlierId: firstTwin?.statementId ?? null,
+  };
+}
