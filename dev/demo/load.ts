@@ -7,6 +7,7 @@ import { addDocuments } from './documents';
 import { addFeed } from './feed';
 import { addHr } from './hr';
 import { addInvoices } from './invoices';
+import { addPayroll } from './payroll';
 import { addReceipts } from './receipts';
 import { addTemplates } from './templates';
 
@@ -17,6 +18,7 @@ const STEPS = [
   addReceipts,
   addBooks,
   addHr,
+  addPayroll,
   addTemplates,
   addDocuments,
   addFeed,

@@ -1,4 +1,4 @@
-import writeXlsxFile, { type Cell } from 'write-excel-file/node';
+import writeXlsxFile, { type Cell } from 'write-excel-file/universal-single-thread';
 import { type Bani, baniToLei } from '../../../src/domain/money/bani';
 
 export type Column<Row> = { title: string; /** In characters. */ width: number } & (
@@ -13,16 +13,17 @@ function cellOf<Row>(column: Column<Row>, row: Row): Cell {
 }
 
 /** An XLSX file of one sheet, whose header row stays in view. */
-export function spreadsheetOf<Row>(
+export async function spreadsheetOf<Row>(
   sheetName: string,
   columns: Column<Row>[],
   rows: Row[],
 ): Promise<Buffer> {
   const header = columns.map(({ title }): Cell => ({ value: title, fontWeight: 'bold' }));
   const body = rows.map(row => columns.map(column => cellOf(column, row)));
-  return writeXlsxFile([header, ...body], {
+  const file = writeXlsxFile([header, ...body], {
     sheet: sheetName,
     columns: columns.map(({ width }) => ({ width })),
     stickyRowsCount: 1,
-  }).toBuffer();
+  });
+  return Buffer.from(await file.toArrayBuffer());
 }

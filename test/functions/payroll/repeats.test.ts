@@ -1,7 +1,7 @@
 import fc from 'fast-check';
-import * as drafts from '../../../functions/src/payroll/drafts';
+import { draftPayslips } from '../../../functions/src/payroll/drafts';
 import { AppError } from '../../../src/domain/errors/AppError';
-import * as law from '../../../src/domain/payroll/law';
+import { legalValuesOf } from '../../../src/domain/payroll/law';
 import { anEmployee, editEmployee, manyEmployees, markDays } from '../../support/hr';
 import {
   aClosedRun,
@@ -15,15 +15,21 @@ import { anOwner } from '../../support/people';
 
 const month = '2026-03';
 
-afterEach(() => jest.restoreAllMocks());
+jest.mock('../../../functions/src/payroll/drafts', () => {
+  const real = jest.requireActual('../../../functions/src/payroll/drafts');
+  return { ...real, draftPayslips: jest.fn(real.draftPayslips) };
+});
+
+jest.mock('../../../src/domain/payroll/law', () => {
+  const real = jest.requireActual('../../../src/domain/payroll/law');
+  return { ...real, legalValuesOf: jest.fn(real.legalValuesOf) };
+});
 
 test('a run that was interrupted between two pages is repeated with nothing doubled', async () => {
   const owner = await anOwner();
   await manyEmployees(owner, 301, { grossSalary: 8000_00 });
-  const { draftPayslips } = drafts;
-  jest
-    .spyOn(drafts, 'draftPayslips')
-    .mockImplementationOnce(draftPayslips)
+  draftPayslips
+    .mockImplementationOnce(draftPayslips.getMockImplementation())
     .mockRejectedValueOnce(new Error('interrupted'));
   await expect(anOpenRun(owner, month)).rejects.toThrow('interrupted');
   expect(await storedRun(owner, month)).toMatchObject({ status: 'calculating' });
@@ -53,13 +59,12 @@ const LATER_CHANGES = {
   confirmLaw: (owner, _, { amount }) =>
     owner.call('payroll', 'confirmLaw', { month, law: withMinimumWage(amount) }),
   changeTable: async (_owner, _employee, { amount }) => {
-    const values = withMinimumWage(amount);
-    jest.spyOn(law, 'legalValuesOf').mockReturnValue(values);
+    legalValuesOf.mockReturnValue(withMinimumWage(amount));
   },
 };
 
 function withMinimumWage(minimumWage) {
-  return { ...law.legalValuesOf(month), minimumWage };
+  return { ...legalValuesOf(month), minimumWage };
 }
 
 const anyChange = fc.record({
