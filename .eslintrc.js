@@ -48,7 +48,7 @@ const forbid = (files, ...patterns) => ({
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['android/', 'ios/', 'functions/lib/', '.local/'],
+  ignorePatterns: ['android/', 'ios/', 'functions/lib/', '.local/', 'editor/bundle.js'],
   env: { es2022: true },
   overrides: [
     {

@@ -1,3 +1,7 @@
+const { buildEditor } = require('./editor/build');
+
+buildEditor();
+
 const swc = ['@swc/jest', { jsc: { transform: { react: { runtime: 'automatic' } } } }];
 
 const inNode = { testEnvironment: 'node', transform: { '\\.[jt]sx?$': swc } };

@@ -5,6 +5,7 @@ import path from 'node:path';
 import { buffer, json } from 'node:stream/consumers';
 import { context } from 'esbuild';
 import type { Browser } from 'playwright-core';
+import { buildEditor } from '../../editor/build';
 import type { PrintJob } from '../../src/device/Device';
 import { LOOPBACK, type Ports } from '../ports';
 import { bundleOptions } from './bundle';
@@ -50,6 +51,7 @@ async function serve(
 
 /** Serves the app to a browser, rebuilding it on each page load. */
 export async function startPreview(ports: Ports): Promise<{ stop(): Promise<void> }> {
+  buildEditor();
   const bundler = await context(bundleOptions(ports));
   let printer: Promise<Browser> | undefined;
 

@@ -8,7 +8,7 @@ import { archivePaper, type PaperToArchive } from '../services/archivePaper';
 import { localCopyOf } from '../services/localCopy';
 import { useTask } from './useTask';
 
-interface Archived {
+export interface Archived {
   paper: GeneratedDocument;
   pdf: Routes['Pdf'];
 }

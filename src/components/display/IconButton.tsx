@@ -12,6 +12,8 @@ interface IconButtonProps {
   tone?: Tone;
   /** Without the tinted square. */
   plain?: boolean;
+  /** For a toggle: tells a screen reader whether it is on. */
+  selected?: boolean;
   count?: number;
   disabled?: boolean;
   onPress(): void;
@@ -22,6 +24,7 @@ export function IconButton({
   label,
   plain,
   tone = plain ? 'neutral' : 'primary',
+  selected,
   count,
   disabled,
   onPress,
@@ -30,6 +33,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={labelWithCount(label, count)}
+      aria-selected={selected}
       disabled={disabled}
       onPress={onPress}
       style={[styles.button, !plain && { backgroundColor: palette.tones[tone].tint }]}

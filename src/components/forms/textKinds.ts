@@ -8,6 +8,7 @@ const figure: TextInputProps = {
 
 export type TextKind =
   | 'text'
+  | 'phrase'
   | 'name'
   | 'multiline'
   | 'decimal'
@@ -22,6 +23,8 @@ export type TextKind =
 /** The keyboard, alignment and autofill that suit what is typed. */
 export const TEXT_KINDS: Record<TextKind, TextInputProps> = {
   text: { autoCapitalize: 'sentences' },
+  // Words that go into the middle of a sentence.
+  phrase: { autoCapitalize: 'none' },
   name: { autoCapitalize: 'words', autoCorrect: false },
   multiline: {
     multiline: true,

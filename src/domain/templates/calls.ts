@@ -5,13 +5,23 @@ import { idSchema } from '../identifiers/schemas';
 import { requiredText } from '../text/schemas';
 import type { GeneratedDocument, RegisterEntry } from './archive';
 import { DOC_TYPES } from './docTypes';
+import { INCOME_PERIODS } from './incomeFacts';
 import { LONGEST_KEY, LONGEST_TITLE, LONGEST_VALUE, MOST_PLACEHOLDERS } from './limits';
+import type { Facts } from './placeholders';
 
 const filledValue = z.object({ key: requiredText(LONGEST_KEY), text: requiredText(LONGEST_VALUE) });
 
 export type FilledValue = z.infer<typeof filledValue>;
 
 export const templatesCalls = {
+  facts: {
+    access: 'member',
+    input: companyQuery.extend({
+      employeeId: idSchema.nullable(),
+      incomePeriod: z.enum(INCOME_PERIODS).nullable(),
+    }),
+    output: z.custom<Facts>(),
+  },
   /** Reserves nothing, so a paper that is never archived leaves no gap in the register. */
   nextEntry: {
     access: 'member',

@@ -1,1 +1,8 @@
-export type TemplatesError = 'notAPdf' | 'numberTaken';
+export type TemplatesError =
+  | 'bodyTooLong'
+  | 'braces'
+  | 'emptyBody'
+  | 'notAPdf'
+  | 'notWhole'
+  | 'numberTaken'
+  | 'tooManyPlaceholders';

@@ -8,6 +8,7 @@ import { useCall } from '../../hooks/useCall';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
+import { EmployeePapers } from '../Templates/certificates/EmployeePapers';
 import { DetailsSection } from './employee/DetailsSection';
 import { LeavesSection } from './employee/LeavesSection';
 import { TermsHistory } from './employee/TermsHistory';
@@ -63,6 +64,7 @@ export function EmployeeScreen({ route, navigation }: ScreenProps<'Employee'>): 
           <EmployeeCard employee={employee} today={today} />
           {liveFile.value && <VacationSection employee={employee} file={liveFile.value} />}
           <LeavesSection employee={employee} />
+          <EmployeePapers employee={employee} />
           {isFileOutOfReach ? (
             <Notice icon="lock-outline" message={t('hr.employee.privateOffline')} />
           ) : (

@@ -1,0 +1,99 @@
+import { intervalToDuration } from 'date-fns/intervalToDuration';
+import { subMonths } from 'date-fns/subMonths';
+import { addDays, type Day, daysBetween, fromLocalDate, toLocalDate } from '../dates/days';
+import { formatDay } from '../dates/format';
+import type { Employee, EmployeeWithFile, Terms } from '../hr/employee';
+import { termsOn } from '../hr/terms';
+import { vacationBalance } from '../hr/vacation';
+import { birthDateOf, type Cnp } from '../identifiers/cnp';
+import { formatIban } from '../identifiers/iban';
+import { amountAsTyped, formatLei, sumOf } from '../money/bani';
+import { takesDe } from '../text/takesDe';
+import type { Facts } from './placeholders';
+
+const isWoman = (cnp: Cnp): boolean => Number(cnp[0]) % 2 === 0;
+
+/** Today, or the contract's last day if that came first. */
+function servedThrough({ lastDay }: Employee, today: Day): Day {
+  return lastDay !== null && lastDay < today ? lastDay : today;
+}
+
+function standingOf({ employee, file }: EmployeeWithFile, today: Day): string {
+  const noun = isWoman(file.nationalId) ? 'salariată' : 'salariat';
+  if (employee.hireDate > today) {
+    return `va fi ${noun}`;
+  }
+  return servedThrough(employee, today) < today ? `a fost ${noun}` : `este ${noun}`;
+}
+
+function counted(count: number, one: string, many: string): string {
+  return count === 1 ? `1 ${one}` : `${count} ${takesDe(count) ? 'de ' : ''}${many}`;
+}
+
+/** `2 ani, 1 lună și 20 de zile`, with both the first and the last day counted. */
+function seniorityOf(employee: Employee, today: Day): string {
+  const start = toLocalDate(employee.hireDate);
+  const end = toLocalDate(addDays(servedThrough(employee, today), 1));
+  const { years = 0, months = 0, days = 0 } = start < end ? intervalToDuration({ start, end }) : {};
+  return `${counted(years, 'an', 'ani')}, ${counted(months, 'lună', 'luni')} și ${counted(days, 'zi', 'zile')}`;
+}
+
+function payOf({ hoursPerDay, grossSalary }: Terms): string {
+  return `${counted(hoursPerDay, 'oră', 'ore')} pe zi, salariu de bază brut ${formatLei(grossSalary)}`;
+}
+
+function historyOf({ employee, file: { terms } }: EmployeeWithFile, today: Day): string {
+  const through = servedThrough(employee, today);
+  const changes = terms.filter(
+    (next, index) => index > 0 && next.from <= through && payOf(next) !== payOf(terms[index - 1]),
+  );
+  return [
+    `${formatDay(employee.hireDate)} – angajare: ${payOf(terms[0])}`,
+    ...changes.map(change => `${formatDay(change.from)} – modificare: ${payOf(change)}`),
+    ...(through < today ? [`${formatDay(through)} – ultima zi de contract`] : []),
+  ].join('\n');
+}
+
+/** In calendar days. Blank when some of those months were worked before the app kept count. */
+function sickDaysOf({ employee, file }: EmployeeWithFile, months: number, today: Day): string {
+  const start = addDays(fromLocalDate(subMonths(toLocalDate(today), months)), 1);
+  const countedFrom = `${file.firstYear}-01-01`;
+  if (start < countedFrom && employee.hireDate < countedFrom) {
+    return '';
+  }
+  const end = servedThrough(employee, today);
+  const sickLeaves = employee.leaves.filter(({ status }) => status === 'medical_leave');
+  const days = sumOf(sickLeaves, ({ from, to }) =>
+    Math.max(0, daysBetween(from > start ? from : start, to < end ? to : end) + 1),
+  );
+  return String(days);
+}
+
+export function employeeFacts(records: EmployeeWithFile, today: Day): Facts {
+  const { employee, file } = records;
+  const terms = termsOn(file.terms, servedThrough(employee, today));
+  const sickDays24 = sickDaysOf(records, 24, today);
+  return {
+    'employee.name': employee.name,
+    'employee.salutation': isWoman(file.nationalId) ? 'doamna' : 'domnul',
+    'employee.nationalId': file.nationalId,
+    'employee.idCard': file.idCard,
+    'employee.address': file.address,
+    'employee.birthDate': birthDateOf(file.nationalId),
+    'employee.iban': formatIban(file.iban ?? ''),
+    'employee.jobTitle': employee.jobTitle,
+    'employee.standing': standingOf(records, today),
+    'employee.contractNumber': file.contractNumber,
+    'employee.hireDate': employee.hireDate,
+    'employee.lastDay': employee.lastDay ?? '',
+    'employee.grossSalary': amountAsTyped(terms.grossSalary),
+    'employee.hoursPerDay': String(terms.hoursPerDay),
+    'employee.seniority': seniorityOf(employee, today),
+    'employee.history': historyOf(records, today),
+    'employee.vacationDaysLeft': String(Math.max(0, vacationBalance(records, today).left)),
+    'employee.sickDays12': sickDaysOf(records, 12, today),
+    'employee.sickDays24': sickDays24,
+    // The app records no sick note's series or code, so it asks for them when there were any.
+    'employee.sickNotes': sickDays24 === '0' ? 'Nu este cazul.' : '',
+  };
+}

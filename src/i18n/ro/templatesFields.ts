@@ -1,0 +1,96 @@
+export const groups = {
+  employee: {
+    name: 'Angajat',
+    hint: 'Se completează din fișa angajatului.',
+  },
+  company: {
+    name: 'Firmă',
+    hint: 'Se completează din datele firmei. Reprezentantul se cere o singură dată.',
+  },
+  document: {
+    name: 'Document',
+    hint: 'Numărul și data se dau la emitere.',
+  },
+  period: {
+    name: 'Perioadă',
+    hint: 'Alegi datele când generezi documentul, iar zilele lucrătoare se calculează.',
+  },
+  income: {
+    name: 'Venituri',
+    hint: 'Se completează din statele de plată închise.',
+  },
+  details: {
+    name: 'Alte date',
+    hint: 'Se cer când generezi documentul.',
+  },
+  own: {
+    name: 'Câmp propriu',
+    hint: 'Dă-i un nume, iar valoarea se cere când generezi documentul.',
+  },
+};
+
+export const placeholders = {
+  employee: {
+    name: 'Numele angajatului',
+    salutation: 'Domnul / doamna',
+    nationalId: 'CNP',
+    idCard: 'Actul de identitate',
+    address: 'Domiciliul',
+    birthDate: 'Data nașterii',
+    iban: 'IBAN-ul angajatului',
+    jobTitle: 'Funcția',
+    standing: 'Este / a fost salariat',
+    contractNumber: 'Numărul contractului',
+    hireDate: 'Data angajării',
+    lastDay: 'Ultima zi de contract',
+    grossSalary: 'Salariul brut',
+    hoursPerDay: 'Ore pe zi',
+    seniority: 'Vechimea în unitate',
+    history: 'Evoluția contractului',
+    vacationDaysLeft: 'Zile de concediu rămase',
+    sickDays12: 'Zile de concediu medical în 12 luni',
+    sickDays24: 'Zile de concediu medical în 24 de luni',
+    sickNotes: 'Certificatele medicale',
+  },
+  company: {
+    name: 'Denumirea firmei',
+    fiscalCode: 'Codul fiscal',
+    regNumber: 'Nr. Reg. Com.',
+    address: 'Sediul firmei',
+    representative: 'Numele reprezentantului legal',
+  },
+  document: {
+    number: 'Numărul documentului',
+    date: 'Data documentului',
+    purpose: 'Unde servește',
+  },
+  period: {
+    from: 'Prima zi',
+    to: 'Ultima zi',
+    workingDays: 'Zile lucrătoare',
+  },
+  income: {
+    period: 'Perioada veniturilor',
+    months: 'Venitul pe luni',
+    gross: 'Venitul brut',
+    mealTickets: 'Tichetele de masă',
+    contributions: 'Contribuțiile reținute',
+    deductions: 'Deducerile personale',
+    tax: 'Impozitul reținut',
+    net: 'Venitul net',
+  },
+  details: {
+    effectiveDate: 'Data aplicării',
+    newSalary: 'Noul salariu brut',
+    reason: 'Motivul',
+    legalBasis: 'Articolul din Codul muncii',
+    noticeDays: 'Zile de preaviz',
+    destination: 'Destinația',
+    travelPurpose: 'Scopul deplasării',
+    transport: 'Mijlocul de transport',
+    advance: 'Avansul',
+    institution: 'Instituția',
+    powers: 'Obiectul împuternicirii',
+    goods: 'Bunurile predate',
+  },
+};
