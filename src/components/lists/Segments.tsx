@@ -6,7 +6,7 @@ import { Touchable } from '../display/Touchable';
 import type { Option, OptionValue } from '../types';
 
 export interface SegmentsProps<Value extends OptionValue> {
-  /** Two to four, with short labels. */
+  /** Two to five, with short labels. */
   options: readonly Option<Value>[];
   value: Value;
   /** The accessible name of the whole bar. */
@@ -22,11 +22,13 @@ export function Segments<Value extends OptionValue>({
 }: SegmentsProps<Value>): ReactElement {
   const { palette } = useAppTheme();
   const thumb = { backgroundColor: palette.thumb, boxShadow: shadows.low };
+  // Five fill a small phone, so with large text the last moves to a second line.
+  const isCrowded = options.length > 4;
   return (
     <View
       role="tablist"
       aria-label={label}
-      style={[styles.track, { backgroundColor: palette.track }]}
+      style={[styles.track, isCrowded && styles.wrapping, { backgroundColor: palette.track }]}
     >
       {options.map(option => {
         const chosen = option.value === value;
@@ -38,7 +40,7 @@ export function Segments<Value extends OptionValue>({
             onPress={() => onChange(option.value)}
             style={styles.segment}
           >
-            <View style={[styles.face, chosen && thumb]}>
+            <View style={[styles.face, !isCrowded && styles.padded, chosen && thumb]}>
               <Text
                 variant="label"
                 muted
@@ -68,7 +70,8 @@ const styles = StyleSheet.create({
   face: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.sm,
   },
+  padded: { paddingHorizontal: spacing.xs },
+  wrapping: { flexWrap: 'wrap' },
 });

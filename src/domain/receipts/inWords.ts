@@ -1,4 +1,5 @@
 import type { Bani } from '../money/bani';
+import { takesDe } from '../text/takesDe';
 
 /** Romanian counts `doi lei` but `două mii`; a neuter noun, such as `milion`, is feminine in the plural. */
 type Gender = 'masculine' | 'feminine' | 'neuter';
@@ -47,13 +48,11 @@ function numberInWords(count: number, gender: Gender): string {
   return AGREEING[gender][count] ?? [...ONES, ...TEENS][count];
 }
 
-/** `de` comes before the noun unless the number ends in 01 to 19. */
 function counted(count: number, { one, many, gender }: Noun): string {
   if (count === 1) {
     return one;
   }
-  const takesDe = count >= 20 && (count % 100 === 0 || count % 100 >= 20);
-  return `${numberInWords(count, gender)} ${takesDe ? 'de ' : ''}${many}`;
+  return `${numberInWords(count, gender)} ${takesDe(count) ? 'de ' : ''}${many}`;
 }
 
 /** `două sute treizeci și opt de lei și cinci bani` */

@@ -2,6 +2,7 @@ import { intervalToDuration } from 'date-fns/intervalToDuration';
 import { subMonths } from 'date-fns/subMonths';
 import { addDays, type Day, daysBetween, fromLocalDate, toLocalDate } from '../dates/days';
 import { formatDay } from '../dates/format';
+import { yearOf } from '../dates/years';
 import type { Employee, EmployeeWithFile, Terms } from '../hr/employee';
 import { termsOn } from '../hr/terms';
 import { vacationBalance } from '../hr/vacation';
@@ -26,6 +27,13 @@ function standingOf({ employee, file }: EmployeeWithFile, today: Day): string {
   return servedThrough(employee, today) < today ? `a fost ${noun}` : `este ${noun}`;
 }
 
+function periodOf(employee: Employee, today: Day): string {
+  const [hired, through] = [formatDay(employee.hireDate), servedThrough(employee, today)];
+  return through < today
+    ? `în perioada ${hired} – ${formatDay(through)}`
+    : `începând cu data de ${hired}`;
+}
+
 function counted(count: number, one: string, many: string): string {
   return count === 1 ? `1 ${one}` : `${count} ${takesDe(count) ? 'de ' : ''}${many}`;
 }
@@ -42,13 +50,19 @@ function payOf({ hoursPerDay, grossSalary }: Terms): string {
   return `${counted(hoursPerDay, 'oră', 'ore')} pe zi, salariu de bază brut ${formatLei(grossSalary)}`;
 }
 
-function historyOf({ employee, file: { terms } }: EmployeeWithFile, today: Day): string {
+function historyOf({ employee, file: { terms, firstYear } }: EmployeeWithFile, today: Day): string {
   const through = servedThrough(employee, today);
+  const hired = `${formatDay(employee.hireDate)} – angajare`;
+  // Of someone hired before the app kept count, the first known pay may not be the starting pay.
+  const start =
+    yearOf(employee.hireDate) < firstYear
+      ? `${hired}\nÎn anul ${Math.min(firstYear, yearOf(through))}`
+      : hired;
   const changes = terms.filter(
     (next, index) => index > 0 && next.from <= through && payOf(next) !== payOf(terms[index - 1]),
   );
   return [
-    `${formatDay(employee.hireDate)} – angajare: ${payOf(terms[0])}`,
+    `${start}: ${payOf(terms[0])}`,
     ...changes.map(change => `${formatDay(change.from)} – modificare: ${payOf(change)}`),
     ...(through < today ? [`${formatDay(through)} – ultima zi de contract`] : []),
   ].join('\n');
@@ -83,6 +97,7 @@ export function employeeFacts(records: EmployeeWithFile, today: Day): Facts {
     'employee.iban': formatIban(file.iban ?? ''),
     'employee.jobTitle': employee.jobTitle,
     'employee.standing': standingOf(records, today),
+    'employee.period': periodOf(employee, today),
     'employee.contractNumber': file.contractNumber,
     'employee.hireDate': employee.hireDate,
     'employee.lastDay': employee.lastDay ?? '',

@@ -13,6 +13,7 @@ const KINDS = {
   'employee.iban': 'text',
   'employee.jobTitle': 'text',
   'employee.standing': 'text',
+  'employee.period': 'text',
   'employee.contractNumber': 'text',
   'employee.hireDate': 'day',
   'employee.lastDay': 'day',

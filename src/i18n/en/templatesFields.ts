@@ -43,6 +43,7 @@ export const placeholders: Translation<typeof romanian.placeholders> = {
     iban: 'Employee’s IBAN',
     jobTitle: 'Job title',
     standing: 'Is / was employed',
+    period: 'Period worked',
     contractNumber: 'Contract number',
     hireDate: 'Hire date',
     lastDay: 'Last day of the contract',

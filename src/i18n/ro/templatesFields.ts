@@ -40,6 +40,7 @@ export const placeholders = {
     iban: 'IBAN-ul angajatului',
     jobTitle: 'Funcția',
     standing: 'Este / a fost salariat',
+    period: 'Perioada lucrată',
     contractNumber: 'Numărul contractului',
     hireDate: 'Data angajării',
     lastDay: 'Ultima zi de contract',

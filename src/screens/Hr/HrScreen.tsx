@@ -7,11 +7,12 @@ import { workingDaysOf } from '../../domain/dates/workingDays';
 import { useToday } from '../../hooks/useToday';
 import type { TabRoutes } from '../../navigation/types';
 import { RunList } from '../Payroll/RunList';
+import { CertificatesView } from '../Templates/certificates/CertificatesView';
 import { AttendanceView } from './attendance/AttendanceView';
 import { EmployeeList } from './EmployeeList';
 import { ReportView } from './report/ReportView';
 
-const VIEWS = ['employees', 'attendance', 'payroll', 'reports'] as const;
+const VIEWS = ['employees', 'attendance', 'payroll', 'certificates', 'reports'] as const;
 
 export function HrScreen({
   route,
@@ -43,6 +44,7 @@ export function HrScreen({
       {view === 'employees' && <EmployeeList />}
       {view === 'attendance' && <AttendanceView key={monthOf(day)} day={day} onGoTo={setDay} />}
       {view === 'payroll' && <RunList />}
+      {view === 'certificates' && <CertificatesView />}
       {view === 'reports' && <ReportView />}
     </>
   );

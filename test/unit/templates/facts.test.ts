@@ -51,14 +51,28 @@ test.each([
 });
 
 test('a certificate states the raises that have happened, and none still to come', () => {
-  const raised = edited(employeeRecords(), { terms: { from: '2027-02-01', grossSalary: 5000_00 } });
+  const raised = edited(employeeRecords({ hireDate: '2027-01-04' }), {
+    terms: { from: '2027-02-01', grossSalary: 5000_00 },
+  });
   const records = edited(raised, { terms: { from: '2027-06-01', grossSalary: 6000_00 } });
 
   expect(employeeFacts(records, '2027-03-01')).toMatchObject({
     'employee.grossSalary': '5000,00',
     'employee.history':
-      '08.01.2024 – angajare: 8 ore pe zi, salariu de bază brut 4.600,00\u00a0lei\n' +
-      '01.02.2027 – modificare: 8 ore pe zi, salariu de bază brut 5.000,00\u00a0lei',
+      '04.01.2027 – angajare: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
+      '01.02.2027 – modificare: 8 ore pe zi, salariu de bază brut 5.000,00 lei',
+  });
+});
+
+test('no starting pay is claimed for someone hired before the app kept count', () => {
+  const records = employeeRecords({ hireDate: '2020-01-06', lastDay: '2027-02-26' });
+
+  expect(employeeFacts(records, '2027-03-01')).toMatchObject({
+    'employee.period': 'în perioada 06.01.2020 – 26.02.2027',
+    'employee.history':
+      '06.01.2020 – angajare\n' +
+      'În anul 2027: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
+      '26.02.2027 – ultima zi de contract',
   });
 });
 

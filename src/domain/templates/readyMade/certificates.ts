@@ -5,8 +5,8 @@ const WE_CERTIFY = `Prin prezenta se adeverește că {{employee.salutation}}
 
 const IDENTIFIED = `act de identitate {{employee.idCard}}, cu domiciliul în {{employee.address}}`;
 
-const EMPLOYED = `{{employee.standing}} în cadrul {{company.name}} începând cu data de
-  {{employee.hireDate}}, în funcția de {{employee.jobTitle}}`;
+const EMPLOYED = `{{employee.standing}} în cadrul {{company.name}} {{employee.period}},
+  în funcția de {{employee.jobTitle}}`;
 
 const UNDER_CONTRACT = 'în baza contractului individual de muncă nr. {{employee.contractNumber}}';
 
