@@ -70,6 +70,7 @@ export async function startPreview(ports: Ports): Promise<{ stop(): Promise<void
     'GET /': fileRoute('text/html', 'index.html'),
     'GET /icon.svg': fileRoute('image/svg+xml', '../../assets/icon.svg'),
     'GET /icons.ttf': fileRoute('font/ttf', require.resolve(ICON_FONT)),
+    'GET /keptFiles.js': fileRoute('text/javascript', 'keptFiles.js'),
     'GET /main.js': { mime: 'text/javascript', reply: bundle },
     'POST /print': { mime: 'application/pdf', reply: print },
     'POST /pages': { mime: 'application/json', reply: pagesAsJson },
