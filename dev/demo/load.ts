@@ -9,6 +9,7 @@ import { addHr } from './hr';
 import { addInvoices } from './invoices';
 import { addPayroll } from './payroll';
 import { addReceipts } from './receipts';
+import { addStatements } from './statements';
 import { addTemplates } from './templates';
 
 /** In the order that they depend on each other. */
@@ -21,6 +22,7 @@ const STEPS = [
   addPayroll,
   addTemplates,
   addDocuments,
+  addStatements,
   addFeed,
 ];
 

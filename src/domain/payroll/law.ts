@@ -19,6 +19,8 @@ export const LEGAL_VALUES = [...LEGAL_AMOUNTS, ...LEGAL_RATES];
 export type LegalValues = Record<(typeof LEGAL_AMOUNTS)[number], Bani> &
   Record<(typeof LEGAL_RATES)[number], Rate>;
 
+export const FIRST_TABLED_MONTH: Month = '2025-01';
+
 /** Later months wait for the accountant to confirm their values. */
 const CONFIRMED_THROUGH: Month = '2027-06';
 

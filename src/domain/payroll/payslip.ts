@@ -55,7 +55,7 @@ export type Gap =
   | 'unusedVacation';
 
 /** Worth the accountant's look, though the figures stand. */
-export type Remark = 'belowMinimumWage' | 'turns26' | 'withheldOverHalf';
+export type Remark = 'belowMinimumWage' | 'illnessBeganEarlier' | 'turns26' | 'withheldOverHalf';
 
 export const DAY_KINDS = ['worked', 'vacation', 'sick', 'childcare', 'absent', 'extra'] as const;
 

@@ -4,7 +4,7 @@ import type { AttendanceMonth } from '../hr/attendance';
 import { sumOf } from '../money/bani';
 import { objectOf } from '../records/objectOf';
 import { atRate } from './calculation/rounding';
-import { isLawConfirmed, type LegalValues } from './law';
+import { FIRST_TABLED_MONTH, isLawConfirmed, type LegalValues } from './law';
 import { FIGURES, type Figures, type Payslip } from './payslip';
 
 /** What a run's payslips add up to. */
@@ -87,7 +87,7 @@ export function leaversOf({ tally, previous }: PayrollRun): number {
   return previous ? previous.headcount - (tally.headcount - tally.joined) : 0;
 }
 
-export type Obstacle = 'attendanceOpen' | 'lawUnconfirmed' | 'unfinished';
+export type Obstacle = 'beforeTables' | 'attendanceOpen' | 'lawUnconfirmed' | 'unfinished';
 
 /** The first thing that keeps a month from having an up-to-date run. */
 export function obstacleTo(
@@ -95,6 +95,9 @@ export function obstacleTo(
   run: PayrollRun | null,
   attendance: AttendanceMonth | null,
 ): Obstacle | null {
+  if (month < FIRST_TABLED_MONTH) {
+    return 'beforeTables';
+  }
   if (!attendance?.closed) {
     return 'attendanceOpen';
   }

@@ -1,41 +1,34 @@
 import type { Bani } from '../money/bani';
 import { EARNINGS, type Figure, type Figures } from './payslip';
 
-export const STAGES = ['earnings', 'taxes', 'settlement', 'employer'] as const;
+/** The sums that a payslip shows, each named by its result. */
+export const STAGES = ['gross', 'net', 'toPay', 'taxBase', 'cost'] as const;
 export type Stage = (typeof STAGES)[number];
 
-export interface Step {
+interface Step {
   figure: Figure;
   /** Negative for what is taken off. */
   amount: Bani;
-  /** A `basis` explains the tax, and is no part of the sum. */
-  role: 'term' | 'basis' | 'result';
 }
 
-/** Each stage ends with its result. */
-const STEPS: Record<Stage, Figure[]> = {
-  earnings: [...EARNINGS, 'gross'],
-  taxes: ['mealTickets', 'untaxed', 'cas', 'cass', 'deduction', 'taxBase', 'tax', 'net'],
-  settlement: ['advance', 'withheld', 'toPay'],
-  employer: ['gross', 'fundSickPay', 'mealTickets', 'cam', 'casTopUp', 'cassTopUp', 'cost'],
+const SUMS: Record<Stage, { plus: readonly Figure[]; minus: Figure[] }> = {
+  gross: { plus: EARNINGS, minus: [] },
+  net: { plus: ['gross'], minus: ['cas', 'cass', 'tax'] },
+  toPay: { plus: ['net'], minus: ['advance', 'withheld'] },
+  taxBase: { plus: ['gross', 'mealTickets'], minus: ['untaxed', 'cas', 'cass', 'deduction'] },
+  cost: { plus: ['gross', 'mealTickets', 'cam', 'casTopUp', 'cassTopUp'], minus: ['fundSickPay'] },
 };
 
-const TAKEN_OFF: Record<Stage, Figure[]> = {
-  earnings: [],
-  taxes: ['cas', 'cass', 'tax'],
-  settlement: ['advance', 'withheld'],
-  employer: ['fundSickPay'],
-};
+/** The terms of one sum, leaving out those that come to nothing. */
+export function stepsTo(stage: Stage, figures: Figures): Step[] {
+  const { plus, minus } = SUMS[stage];
+  return [
+    ...plus.map(figure => ({ figure, amount: figures[figure] })),
+    ...minus.map(figure => ({ figure, amount: -figures[figure] })),
+  ].filter(({ amount }) => amount !== 0);
+}
 
-/** The lines of one stage of a payslip, leaving out those that come to nothing. */
-export function stepsOf(figures: Figures, stage: Stage): Step[] {
-  const [result] = STEPS[stage].slice(-1);
-  const steps = STEPS[stage]
-    .filter(figure => figure !== result && figures[figure] !== 0)
-    .map((figure): Step =>
-      TAKEN_OFF[stage].includes(figure)
-        ? { figure, amount: -figures[figure], role: 'term' }
-        : { figure, amount: figures[figure], role: stage === 'taxes' ? 'basis' : 'term' },
-    );
-  return [...steps, { figure: result, amount: figures[result], role: 'result' }];
+/** With nothing withheld, what is left to pay would only repeat the net. */
+export function isWorthShowing(stage: Stage, figures: Figures): boolean {
+  return stage !== 'toPay' || figures.toPay !== figures.net;
 }

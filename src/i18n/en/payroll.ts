@@ -42,6 +42,13 @@ export const payroll: Translation<typeof romanian> = {
     cassTopUp: 'CASS up to the minimum base',
     cost: 'Employer’s full cost',
   },
+  stages: {
+    gross: 'Earnings',
+    net: 'From gross to net',
+    toPay: 'Advance and withholdings',
+    taxBase: 'What is taxed',
+    cost: 'The employer’s cost',
+  },
   days: {
     worked: 'Days worked',
     vacation: 'Vacation days',
@@ -82,11 +89,6 @@ export const payroll: Translation<typeof romanian> = {
   payslip: {
     title: 'Payslip',
     baseSalary: 'Base salary',
-    earnings: 'Earnings',
-    taxes: 'From gross to net',
-    settlement: 'To pay',
-    employer: 'The company’s cost',
-    sickPay: 'Medical leave {{from}} – {{to}}',
     sickPayDetail:
       '{{percent}}% of {{base}} a day. Days paid by the employer: {{employerDays}}; by the health fund: {{fundDays}}.',
     manual: 'The accountant entered these figures.',

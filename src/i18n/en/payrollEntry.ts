@@ -10,7 +10,6 @@ export const entry: Translation<typeof romanian.entry> = {
   vacationLeft: 'Vacation left, by the attendance',
   unusedVacationDays: 'Vacation days not taken',
   unusedVacationHint: 'They are paid when the contract ends. Type 0 if there are none.',
-  withholdings: 'Advance and withholdings',
   certificates: 'Medical leave',
   certificatesHint: 'Enter a certificate and its continuations as one period.',
   removeCertificate: 'Remove the certificate',
@@ -69,6 +68,8 @@ export const gaps: Translation<typeof romanian.gaps> = {
 
 export const remarks: Translation<typeof romanian.remarks> = {
   belowMinimumWage: 'The base salary is below the legal minimum for the contract’s hours.',
+  illnessBeganEarlier:
+    'The illness began in a month with no closed payroll. Check that those days were paid at the same rate.',
   turns26: 'Turns 26: this is the last month that can get the young person’s deduction.',
   withheldOverHalf: 'Withholdings are over half of the net pay, the Labour Code’s limit.',
 };

@@ -1,5 +1,10 @@
 import type { PayrollError } from '../../domain/payroll/errors';
-import { DAY_NAMES, FIGURE_NAMES, PAYEE_NAMES } from '../../domain/payroll/papers/wording';
+import {
+  DAY_NAMES,
+  FIGURE_NAMES,
+  PAYEE_NAMES,
+  STAGE_NAMES,
+} from '../../domain/payroll/papers/wording';
 import { entry, gaps, remarks } from './payrollEntry';
 
 export const payroll = {
@@ -15,6 +20,7 @@ export const payroll = {
   employees_few: '{{count}} angajați',
   employees_other: '{{count}} de angajați',
   figures: FIGURE_NAMES,
+  stages: STAGE_NAMES,
   days: DAY_NAMES,
   list: {
     start: 'Calculează salariile',
@@ -49,11 +55,6 @@ export const payroll = {
   payslip: {
     title: 'Fluturaș',
     baseSalary: 'Salariu de bază',
-    earnings: 'Drepturi',
-    taxes: 'De la brut la net',
-    settlement: 'De plată',
-    employer: 'Costul firmei',
-    sickPay: 'Concediu medical {{from}} – {{to}}',
     sickPayDetail:
       '{{percent}}% din {{base}} pe zi. Zile plătite de firmă: {{employerDays}}; din FNUASS: {{fundDays}}.',
     manual: 'Sumele au fost introduse de contabil.',

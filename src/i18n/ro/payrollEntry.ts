@@ -7,7 +7,6 @@ export const entry = {
   vacationLeft: 'Concediu rămas, după pontaj',
   unusedVacationDays: 'Zile de concediu neefectuate',
   unusedVacationHint: 'Se plătesc la încetarea contractului. Scrie 0 dacă nu sunt.',
-  withholdings: 'Avans și rețineri',
   certificates: 'Concediu medical',
   certificatesHint: 'Un certificat și continuările lui se trec ca o singură perioadă.',
   removeCertificate: 'Șterge certificatul',
@@ -67,6 +66,8 @@ export const gaps = {
 
 export const remarks = {
   belowMinimumWage: 'Salariul de bază este sub minimul legal pentru norma din contract.',
+  illnessBeganEarlier:
+    'Boala a început într-o lună fără stat închis. Verifică dacă acele zile s-au plătit cu același procent.',
   turns26: 'Împlinește 26 de ani: este ultima lună în care poate primi deducerea pentru tineri.',
   withheldOverHalf: 'Reținerile depășesc jumătate din salariul net, limita din Codul muncii.',
 };

@@ -1,35 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, DetailRow, Divider, Section } from '../../components';
+import { Amount, Card, DetailRow, Section } from '../../components';
 import type { Figures } from '../../domain/payroll/payslip';
-import { STAGES, type Step, stepsOf } from '../../domain/payroll/steps';
+import { isWorthShowing, STAGES, stepsTo } from '../../domain/payroll/steps';
 
 export function PayslipSteps({ figures }: { figures: Figures }): ReactElement[] {
   const { t } = useTranslation();
-  return STAGES.filter(stage => stepsOf(figures, stage).length > 1).map(stage => (
-    <Section key={stage} title={t(`payroll.payslip.${stage}`)}>
+  return STAGES.filter(stage => isWorthShowing(stage, figures)).map(stage => (
+    <Section key={stage} title={t(`payroll.stages.${stage}`)}>
       <Card gap="sm">
-        {stepsOf(figures, stage).map(step => (
-          <StepRow key={step.figure} {...step} />
+        {stepsTo(stage, figures).map(({ figure, amount }) => (
+          <DetailRow
+            key={figure}
+            label={t(`payroll.figures.${figure}`)}
+            value={<Amount value={amount} size="small" />}
+          />
         ))}
+        <DetailRow
+          strong
+          label={t(`payroll.figures.${stage}`)}
+          value={<Amount value={figures[stage]} />}
+        />
       </Card>
     </Section>
   ));
-}
-
-function StepRow({ figure, amount, role }: Step): ReactElement {
-  const { t } = useTranslation();
-  const isResult = role === 'result';
-  return (
-    <>
-      {isResult && <Divider />}
-      <DetailRow
-        strong={isResult}
-        label={t(`payroll.figures.${figure}`)}
-        value={
-          <Amount value={amount} size={isResult ? 'medium' : 'small'} muted={role === 'basis'} />
-        }
-      />
-    </>
-  );
 }

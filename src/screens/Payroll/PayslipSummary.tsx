@@ -24,7 +24,7 @@ export function PayslipSummary({ payslip }: { payslip: Payslip }): ReactElement 
       {sickPay.map(({ from, to, dailyBase, ...counts }) => (
         <Notice
           key={from}
-          title={t('payroll.payslip.sickPay', { from: formatDay(from), to: formatDay(to) })}
+          title={`${formatDay(from)} – ${formatDay(to)}`}
           message={t('payroll.payslip.sickPayDetail', { ...counts, base: formatLei(dailyBase) })}
         />
       ))}

@@ -7,6 +7,8 @@ import { usePurchasesAttention } from '../Books/usePurchasesAttention';
 import { useDocumentsToConfirm } from '../Documents/useDocumentsToConfirm';
 import { useAttendanceAttention } from '../Hr/useAttendanceAttention';
 import { useInvoicesAttention } from '../Invoices/useInvoicesAttention';
+import { usePayrollAttention } from '../Payroll/usePayrollAttention';
+import { useStatementsAttention } from '../Statements/useStatementsAttention';
 import type { AttentionItem } from './AttentionItem';
 import type { FiguresProps } from './DashboardFigures';
 import { METRIC_LOOKS } from './metricLook';
@@ -32,7 +34,9 @@ export function NeedsAttention(figures: FiguresProps): ReactElement | null {
     ...useInvoicesAttention(),
     ...usePurchasesAttention(),
     ...useDocumentsToConfirm(),
+    ...useStatementsAttention(),
     ...useAttendanceAttention(),
+    ...usePayrollAttention(),
     ...useBalancesAttention(figures),
   ];
   if (items.length === 0) {

@@ -56,6 +56,11 @@ test('a continuation raises the rate, and last month’s difference is paid in t
   expect(leiOf(november)).toMatchObject({ employerSickPay: 120, fundSickPay: 585 });
 });
 
+test('an illness that began in a month with no closed run is pointed out', () => {
+  const { remarks } = ill('2026-10-26', '2026-11-04', { month: '2026-11' });
+  expect(remarks).toEqual(['illnessBeganEarlier']);
+});
+
 test('closed runs give the base, and only the other months are asked for', () => {
   const history = monthsBefore('2026-11', 4).map(month => aPayslip({ month }));
   expect(aPayslip({ marks: [['ML', 2, 6]], history })).toMatchObject({

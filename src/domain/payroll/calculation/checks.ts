@@ -1,4 +1,4 @@
-import { monthOf } from '../../dates/months';
+import { addMonths, monthOf } from '../../dates/months';
 import type { DayCounts, Figures, Gap, Remark } from '../payslip';
 import { lastYouthMonthOf } from './deduction';
 import { mealTicketsOf } from './earnings';
@@ -20,10 +20,19 @@ export function wageGapsOf(facts: PayFacts, days: DayCounts): Gap[] {
   });
 }
 
+/** Without last month's payslip, there is no telling whether its days are owed a higher rate. */
+function isIllnessStartUnknown({ entry, history, month }: PayFacts): boolean {
+  return (
+    entry.certificates.some(({ from }) => monthOf(from) === addMonths(month, -1)) &&
+    !history.some(payslip => payslip.month === addMonths(month, -1))
+  );
+}
+
 export function remarksOf(facts: PayFacts, { net, withheld, deduction }: Figures): Remark[] {
   const { grossSalary, hoursPerDay } = closingTermsOf(facts);
   return thoseThatHold<Remark>({
     belowMinimumWage: grossSalary < wholeLei(facts.law.minimumWage, hoursPerDay, FULL_TIME_HOURS),
+    illnessBeganEarlier: isIllnessStartUnknown(facts),
     turns26: deduction > 0 && facts.month === lastYouthMonthOf(facts),
     // Labour Code art. 169(4).
     withheldOverHalf: withheld * 2 > net,

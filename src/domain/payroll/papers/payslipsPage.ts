@@ -1,44 +1,54 @@
 import { formatDay, formatMonth } from '../../dates/format';
 import { formatIban } from '../../identifiers/iban';
-import { formatAmount, formatLei } from '../../money/bani';
+import { type Bani, formatAmount, formatLei } from '../../money/bani';
 import { type Html, html } from '../../papers/html';
 import { pageOf } from '../../papers/page';
 import { dotted } from '../../text/dotted';
-import { DAY_KINDS, type Figures, type Payslip, type SickPay } from '../payslip';
-import { type Stage, stepsOf } from '../steps';
-import { DAY_NAMES, FIGURE_NAMES } from './wording';
+import { DAY_KINDS, type Figure, type Figures, type Payslip, type SickPay } from '../payslip';
+import { isWorthShowing, type Stage, stepsTo } from '../steps';
+import { DAY_NAMES, FIGURE_NAMES, STAGE_NAMES } from './wording';
 
 const TITLE = 'Fluturaș de salariu';
+
+const COLUMNS: Stage[][] = [
+  ['gross', 'net', 'toPay'],
+  ['taxBase', 'cost'],
+];
 
 const STYLE = `
   section { padding: 12pt 0; border-bottom: 0.75pt dashed #6b7280; font-size: 9pt; }
   h1 { font-size: 13pt; }
   h2 { margin: 8pt 0 0; }
-  td, th { padding: 2.5pt 5pt; }
+  td, th { padding: 1.5pt 5pt; }
   .tables { display: flex; gap: 14pt; align-items: flex-start; margin: 8pt 0; }
   .tables > * { flex: 1; }
   .tables table + table { margin-top: 8pt; }
-  .basis { color: #4b5563; font-style: italic; }
-  .result { font-weight: bold; }
+  tfoot { font-weight: bold; }
 `;
 
-function tableOf(title: string, figures: Figures, stages: Stage[]): Html {
-  const rows = stages
-    .flatMap(stage => stepsOf(figures, stage))
-    .map(
-      ({ figure, amount, role }) =>
-        html`<tr class="${role}">
-          <td>${FIGURE_NAMES[figure]}</td>
-          <td class="figure">${formatAmount(amount)}</td>
-        </tr>`,
-    );
+function rowOf(figure: Figure, amount: Bani): Html {
+  return html`<tr>
+    <td>${FIGURE_NAMES[figure]}</td>
+    <td class="figure">${formatAmount(amount)}</td>
+  </tr>`;
+}
+
+function tableOf(stage: Stage, figures: Figures): Html {
   return html`<table>
     <tr>
-      <th>${title}</th>
+      <th>${STAGE_NAMES[stage]}</th>
       <th class="figure">lei</th>
     </tr>
-    ${rows}
+    ${stepsTo(stage, figures).map(({ figure, amount }) => rowOf(figure, amount))}
+    <tfoot>
+      ${rowOf(stage, figures[stage])}
+    </tfoot>
   </table>`;
+}
+
+function columnOf(stages: Stage[], figures: Figures): Html {
+  const shown = stages.filter(stage => isWorthShowing(stage, figures));
+  return html`<div>${shown.map(stage => tableOf(stage, figures))}</div>`;
 }
 
 function sickPayLineOf({ from, to, percent, dailyBase }: SickPay): Html {
@@ -59,13 +69,7 @@ function sectionOf(payslip: Payslip, issuer: string): Html {
     <h2>${name}</h2>
     <p>${dotted(jobTitle, `CNP ${nationalId}`, `Salariu de bază: ${formatLei(baseSalary)}`)}</p>
     <p>${dotted(...dayCounts)}</p>
-    <div class="tables">
-      <div>
-        ${tableOf('Drepturi', figures, ['earnings'])}
-        ${tableOf('Costul angajatorului', figures, ['employer'])}
-      </div>
-      <div>${tableOf('Taxe și rețineri', figures, ['taxes', 'settlement'])}</div>
-    </div>
+    <div class="tables">${COLUMNS.map(stages => columnOf(stages, figures))}</div>
     ${payslip.sickPay.map(sickPayLineOf)}
     ${iban && html`<p class="muted">Cont: ${formatIban(iban)}</p>`}
   </section>`;

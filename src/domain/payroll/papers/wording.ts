@@ -1,5 +1,6 @@
 import type { Due } from '../dues';
 import type { DayCounts, Figure } from '../payslip';
+import type { Stage } from '../steps';
 
 // The papers are in Romanian whatever the app's language, and its Romanian screens say the same.
 
@@ -30,6 +31,14 @@ export const FIGURE_NAMES: Record<Figure, string> = {
   casTopUp: 'CAS până la baza minimă',
   cassTopUp: 'CASS până la baza minimă',
   cost: 'Cost total angajator',
+};
+
+export const STAGE_NAMES: Record<Stage, string> = {
+  gross: 'Drepturi',
+  net: 'De la brut la net',
+  toPay: 'Avans și rețineri',
+  taxBase: 'Baza impozitului',
+  cost: 'Costul angajatorului',
 };
 
 export const DAY_NAMES: Record<keyof DayCounts, string> = {

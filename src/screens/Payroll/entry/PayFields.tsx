@@ -29,7 +29,7 @@ export function PayFields({ control }: FieldsProps): ReactElement {
           />
         </Card>
       </Section>
-      <Section title={t('payroll.entry.withholdings')}>
+      <Section title={t('payroll.stages.toPay')}>
         <Card>
           <Row weights={[1, 1]}>
             <TextField {...amount} name="advance" label={t('payroll.figures.advance')} />

@@ -30,7 +30,7 @@ export function ObstacleNotice({
     label: t('payroll.law.review'),
     onPress: () => navigation.navigate('PayrollLaw', { month }),
   };
-  const remedies: Record<Obstacle, Action | undefined> = {
+  const remedies: Partial<Record<Obstacle, Action>> = {
     attendanceOpen: {
       label: t('payroll.run.toAttendance'),
       onPress: () => openRecord({ type: 'attendance', id: month }),
