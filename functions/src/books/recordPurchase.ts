@@ -55,7 +55,8 @@ async function refuseBookedPaper({ tx, company }: Change, details: PurchaseDetai
   }
 }
 
-function bookPurchase(
+/** Only writes, so one change can book many. */
+export function bookPurchase(
   change: Change,
   details: PurchaseDetails,
   documentId: string | null,
