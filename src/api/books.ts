@@ -1,6 +1,7 @@
 import type { BookEvent, EventKind } from '../domain/books/event';
 import type { Purchase } from '../domain/books/purchase';
 import type { Day } from '../domain/dates/days';
+import { KINDS_THAT_SHOW_PAY } from '../domain/payroll/dues';
 import { companyPath } from './companies';
 import { type Condition, type ListSource, matching, type RecordSource } from './sources';
 
@@ -54,8 +55,9 @@ export function firstDuePurchasesSource(
   };
 }
 
+/** Never saved, since it may be a payment of wages. */
 export function eventSource(companyId: string, id: string): RecordSource<BookEvent> {
-  return { path: companyPath(companyId, 'bookEvents', id), saved: true };
+  return { path: companyPath(companyId, 'bookEvents', id), saved: false };
 }
 
 /** Latest first, which is the order of their ids. */
@@ -67,5 +69,6 @@ export function eventsSource(
     path: companyPath(companyId, 'bookEvents'),
     where: kinds ? [['kind', 'in', kinds]] : [],
     saved: true,
+    unsavedKinds: KINDS_THAT_SHOW_PAY,
   };
 }

@@ -1,5 +1,6 @@
 import type { LedgerEntry } from '../domain/ledger/posting';
 import type { MonthlyTotals } from '../domain/ledger/totals';
+import { KINDS_THAT_SHOW_PAY } from '../domain/payroll/dues';
 import type { ReportLayout } from '../domain/reports/layout';
 import { accountsOf, type Metric } from '../domain/reports/metrics';
 import { dayRangeOf, type Period } from '../domain/reports/periods';
@@ -32,5 +33,6 @@ export function entriesSource(
       ['createdAt', 'desc'],
     ],
     saved: true,
+    unsavedKinds: KINDS_THAT_SHOW_PAY,
   };
 }

@@ -29,6 +29,8 @@ export interface ListSource<T> extends RecordSource<T> {
   anyOf?: Condition[];
   orderBy?: [field: string, direction: 'asc' | 'desc'][];
   pageSize?: number;
+  /** Records whose `kind` is one of these stay out of the phone's copy. */
+  unsavedKinds?: readonly unknown[];
 }
 
 /** Matches records' `searchKeys`. It needs no composite index as long as nothing is ordered. */

@@ -2,12 +2,16 @@ import type { BookEvent } from '../books/event';
 import type { Day } from '../dates/days';
 import { addMonths, type Month } from '../dates/months';
 import { addWorkingDays } from '../dates/workingDays';
+import type { PostingKind } from '../ledger/posting';
 import { type Bani, sumOf } from '../money/bani';
 import { type PayrollRun, totalsOf } from './run';
 
 /** The book events that pay a run, wherever they are recorded from. */
 export const PAYMENT_KINDS = ['wagesPaid', 'wageTaxesPaid'] as const;
 export type PaymentKind = (typeof PAYMENT_KINDS)[number];
+
+/** In a company of one, the amount of such an entry is somebody's pay. */
+export const KINDS_THAT_SHOW_PAY: PostingKind[] = [...PAYMENT_KINDS, 'payroll', 'sickPayRefunded'];
 
 export interface Due {
   payee: 'employees' | 'advances' | 'creditors' | 'ticketIssuer' | 'stateBudget' | 'camAccount';
