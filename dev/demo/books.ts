@@ -1,6 +1,12 @@
+import { bookEvent } from '../../functions/src/books/events';
 import { totalsDocumentOf } from '../../functions/src/ledger/post';
 import { vatRatesOn, vatWithin } from '../../src/domain/books/amounts';
-import { EVENT_SHAPES, type EventDetails, type EventKind } from '../../src/domain/books/event';
+import {
+  EVENT_SHAPES,
+  type EventDetails,
+  type EventKind,
+  eventSchema,
+} from '../../src/domain/books/event';
 import { addDays, type Day } from '../../src/domain/dates/days';
 import { formatDay, formatMonth } from '../../src/domain/dates/format';
 import {
@@ -11,14 +17,11 @@ import {
   type Month,
   monthOf,
 } from '../../src/domain/dates/months';
+import type { MonthlyTotals } from '../../src/domain/ledger/totals';
 import { type Bani, shareOf, sumOf } from '../../src/domain/money/bani';
-import { type Figure, valueOf } from '../../src/domain/reports/metrics';
-import {
-  formatPeriod,
-  lastDaySoFar,
-  type Period,
-  periodAround,
-} from '../../src/domain/reports/periods';
+import { valueOf } from '../../src/domain/reports/metrics';
+import { formatPeriod, lastDaySoFar, periodAround } from '../../src/domain/reports/periods';
+import { type ChangeBy, inBulk } from '../bulk';
 import type { Client, Demo, Trade } from './cast';
 import { type Dice, seededDice } from './invented';
 import { buyFrom } from './purchases';
@@ -35,70 +38,62 @@ const COST_OF_SALES = { workshop: 5, shop: 66, studio: 0 };
 
 interface Books extends Client {
   trade: Trade;
+  months: Month[];
   today: Day;
   dice: Dice;
+  /** As the stage before left them. */
+  totals: MonthlyTotals;
+  changeBy: ChangeBy;
 }
+
+/** Purchases follow from sales, and taxes from both. */
+const STAGES = [openAndSell, buy, payTaxes];
 
 export async function addBooks(demo: Demo): Promise<void> {
   const { firstDay, today } = demo;
+  const months: Month[] = [];
+  for (let month = monthOf(firstDay); month <= monthOf(today); month = addMonths(month, 1)) {
+    months.push(month);
+  }
   await Promise.all(
     (['workshop', 'shop', 'studio'] as const).map(async (trade, index) => {
-      const books = { ...demo[trade], trade, today, dice: seededDice(index + 40) };
-      for (const account of ['bank', 'cash', 'stock'] as const) {
-        await record(books, 'openingBalance', firstDay, OPENING_LEI[trade][account] * 100, {
-          account,
-        });
-      }
-      for (let month = monthOf(firstDay); month <= monthOf(today); month = addMonths(month, 1)) {
-        await tradeThrough(books, month);
-        await settleUp(books, month);
+      const { companyId } = demo[trade].owner;
+      const books = { ...demo[trade], trade, months, today, dice: seededDice(index + 40) };
+      for (const stage of STAGES) {
+        const totals = (await totalsDocumentOf(companyId).get()).get('months');
+        await inBulk(companyId, changeBy => stage({ ...books, totals, changeBy }));
       }
     }),
   );
 }
 
 /** Skips what is still to come, and what comes to nothing. */
-async function record(
-  { accountant, today }: Books,
+function record(
+  { accountant, today, changeBy }: Books,
   kind: EventKind,
   date: Day,
   amount: Bani,
   details: Partial<EventDetails> = {},
-): Promise<void> {
+): void {
   if (date <= today && amount > 0) {
     const event = { kind, date, amount, account: EVENT_SHAPES[kind].accounts[0], ...details };
-    await accountant.on(date).call('books', 'recordEvent', { event });
+    bookEvent(changeBy(accountant.on(date)), eventSchema.parse(event), null);
   }
 }
 
-async function read({ owner }: Books, figure: Figure, period: Period): Promise<Bani> {
-  const totals = await totalsDocumentOf(owner.companyId).get();
-  return valueOf(figure, totals.get('months'), period);
-}
-
-async function tradeThrough(books: Books, month: Month): Promise<void> {
-  const { trade, owner, today } = books;
-  const period = periodAround(month, 'month');
+function openAndSell(books: Books): void {
+  const { trade, months } = books;
+  for (const account of ['bank', 'cash', 'stock'] as const) {
+    const amount = OPENING_LEI[trade][account] * 100;
+    record(books, 'openingBalance', firstDayOf(months[0]), amount, { account });
+  }
   if (trade === 'shop') {
-    await ringUp(books, month);
+    months.forEach(month => ringUp(books, month));
   }
-  if (trade === 'workshop') {
-    await record(books, 'cashWithdrawn', firstDayOf(month), 500_00);
-  }
-  const sales = await read(books, 'income', period);
-  for (const supplier of SUPPLIERS[trade]) {
-    await buyFrom(supplier, owner, { month, sales, today });
-  }
-  await record(
-    books,
-    'stockUsed',
-    lastDaySoFar(period, today),
-    shareOf(sales, COST_OF_SALES[trade], 100),
-  );
 }
 
 /** This month has a Z report a day. Earlier ones are summed by the half, to load quickly. */
-async function ringUp(books: Books, month: Month): Promise<void> {
+function ringUp(books: Books, month: Month): void {
   const { today, dice } = books;
   const days = daysOf(month).filter(day => day <= today);
   const runs =
@@ -109,36 +104,53 @@ async function ringUp(books: Books, month: Month): Promise<void> {
     const byCard = shareOf(gross, dice.between(58, 70), 100);
     const [, foodRate] = vatRatesOn(date);
     const note = run.length > 1 ? `Rapoarte Z de la ${formatDay(run[0])}` : '';
-    await record(books, 'tillSales', date, gross, {
+    record(books, 'tillSales', date, gross, {
       vat: vatWithin(gross, foodRate),
       byCard,
       note,
     });
     const inNotes = Math.floor((gross - byCard) / 100_00) * 100_00;
     if (date < today) {
-      await record(books, 'cashDeposited', date, inNotes);
+      record(books, 'cashDeposited', date, inNotes);
     }
   }
 }
 
-async function settleUp(books: Books, month: Month): Promise<void> {
-  const monthEnd = lastDayOf(month);
-  const taxDay = addDays(monthEnd, 25);
-  const vatOwed = await read(books, 'vatOwed', periodAround(month, 'month'));
-  await record(books, 'feePaid', monthEnd, books.dice.between(45_00, 190_00), {
-    note: 'Comisioane bancare',
-  });
-  await record(books, 'vatPaid', taxDay, vatOwed, { note: `Decont ${formatMonth(month, 'ro')}` });
-
-  const quarter = periodAround(month, 'quarter');
-  if (month !== quarter.last) {
-    return;
+function buy(books: Books): void {
+  const { trade, owner, months, today, totals, changeBy } = books;
+  for (const month of months) {
+    const period = periodAround(month, 'month');
+    const sales = valueOf('income', totals, period);
+    if (trade === 'workshop') {
+      record(books, 'cashWithdrawn', firstDayOf(month), 500_00);
+    }
+    for (const supplier of SUPPLIERS[trade]) {
+      buyFrom(supplier, day => changeBy(owner.on(day)), { month, sales, today });
+    }
+    const cost = shareOf(sales, COST_OF_SALES[trade], 100);
+    record(books, 'stockUsed', lastDaySoFar(period, today), cost);
+    const fees = books.dice.between(45_00, 190_00);
+    record(books, 'feePaid', lastDayOf(month), fees, { note: 'Comisioane bancare' });
   }
-  const note = `Impozit pe venit ${formatPeriod(quarter, 'ro')}`;
-  await record(books, 'taxPaid', taxDay, shareOf(await read(books, 'income', quarter), 1, 100), {
-    note,
-  });
-  if (books.trade === 'studio') {
-    await record(books, 'fundingOut', monthEnd, 6000_00, { note: 'Dividende' });
+}
+
+function payTaxes(books: Books): void {
+  const { trade, months, totals } = books;
+  let vatPaid = 0;
+  for (const month of months) {
+    const taxDay = addDays(lastDayOf(month), 25);
+    const vat = Math.max(valueOf('vatOwed', totals, periodAround(month, 'month')) - vatPaid, 0);
+    record(books, 'vatPaid', taxDay, vat, { note: `Decont ${formatMonth(month, 'ro')}` });
+    vatPaid += vat;
+
+    const quarter = periodAround(month, 'quarter');
+    if (month === quarter.last) {
+      const tax = shareOf(valueOf('income', totals, quarter), 1, 100);
+      const note = `Impozit pe venit ${formatPeriod(quarter, 'ro')}`;
+      record(books, 'taxPaid', taxDay, tax, { note });
+    }
+    if (month === quarter.last && trade === 'studio') {
+      record(books, 'fundingOut', lastDayOf(month), 6000_00, { note: 'Dividende' });
+    }
   }
 }

@@ -12,13 +12,15 @@ import { linesWorth } from './wares';
 
 /** The days of each month on which a company invoices, and for about how many lei before VAT. */
 const RHYTHMS: Record<Trade, { dates: number[]; lei: number }> = {
-  workshop: { dates: [1, 5, 10, 15, 21, 27], lei: 16_000 },
+  workshop: { dates: [1, 7, 15, 24], lei: 24_000 },
   shop: { dates: [1, 16], lei: 1800 },
   studio: { dates: [1, 11, 22], lei: 4800 },
 };
 
 /** What is not an ordinary sale, by how many days ago it happened. */
 const DAYS_AGO = { storno: 45, converted: 19, proforma: 4 };
+
+const ONE_HOUR = 3_600_000;
 
 async function sell(demo: Demo, trade: Trade): Promise<void> {
   const {
@@ -51,7 +53,7 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
     }
     if (daysAgo === DAYS_AGO.storno) {
       const { id } = await issue(saleOn(day, 40));
-      await owner.on(day).call('invoices', 'storno', {
+      await owner.at(owner.on(day).now() + ONE_HOUR).call('invoices', 'storno', {
         invoiceId: id,
         quantities: ['1'],
         notes: 'Comandă modificată de client.',
