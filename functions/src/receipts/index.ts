@@ -17,3 +17,7 @@ export const bookReceipt = onDocumentCreated(
 export const sweepReceipts = daily('04:00', async now =>
   (await import('./book')).sweepPayments(now),
 );
+
+export const pruneDueDates = daily('04:30', async () =>
+  (await import('./prune')).pruneSettledDueDates(),
+);

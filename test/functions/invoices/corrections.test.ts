@@ -1,4 +1,5 @@
 import { collectionTotalsOf } from '../../../functions/src/receipts/collection';
+import { pruneSettledDueDates } from '../../../functions/src/receipts/prune';
 import { allOpen } from '../../../src/domain/receipts/collection';
 import { figuresOf } from '../../support/books';
 import { anInvoice, aStorno, pay, reread, slotsOf } from '../../support/invoices';
@@ -113,4 +114,14 @@ test('the running sums of the receipts report follow every correction', async ()
   const totals = (await collectionTotalsOf(owner.companyId).get()).data();
   expect(allOpen(totals)).toEqual({ count: 1, amount: 200_00 });
   expect(totals.collected).toEqual({ '2026-03': { cash: 38_00, bank: 219_00 } });
+});
+
+test('the nightly job keeps only the due dates that have something open', async () => {
+  await anInvoice(owner, { dueDate: '2026-04-30' });
+  await pay(owner, invoice);
+  await pruneSettledDueDates();
+
+  expect((await collectionTotalsOf(owner.companyId).get()).get('openByDueDate')).toEqual({
+    '2026-04-30': { count: 1, amount: 238_00 },
+  });
 });
