@@ -78,9 +78,13 @@ export function invoiceFits(invoice: Invoice, filter: InvoiceFilter, today: Day)
   return statuses.includes(filter.status) && fitsApartFromStatus(invoice, filter);
 }
 
+export function admitsDrafts({ status }: InvoiceFilter): boolean {
+  return status === null || status === 'draft';
+}
+
 export function draftFits(draft: Draft, filter: InvoiceFilter, search: string): boolean {
   return (
-    [null, 'draft'].includes(filter.status) &&
+    admitsDrafts(filter) &&
     fitsApartFromStatus(draft, filter) &&
     matchesSearch(search, draft.customerName)
   );

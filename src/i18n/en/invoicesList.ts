@@ -22,6 +22,8 @@ export const invoicesList: Translation<typeof romanian> = {
   emptyHint:
     'Choose the customer and say what you sold. The number, the VAT and the PDF are done for you.',
   noMatch: 'No invoice matches.',
+  paused: 'Only the newer invoices have been searched so far.',
+  searchOn: 'Search older ones too',
   noCustomer: 'No customer',
   noNumber: 'No number',
   dueOn: 'due {{day}}',

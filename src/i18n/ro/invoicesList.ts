@@ -18,6 +18,8 @@ export const invoicesList = {
   empty: 'Nicio factură încă',
   emptyHint: 'Alegi clientul și scrii ce ai vândut, iar noi ne ocupăm de număr, de TVA și de PDF.',
   noMatch: 'Nicio factură nu se potrivește.',
+  paused: 'Am căutat până acum doar în facturile mai noi.',
+  searchOn: 'Caută și în cele mai vechi',
   noCustomer: 'Fără client',
   noNumber: 'Fără număr',
   dueOn: 'scadentă pe {{day}}',

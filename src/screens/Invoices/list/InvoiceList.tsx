@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
+  EmptyState,
   type EmptyStateProps,
   FloatingButton,
   PagedList,
@@ -47,6 +48,11 @@ export function InvoiceList({
     onSearch('');
   }
 
+  const paused: EmptyStateProps = {
+    icon: 'magnify',
+    message: t('invoices.list.paused'),
+    action: { label: t('invoices.list.searchOn'), onPress: list.loadMore },
+  };
   const empty: EmptyStateProps = isNarrowed
     ? {
         icon: 'magnify',
@@ -77,18 +83,20 @@ export function InvoiceList({
         renderItem={item =>
           'ownerId' in item ? <DraftCard draft={item} /> : <InvoiceCard invoice={item} />
         }
-        empty={empty}
+        empty={list.isPaused ? paused : empty}
         footer={
-          list.status === 'ready' &&
-          !list.hasMore &&
-          (!isNarrowed || filter.status === 'open') && (
-            <Button
-              variant="text"
-              icon="history"
-              label={t('invoices.opening.add')}
-              onPress={() => navigation.navigate('OpeningInvoice')}
-            />
-          )
+          list.isPaused
+            ? list.items.length > 0 && <EmptyState {...paused} />
+            : list.status === 'ready' &&
+              !list.hasMore &&
+              (!isNarrowed || filter.status === 'open') && (
+                <Button
+                  variant="text"
+                  icon="history"
+                  label={t('invoices.opening.add')}
+                  onPress={() => navigation.navigate('OpeningInvoice')}
+                />
+              )
         }
       />
       <OpenTotal />

@@ -1,0 +1,29 @@
+import { useEffect } from 'react';
+import type { LiveList } from '../../../hooks/liveState';
+
+const SCREENFUL = 8;
+const MOST_READ_UNASKED = 100;
+const LEAST_SHARE_KEPT = 1 / 4;
+
+export interface SiftedList<T> extends LiveList<T> {
+  /** Too few of the records read were kept. Only `loadMore` reads on. */
+  isPaused: boolean;
+}
+
+/** Shows a part of a list. It reads ahead to fill the screen, but never a whole collection. */
+export function useSifted<T>(fetched: LiveList<T>, kept: T[]): SiftedList<T> {
+  const read = fetched.items.length;
+  const isPaused =
+    fetched.hasMore && read >= MOST_READ_UNASKED && kept.length < read * LEAST_SHARE_KEPT;
+  const hasMore = fetched.hasMore && !isPaused;
+  const needsMore = hasMore && kept.length < SCREENFUL;
+
+  const { loadMore } = fetched;
+  useEffect(() => {
+    if (needsMore) {
+      loadMore();
+    }
+  }, [needsMore, loadMore]);
+
+  return { ...fetched, items: kept, hasMore, isPaused };
+}
