@@ -68,7 +68,7 @@ export const darkPalette: Palette = {
   muted: '#9CA3AF',
   onTone: '#111827',
   band: '#004D40',
-  track: '#1F2937',
+  track: '#2B3646',
   thumb: '#123B38',
   scrim: 'rgba(0, 0, 0, 0.65)',
   tones: {

@@ -27,6 +27,7 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
         label={t(isTillReceipt ? 'books.purchase.tillReceipt' : 'books.purchase.invoice')}
         value={number}
       />
+      <DetailRow label={t('books.purchase.supplierName')} value={purchase.supplierName} />
       <DetailRow label={t('books.purchase.fiscalCode')} value={fiscalCode} />
       <DetailRow label={t('books.date')} value={formatDay(date)} />
       {dueDate !== null && (

@@ -14,7 +14,7 @@ interface CustomerSummaryProps {
 /** All that comes above the lines of the statement. */
 export function CustomerSummary({ customer, onEdit }: CustomerSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { balance, regNumber, address, email, iban } = customer;
+  const { name, fiscalCode, balance, regNumber, address, email, iban } = customer;
   return (
     <Column gap="md">
       {customer.archived && (
@@ -30,6 +30,7 @@ export function CustomerSummary({ customer, onEdit }: CustomerSummaryProps): Rea
         {balance > 0 && <ReminderButton customer={customer} />}
       </Card>
       <Card>
+        <DetailRow label={t(fiscalCode ? 'companies.name' : 'companies.personName')} value={name} />
         {regNumber !== '' && <DetailRow label={t('companies.regNumber')} value={regNumber} />}
         <DetailRow label={t('companies.address')} value={formatAddress(address)} />
         {email !== null && <DetailRow label={t('customers.email')} value={email} />}
