@@ -2,15 +2,18 @@ import { isUsed, type Series, SERIES_KINDS } from '../../../src/domain/companies
 import { MOST_SERIES } from '../../../src/domain/companies/settings';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
-import { once } from '../core/once';
+import { recordsOf } from '../core/firestore';
+import { type Change, once } from '../core/once';
+import { invoicesOf } from '../invoices/records';
 import { readAllSeries, seriesOf } from './series';
 
 /** Adds a series, in place of the unused one that it `replaces`, if any. */
 export const saveSeries: Handler<'companies', 'saveSeries'> = (input, context) =>
   once(input, context, async change => {
     const { name, kind, nextNumber, replaces, companyId } = input;
-    const series: Series = { id: name, kind, nextNumber, lastDate: null };
     const all = await readAllSeries(change);
+    const position = Math.max(...all.map(other => other.position)) + 1;
+    const series: Series = { id: name, kind, position, nextNumber, lastDate: null };
     const others = replaces ? withoutUnused(all, replaces) : all;
     if (others.some(({ id }) => id === name)) {
       throw new AppError('companies.seriesExists', { series: name });
@@ -19,6 +22,7 @@ export const saveSeries: Handler<'companies', 'saveSeries'> = (input, context) =
       throw new AppError('common.tooMany', { max: MOST_SERIES });
     }
     refuseMissingKind([...others, series]);
+    await refuseTakenNumbers(change, series);
 
     if (replaces && replaces !== name) {
       change.tx.delete(seriesOf(companyId).doc(replaces));
@@ -49,5 +53,17 @@ function withoutUnused(all: Series[], name: string): Series[] {
 function refuseMissingKind(all: Series[]): void {
   if (!SERIES_KINDS.every(kind => all.some(series => series.kind === kind))) {
     throw new AppError('companies.lastSeries');
+  }
+}
+
+/** Invoices from before the app may already bear numbers of a series that has issued nothing. */
+async function refuseTakenNumbers({ tx, company }: Change, series: Series): Promise<void> {
+  const earlier = recordsOf(await tx.get(invoicesOf(company.id).where('series', '==', series.id)));
+  const highest = Math.max(
+    0,
+    ...earlier.filter(({ status }) => status !== 'cancelled').map(({ number }) => number),
+  );
+  if (series.nextNumber <= highest) {
+    throw new AppError('companies.numberTaken', { series: series.id, number: highest });
   }
 }

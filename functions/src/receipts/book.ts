@@ -1,6 +1,6 @@
+import { currentSeries } from '../../../src/domain/companies/series';
 import { addDays, type Day, type Instant } from '../../../src/domain/dates/days';
 import { type Invoice, mentionOf } from '../../../src/domain/invoices/invoice';
-import { usualSeries } from '../../../src/domain/invoices/usualSeries';
 import {
   type CashReceipt,
   isStanding,
@@ -19,7 +19,7 @@ import { bookMoney } from './settle';
 /** The chitanță of a backdated payment takes its series' last date, as dates never run backwards. */
 async function issueCashReceipt(change: Change, paidOn: Day): Promise<CashReceipt | null> {
   const query = seriesOf(change.company.id).where('kind', '==', 'cashReceipt');
-  const series = usualSeries(recordsOf(await change.tx.get(query)), 'cashReceipt');
+  const series = currentSeries(recordsOf(await change.tx.get(query)));
   if (!series) {
     return null;
   }

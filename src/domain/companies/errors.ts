@@ -6,6 +6,7 @@ export type CompaniesError =
   | 'invalidSeriesName'
   | 'lastSeries'
   | 'notWhole'
+  | 'numberTaken'
   | 'repeatedIban'
   | 'seriesExists'
   | 'seriesInUse'

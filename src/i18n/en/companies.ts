@@ -42,7 +42,7 @@ export const companies: Translation<typeof romanian> = {
     edit: 'Series {{name}}',
     name: 'Series',
     firstNumber: 'First number',
-    hint: 'Coming from another program? Start from its next number. After its first paper, a series can no longer be changed.',
+    hint: 'Coming from another program? Start from its next number. After its first paper, a series can no longer be changed. New papers use the series added last.',
     next: 'Next is {{number}}',
     inUse: 'In use',
     save: 'Save series',
@@ -67,6 +67,8 @@ export const companiesErrors: Record<CompaniesError, string> = {
   invalidSeriesName: 'Use only plain letters, digits and hyphens.',
   lastSeries: 'Each kind of paper needs at least one series.',
   notWhole: 'Type a whole number, with digits only.',
+  numberTaken:
+    'You already have invoice {{series}} {{number}}. Start the series from a higher number.',
   repeatedIban: 'This account is already listed.',
   seriesExists: 'You already have the series {{series}}.',
   seriesInUse: 'Series {{series}} has issued papers and can no longer be changed.',

@@ -72,7 +72,7 @@ export const invoices: Translation<typeof romanian> = {
   },
   convert: {
     title: 'Invoice for {{number}}',
-    isPaid: 'I have already been paid',
+    hint: 'If you have already been paid, record the money on the invoice once it is issued.',
   },
   markSent: {
     label: 'Mark as sent',

@@ -27,6 +27,9 @@ export const invoicesForm: Translation<typeof romanian> = {
   exemptionGroundHint: 'For example: art. 292 alin. (1) lit. a) Cod fiscal.',
   notesHint: 'Printed on the invoice: a contract, an order',
   completeAddress: 'Complete the address',
+  firstNumber:
+    'The first invoice will be {{number}}. Before you issue it, you can change the series and its first number, and add your IBAN and share capital.',
+  openSettings: 'Open company settings',
   hasMistakes: 'Some fields are empty or need correcting.',
   issue: {
     fiscal: 'Issue invoice',

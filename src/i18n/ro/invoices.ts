@@ -70,7 +70,7 @@ export const invoices = {
   },
   convert: {
     title: 'Factură pentru {{number}}',
-    isPaid: 'Am primit deja banii',
+    hint: 'Dacă ai primit deja banii, îi încasezi pe factură, imediat după emitere.',
   },
   markSent: {
     label: 'Marchează ca trimisă',

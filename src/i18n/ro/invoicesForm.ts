@@ -24,6 +24,9 @@ export const invoicesForm = {
   exemptionGroundHint: 'De exemplu: art. 292 alin. (1) lit. a) Cod fiscal.',
   notesHint: 'Apar pe factură: contractul, comanda, avizul',
   completeAddress: 'Completează adresa',
+  firstNumber:
+    'Prima factură va fi {{number}}. Înainte să o emiți, poți schimba seria și primul număr și poți adăuga IBAN-ul și capitalul social.',
+  openSettings: 'Deschide datele firmei',
   hasMistakes: 'Mai sunt câmpuri de completat sau de corectat.',
   issue: {
     fiscal: 'Emite factura',

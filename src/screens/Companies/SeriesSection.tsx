@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { seriesSource } from '../../api/companies';
 import { ActionRow, Badge, Card, Loaded, Section } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { formatNumber, isUsed, type Series, SERIES_KINDS } from '../../domain/companies/series';
+import { formatNextNumber, isUsed, type Series, SERIES_KINDS } from '../../domain/companies/series';
 import { useLiveList } from '../../hooks/useLiveList';
 import { SeriesSheet } from './SeriesSheet';
 
@@ -39,12 +39,11 @@ export function SeriesSection(): ReactElement {
 
 function SeriesRow({ series, onEdit }: { series: Series; onEdit(): void }): ReactElement {
   const { t } = useTranslation();
-  const number = formatNumber({ series: series.id, number: series.nextNumber });
   return (
     <ActionRow
       {...LOOKS[series.kind]}
       title={t(`companies.series.kinds.${series.kind}`)}
-      subtitle={t('companies.series.next', { number })}
+      subtitle={t('companies.series.next', { number: formatNextNumber(series) })}
       {...(isUsed(series)
         ? { trailing: <Badge icon="lock-outline" label={t('companies.series.inUse')} /> }
         : { onPress: onEdit })}

@@ -1,5 +1,6 @@
 import { seriesOf } from '../../../functions/src/companies/series';
 import { companies } from '../../../functions/src/core/firestore';
+import { aCustomer } from '../../support/customers';
 import { anInvoice } from '../../support/invoices';
 import { anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
 
@@ -63,6 +64,21 @@ test('a company that arrives mid-year goes on from its own series and number', a
   await saveSeries(owner, { name: ' gm-27 ', nextNumber: 148, replaces: 'GOR' });
   expect((await anInvoice(owner, { series: 'GM-27' })).fullNumber).toBe('GM-27 0148');
   expect(await seriesNames(owner)).toEqual(['CH', 'GM-27', 'PRO']);
+});
+
+test('a series cannot start at or below the number of an invoice from before the app', async () => {
+  const owner = await anOwner();
+  await owner.call('invoices', 'addOpening', {
+    customerId: (await aCustomer(owner)).id,
+    series: 'NOU',
+    number: 147,
+    issueDate: '2025-10-01',
+    dueDate: '2025-10-31',
+    amount: 100_00,
+  });
+  await expect(saveSeries(owner, { nextNumber: 147 })).rejects.toThrow('companies.numberTaken');
+  await saveSeries(owner, { nextNumber: 148 });
+  expect(await seriesNames(owner)).toContain('NOU');
 });
 
 test('a spare unused series can be removed', async () => {

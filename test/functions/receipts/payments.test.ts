@@ -124,6 +124,19 @@ test('each cash payment gets the next chitanță, whose dates never run backward
   ]);
 });
 
+test('a new series of cash receipts takes over from the one in use', async () => {
+  await pay(owner, invoice, { amount: 1_00, method: 'cash' });
+  const series = { name: 'NOU', kind: 'cashReceipt', nextNumber: 57, replaces: null };
+  await owner.call('companies', 'saveSeries', series);
+  await pay(owner, invoice, { amount: 1_00, method: 'cash' });
+  await pay(owner, invoice, { amount: 1_00, method: 'cash' });
+  expect((await slotsOf(owner, invoice)).map(slot => slot.cashReceipt)).toMatchObject([
+    { series: 'CH', number: 1 },
+    { series: 'NOU', number: 57 },
+    { series: 'NOU', number: 58 },
+  ]);
+});
+
 test('one transaction settles several invoices, and one of them twice', async () => {
   const other = await anInvoice(owner);
   await db.runTransaction(async tx => {

@@ -81,6 +81,17 @@ test('an incomplete address is pointed out before issue', async () => {
   expect(await see(/^Adresa pentru Cafeneaua Tâmpa SRL este incompletă/)).toBeOnTheScreen();
 });
 
+test('the first invoice leads to its series, and takes the number set there', async () => {
+  await startInvoice(await anOwnerWithCustomer());
+  await press('Deschide datele firmei');
+  await press('Urmează GOR 0001');
+  await fill({ Serie: 'GM', 'Primul număr': '148' });
+  await press('Salvează seria');
+  await see('Urmează GM 0148');
+  await press('Înapoi');
+  expect(await see(/^Prima factură va fi GM 0148/)).toBeOnTheScreen();
+});
+
 test('an earlier line is suggested, at the rate of the supply date', async () => {
   const owner = await anOwner();
   await anInvoice(owner, { lines: [aLine({ vatRate: 21 })] });

@@ -1,20 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  CheckRow,
-  DetailRow,
-  SelectInput,
-  Sheet,
-  useToast,
-} from '../../../components';
+import { Button, Card, DetailRow, SelectInput, Sheet, Text, useToast } from '../../../components';
 import { formatDay } from '../../../domain/dates/format';
 import { movedTo } from '../../../domain/invoices/compose';
 import type { Invoice } from '../../../domain/invoices/invoice';
 import { useCall } from '../../../hooks/useCall';
 import { useToday } from '../../../hooks/useToday';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { FirstNumberNotice } from '../FirstNumberNotice';
 import { useSeriesChoice } from '../useSeriesChoice';
 
 interface ConvertSheetProps {
@@ -28,15 +21,14 @@ export function ConvertSheet({ proforma, onClose }: ConvertSheetProps): ReactEle
   const toast = useToast();
   const convert = useCall('invoices', 'convert');
   const [picked, setPicked] = useState('');
-  const [isPaid, setPaid] = useState(false);
-  const { options, series } = useSeriesChoice('fiscal', picked);
+  const { options, series, firstNumber } = useSeriesChoice('fiscal', picked);
   const { issueDate, dueDate } = movedTo(useToday(), proforma);
 
   const submit = (): Promise<void> =>
     convert.run({ invoiceId: proforma.id, series }, ({ id, fullNumber }) => {
       toast.success(t('invoices.issued', { number: fullNumber }));
       onClose();
-      navigation.replace('Invoice', { id, collect: isPaid });
+      navigation.replace('Invoice', { id });
     });
 
   return (
@@ -62,8 +54,11 @@ export function ConvertSheet({ proforma, onClose }: ConvertSheetProps): ReactEle
         />
         <DetailRow label={t('invoices.issueDate')} value={formatDay(issueDate)} />
         <DetailRow label={t('invoices.dueDate')} value={formatDay(dueDate)} />
-        <CheckRow label={t('invoices.convert.isPaid')} value={isPaid} onChange={setPaid} />
       </Card>
+      {firstNumber !== null && <FirstNumberNotice number={firstNumber} onLeave={onClose} />}
+      <Text variant="detail" muted>
+        {t('invoices.convert.hint')}
+      </Text>
     </Sheet>
   );
 }

@@ -7,10 +7,13 @@ import { useCompany } from '../../../context/CompanyContext';
 import { useLiveRecord } from '../../../hooks/useLiveRecord';
 import { useOpenDays } from '../../../hooks/useOpenDays';
 import { CustomerField } from '../../Customers/CustomerField';
+import { FirstNumberNotice } from '../FirstNumberNotice';
 import { useSeriesChoice } from '../useSeriesChoice';
 import { AddressNotices } from './AddressNotices';
 import { changeDates } from './changeDates';
 import type { InvoiceForm } from './InvoiceForm';
+
+const LETTERS_BESIDE_DATES = 3;
 
 export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
   const { t } = useTranslation();
@@ -21,7 +24,7 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
     control,
     name: ['type', 'customerId', 'series', 'issueDate'],
   });
-  const { options, series } = useSeriesChoice(type, picked);
+  const { options, series, firstNumber } = useSeriesChoice(type, picked);
   const customer = useLiveRecord(customerId ? customerSource(companyId, customerId) : null).value;
 
   useEffect(() => setValue('series', series), [series, setValue]);
@@ -31,6 +34,11 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
     }
   }, [customer, setValue]);
 
+  const isSeriesShort = options.every(({ label }) => label.length <= LETTERS_BESIDE_DATES);
+  const seriesField = (
+    <SelectField control={control} name="series" label={t('invoices.series')} options={options} />
+  );
+
   return (
     <>
       <Card>
@@ -39,13 +47,9 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
           name="customerId"
           onPick={({ name }) => setValue('customerName', name)}
         />
+        {!isSeriesShort && seriesField}
         <Row gap="xs" weights={[5, 8, 8]}>
-          <SelectField
-            control={control}
-            name="series"
-            label={t('invoices.series')}
-            options={options}
-          />
+          {isSeriesShort && seriesField}
           <DateInput
             {...openDays}
             label={t('invoices.issueDate')}
@@ -61,6 +65,7 @@ export function HeadFields({ form }: { form: InvoiceForm }): ReactElement {
         </Row>
       </Card>
       {type === 'fiscal' && <AddressNotices customer={customer} />}
+      {type === 'fiscal' && firstNumber !== null && <FirstNumberNotice number={firstNumber} />}
     </>
   );
 }
