@@ -11,6 +11,11 @@ export function textIn(cell: Cell): string {
   return isBlank(cell) || /^(#?n\/a|null)$/i.test(String(cell)) ? '' : String(cell);
 }
 
+/** Undoes a spreadsheet's formatting of a code as a number, as in `18,547,290.00`. */
+export function codeIn(cell: Cell): string {
+  return textIn(cell).replace(/[.,]00?$|,/g, '');
+}
+
 /** Null for a blank. */
 export function answerIn(cell: Cell, line: number): boolean | null {
   const word = fold(textIn(cell));

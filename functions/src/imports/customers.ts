@@ -14,7 +14,7 @@ import { recordsOf } from '../core/firestore';
 import { customersOf } from '../customers/records';
 import { cellError } from '../files/table/cellError';
 import type { TableRow } from '../files/table/readTable';
-import { answerIn, textIn } from './cells';
+import { answerIn, codeIn, textIn } from './cells';
 import type { List } from './List';
 
 const headings = {
@@ -89,7 +89,7 @@ function addressIn({ cells, line }: TableRow<Column>): Address {
 
 function customerIn(row: TableRow<Column>): CustomerDetails {
   const { cells, line } = row;
-  const fiscalCode = textIn(cells.fiscalCode).replace(PERSONAL_CODE, '');
+  const fiscalCode = codeIn(cells.fiscalCode).replace(PERSONAL_CODE, '');
   return parseOrRefuse(customerSchema, {
     name: textIn(cells.name),
     fiscalCode,

@@ -11,7 +11,7 @@ import { dayReader, type DayReader } from '../files/table/days';
 import type { TableRow } from '../files/table/readTable';
 import { employeesOf, personnelFilesOf } from '../hr/collections';
 import { storeEmployee } from '../hr/employees';
-import { answerIn, textIn } from './cells';
+import { answerIn, codeIn, textIn } from './cells';
 import type { List } from './List';
 
 const headings = {
@@ -80,7 +80,7 @@ const headings = {
 type Column = keyof typeof headings;
 type Row = TableRow<Column>;
 
-const TEXTS = ['nationalId', 'jobTitle', 'idCard', 'address', 'iban', 'contractNumber'] as const;
+const TEXTS = ['jobTitle', 'idCard', 'address', 'iban', 'contractNumber'] as const;
 const COUNTS = ['hoursPerDay', 'vacationDaysPerYear', 'dependants', 'schoolChildren'] as const;
 
 function nameIn({ cells }: Row): string {
@@ -93,6 +93,7 @@ function detailsIn(row: Row, readDay: DayReader): object {
   return {
     ...Object.fromEntries(TEXTS.map(column => [column, textIn(cells[column])])),
     name: nameIn(row),
+    nationalId: codeIn(cells.nationalId),
     hireDate: readDay(cells.hireDate, line),
     lastDay: textIn(cells.lastDay) === '' ? null : readDay(cells.lastDay, line),
     carriedVacationDays: 0,

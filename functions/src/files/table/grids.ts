@@ -27,9 +27,9 @@ function cellOf(value: unknown): Cell {
     return value.toJSON()?.slice(0, 10) ?? '';
   }
   return String(value ?? '')
-    .normalize()
-    .replace(/[\u200b\ufeff]/g, '')
-    .replace(/\s+/g, ' ')
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/^="(.*)"$/, '$1')
     .trim();
 }

@@ -60,8 +60,9 @@ function headerReader<Column extends string>({
   };
 }
 
+/** A rule of dashes or the like holds nothing. */
 function isFilled(cell: Cell): boolean {
-  return cell !== '';
+  return /[\p{L}\d]/u.test(String(cell));
 }
 
 function tableFrom<Column extends string>(

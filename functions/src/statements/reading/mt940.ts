@@ -17,9 +17,15 @@ interface Field {
   lines: string[];
 }
 
+/** A space at a line's end is part of the wrapped text, unless every line has one. */
+function linesOf(text: string): string[] {
+  const lines = text.split(/[\r\n]+/).filter(Boolean);
+  return lines.every(line => line.endsWith(' ')) ? lines.map(line => line.trimEnd()) : lines;
+}
+
 function fieldsOf(text: string): Field[] {
   const fields: Field[] = [];
-  for (const line of text.split(/[\r\n]+/)) {
+  for (const line of linesOf(text)) {
     const [, tag, rest] = TAG.exec(line) ?? [];
     const last = fields.at(-1);
     if (tag === '86' && last?.tag === '86') {

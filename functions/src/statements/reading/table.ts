@@ -5,7 +5,8 @@ import {
   type Movement,
 } from '../../../../src/domain/statements/movement';
 import { amountReader, type AmountReader, isBlank } from '../../files/table/amounts';
-import { dayReader } from '../../files/table/days';
+import { cellError } from '../../files/table/cellError';
+import { dayReader, looksLikeDay } from '../../files/table/days';
 import { readTable } from '../../files/table/readTable';
 import { closingsOf, statedClosing } from './tableClosings';
 import { entriesOf, type Entry } from './tableEntries';
@@ -30,17 +31,27 @@ const STATED_CURRENCY = [
   `\\bRO\\d\\dBTRL${CODE}`, // inside BT's IBANs
 ].map(pattern => new RegExp(pattern, 'i'));
 
-function currencyOf(code: string): string | null {
-  return /^([a-z]{3}|euro)$/i.test(code)
-    ? code.slice(0, 3).toUpperCase().replace('LEI', BOOKS_CURRENCY)
-    : null;
+function currencyNamed(code: string): string {
+  return code.toUpperCase().replace('LEI', BOOKS_CURRENCY);
+}
+
+function ownCurrencyOf({ cells: { currency }, line }: Entry): string | null {
+  // `Valuta` can also head the value date.
+  if (isBlank(currency) || looksLikeDay(currency)) {
+    return null;
+  }
+  const code = /^([a-z]{3})o?\.?$/i.exec(String(currency));
+  if (!code) {
+    throw cellError('statements.unknownCurrency', currency, line);
+  }
+  return currencyNamed(code[1]);
 }
 
 /** What the title and the header say of all the rows. A file that names no currency is in lei. */
 function accountOf({ above, headings }: BankTable): Pick<Movement, 'account' | 'currency'> {
   const title = `|${[...above.flat(), ...Object.values(headings)].join('|')}|`;
   const code = STATED_CURRENCY.map(pattern => pattern.exec(title)?.[1]).find(Boolean);
-  return { account: ibanIn(title), currency: currencyOf(code ?? '') ?? BOOKS_CURRENCY };
+  return { account: ibanIn(title), currency: currencyNamed(code ?? BOOKS_CURRENCY) };
 }
 
 function signedAmountReader(entries: Entry[], read: AmountReader): (entry: Entry) => Bani {
@@ -84,7 +95,8 @@ export async function readBankTable(bytes: Buffer): Promise<BankFile> {
   const amountOf = signedAmountReader(entries, readAmount);
   // Only Raiffeisen has this column, and it writes the day first, between slashes.
   const trustsSlashes = 'payeeCode' in table.headings;
-  const readDay = dayReader([...table.above.flat(), ...entries.map(({ cells }) => cells.date)], {
+  const titleWords = table.above.flat().join(' ').split(' ');
+  const readDay = dayReader([...titleWords, ...entries.map(({ cells }) => cells.date)], {
     trustsSlashes,
   });
 
@@ -93,7 +105,7 @@ export async function readBankTable(bytes: Buffer): Promise<BankFile> {
     const amount = amountOf(entry);
     const movement: Movement = {
       account: ibanIn(String(cells.account)) ?? whole.account,
-      currency: currencyOf(String(cells.currency)) ?? whole.currency,
+      currency: ownCurrencyOf(entry) ?? whole.currency,
       date: readDay(cells.date, line),
       amount,
       isFee: /^(fee|comision)$/i.test(String(cells.kind)),

@@ -25,7 +25,7 @@ function says(pattern: RegExp, cell: Cell): boolean {
 function isPayment({ cells, all, line }: BankLine): boolean {
   const { date, startedOn, state, details, debit, credit, amount } = cells;
   const sums = [debit, credit, amount];
-  if (says(NOT_BOOKED, state) || (date === '' && startedOn !== '')) {
+  if (says(NOT_BOOKED, state) || (date === '' && state === '' && startedOn !== '')) {
     return false;
   }
   if (!looksLikeDay(date)) {

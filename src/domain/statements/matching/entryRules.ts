@@ -26,7 +26,7 @@ interface EntryRules extends Record<
   'byNumber' | 'byPartyOrPurpose' | 'asPartOfTotal' | 'byAmount',
   Rule
 > {
-  /** Whether an entry that no row explains has the row's amount, at about its date. */
+  /** Whether an entry that no row explains has the row's amount or purpose, at about its date. */
   hasLookalike(row: Clues): boolean;
 }
 
@@ -131,6 +131,10 @@ export function entryRules(open: OpenEntry[]): EntryRules {
 
     byAmount: row => take(row, lookalike(row), null),
 
-    hasLookalike: row => lookalike(row) !== null,
+    hasLookalike(row) {
+      const alike = (row.purpose && byKind.get(row.purpose.kind)) ?? [];
+      const isLeftOver = (recorded: Recorded): boolean => recorded.entries[0].open > 0 && daysApart(row, recorded) <= SURE_DAYS_OFF;
+      return lookalike(row) !== null || alike.some(isLeftOver);
+    },
   };
 }

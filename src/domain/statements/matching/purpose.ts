@@ -47,8 +47,9 @@ export function purposeOf({ amount, isFee, partyName }: Movement, terms: string[
     return { kind: 'feePaid', isPlain: isFee || partyName === '' };
   }
   const outgoing = TREASURY.test(words) ? TO_TREASURY : MONEY_OUT;
-  const sign = (amount > 0 ? MONEY_IN : outgoing).find(([, pattern]) => pattern.test(words));
-  return sign ? { kind: sign[0], isPlain: sign[2] } : null;
+  const [sign, ...others] = (amount > 0 ? MONEY_IN : outgoing).filter(([, pattern]) => pattern.test(words));
+  const isMixed = others.some(([, , isPlain]) => isPlain);
+  return sign ? { kind: sign[0], isPlain: sign[2] && !isMixed } : null;
 }
 
 /** The last such month up to the row's own, for `salariu martie` and `CAS 03/2027`. */

@@ -1,0 +1,136 @@
+import { readBankFile } from '../../../functions/src/statements/reading/readBankFile';
+import { csvStatement, mt940Of, OWN_IBAN, textFile, workbook } from '../../support/bankFiles';
+
+test('an ING file joins undated lines across pages, and closes on its first row', async () => {
+  const header = 'Data,,,Detalii tranzactie,Debit,,Credit,Balanta';
+  const file = await readBankFile(
+    textFile(
+      header,
+      '14 martie 2026,,,Incasare,,,"1.200,00","1.290,00"',
+      ',,,Ordonator:ALFA SRL,,,,',
+      ',Director,,,,Director,,',
+      'Titular cont: GORUN,,,,,,,',
+      header,
+      ',,,Detalii:GOR 12,,,,',
+      '02 martie 2026,,,Cumparare POS,"10,00",,,"90,00"',
+    ),
+  );
+
+  expect(file).toMatchObject({
+    movements: [
+      { amount: 1200_00, partyName: 'ALFA SRL', text: 'Incasare Ordonator:ALFA SRL Detalii:GOR 12' },
+      { amount: -10_00, date: '2026-03-02' },
+    ],
+    closings: [{ date: '2026-03-14', amount: 1290_00 }],
+  });
+});
+
+test('a BCR file closes at its opening balance plus its rows, without the summary', async () => {
+  const file = await readBankFile(
+    textFile(
+      'Valuta,Sold contabil initial,Data finalizarii tranzactiei,Tranzactii finalizate (detalii),Debit (suma),Credit (suma),Total debit (suma),Sold contabil final',
+      'RON,"2,000.00",02.03.2026,Chirie,"1,500.00",0.00,0.00,0.00',
+      ',,31.03.2026,,,,,',
+    ),
+  );
+
+  expect(file).toMatchObject({ movements: [{ amount: -1500_00 }], closings: [{ amount: 500_00 }] });
+});
+
+test.each(['15.00', '-15.00'])('a BT debit of %s is money out of the account in the title', async debit => {
+  const { movements } = await readBankFile(
+    textFile(
+      `Numar cont:,${OWN_IBAN} EUR`,
+      'Data tranzactie,Data valuta,Descriere,Referinta tranzactiei,Debit,Credit,Sold contabil',
+      `2026-03-02,2026-03-01,Total Petrol,R1,${debit},,85.00`,
+      `Total,,,,${debit},,`,
+    ),
+  );
+
+  expect(movements).toMatchObject([{ date: '2026-03-02', amount: -15_00, currency: 'EUR', account: OWN_IBAN }]);
+});
+
+test.each(['02/03/2026', new Date('2026-03-02')])('a Raiffeisen workbook dated %s is of 2 March', async date => {
+  const bytes = await workbook([
+    ['Cod IBAN:', OWN_IBAN],
+    ['Sold initial', 'Sold final'],
+    [2000, 749.5],
+    ['Data inregistrare', 'Suma debit', 'Suma credit', 'Cod fiscal beneficiar', 'Nume/Denumire\nordonator/beneficiar'],
+    [date, 1250.5, null, 18547290, 'BETA SRL'],
+  ]);
+
+  expect(await readBankFile(bytes)).toMatchObject({
+    movements: [{ date: '2026-03-02', amount: -1250_50, text: 'BETA SRL 18547290' }],
+    closings: [{ amount: 749_50 }],
+  });
+});
+
+test('a Revolut file counts completed rows, with their fees of either sign', async () => {
+  const { movements } = await readBankFile(
+    textFile(
+      'Date completed (UTC),State,Description,Payment currency,Amount,Fee,Total amount',
+      '2026-03-02,COMPLETED,A,RON,-10.00,0.50,',
+      '2026-03-02,COMPLETED,B,RON,-10.00,-0.50,',
+      '2026-03-02,COMPLETED,C,RON,-10.00,-0.50,-10.50',
+      '2026-03-03,REVERTED,D,RON,-99.00,0,-99.00',
+    ),
+  );
+
+  expect(movements.map(({ amount }) => amount)).toEqual([-10_50, -10_50, -10_50]);
+});
+
+test.each([
+  [',Chirie,-100.00,RON', 'noDate'],
+  ['ieri,Chirie,-100.00,RON', 'badDate'],
+  ['2026-03-02,Chirie,,RON', 'noAmount'],
+  ['2026-03-02,Chirie,-100,50,RON', 'rowTooWide'],
+  ['2026-03-02,Chirie,-100.00,dolari', 'unknownCurrency'],
+])('the row %s is refused with %s, rather than lost or guessed', async (line, reason) => {
+  await expect(readBankFile(textFile('Data,Descriere,Suma,Moneda', line))).rejects.toThrow(reason);
+});
+
+test('a statement of more than 10,000 rows is refused', async () => {
+  const bytes = csvStatement(Array(10_001).fill(['2026-03-02', 1, 'a']));
+
+  await expect(readBankFile(bytes)).rejects.toThrow('tooManyRows');
+});
+
+test.each([
+  ['260302C300,00NTRF', '2026-03-02', 300_00],
+  ['260302RC300,00NTRF', '2026-03-02', -300_00],
+  ['260302RD90,NTRF', '2026-03-02', 90_00],
+  ['260302DN691,3NTRF', '2026-03-02', -691_30],
+  ['2612310104C1,NTRF', '2027-01-04', 1_00],
+  ['2701021231C1,NTRF', '2026-12-31', 1_00],
+])('the MT940 row %s is booked on %s for %d bani', async (row, date, amount) => {
+  expect((await readBankFile(mt940Of(`:61:${row}`))).movements).toMatchObject([{ date, amount }]);
+});
+
+test.each([
+  `000+23GOR 12+31${OWN_IBAN}+32AL\nFA SRL+33/`,
+  `035~25GOR 12~32ALFA SRL  ~3\n3${OWN_IBAN}~`,
+  `^20GO\n^21R 12\n^32ALFA SRL\n^38${OWN_IBAN}`,
+])('the wrapped MT940 text %j gives the details, name and IBAN', async text => {
+  const { movements } = await readBankFile(mt940Of(':61:260302C1,NTRF', `:86:${text}`));
+
+  expect(movements).toMatchObject([{ partyName: 'ALFA SRL', text: `GOR 12 ALFA SRL ${OWN_IBAN}` }]);
+});
+
+test('an MT940 file that stops before its closing balance is refused', async () => {
+  await expect(readBankFile(textFile(':60F:C260301RON0,', ':61:260302C1,NTRF'))).rejects.toThrow('cutShort');
+});
+
+test('a CAMT.053 file gives its booked entries and its closing balance', async () => {
+  const money = '<Amt Ccy="RON">45.10</Amt><CdtDbtInd>DBIT</CdtDbtInd>';
+  const entry = status => `<Ntry>${money}<Sts><Cd>${status}</Cd></Sts>
+    <BookgDt><Dt>2026-03-02</Dt></BookgDt>
+    <NtryDtls><TxDtls><RltdPties><Cdtr><Nm>Pop &amp; Fiii</Nm></Cdtr></RltdPties></TxDtls></NtryDtls></Ntry>`;
+  const xml = `<Document><BkToCstmrStmt><Stmt>
+    <Bal><Tp><CdOrPrtry><Cd>CLBD</Cd></CdOrPrtry></Tp>${money}<Dt><Dt>2026-03-31</Dt></Dt></Bal>
+    ${entry('BOOK')}${entry('PDNG')}</Stmt></BkToCstmrStmt></Document>`;
+
+  expect(await readBankFile(textFile(xml))).toMatchObject({
+    movements: [{ date: '2026-03-02', amount: -45_10, partyName: 'Pop & Fiii' }],
+    closings: [{ date: '2026-03-31', amount: -45_10 }],
+  });
+});
