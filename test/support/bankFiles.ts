@@ -1,4 +1,4 @@
-import writeWorkbook from 'write-excel-file/node';
+import writeWorkbook from 'write-excel-file/universal-single-thread';
 
 export const OWN_IBAN = 'RO49AAAA1B31007593840000';
 
@@ -6,8 +6,9 @@ export function textFile(...lines) {
   return Buffer.from(lines.join('\n'));
 }
 
-export function workbook(rows) {
-  return writeWorkbook(rows, { dateFormat: 'dd/mm/yyyy' }).toBuffer();
+export async function workbook(rows) {
+  const blob = await writeWorkbook(rows, { dateFormat: 'dd/mm/yyyy' }).toBlob();
+  return Buffer.from(await blob.arrayBuffer());
 }
 
 export function sent(bytes, name = 'fisier.csv') {
@@ -22,7 +23,13 @@ export function csvStatement(rows, { account = OWN_IBAN, closing = 0 } = {}) {
 }
 
 export function mt940Of(...fields) {
-  return textFile(':20:1', `:25:${OWN_IBAN}`, ':60F:C260301RON0,', ...fields, ':62F:C260331RON120,5');
+  return textFile(
+    ':20:1',
+    `:25:${OWN_IBAN}`,
+    ':60F:C260301RON0,',
+    ...fields,
+    ':62F:C260331RON120,5',
+  );
 }
 
 export function mt940Statement(rows) {

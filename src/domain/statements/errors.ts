@@ -10,4 +10,5 @@ export type StatementsError =
   | 'noRows'
   | 'notAStatement'
   | 'proposalsChanged'
-  | 'tooManyRows';
+  | 'tooManyRows'
+  | 'unknownCurrency';

@@ -39,8 +39,3 @@ export interface BankFile {
 export function byDate(one: { date: Day }, other: { date: Day }): number {
   return Number(one.date > other.date) - Number(one.date < other.date);
 }
-
-/** Quicker than `daysBetween`, as matching compares dates by the ten thousand. */
-export function daysApart(one: { date: Day }, other: { date: Day }): number {
-  return Math.abs(Date.parse(one.date) - Date.parse(other.date)) / (24 * 60 * 60 * 1000);
-}

@@ -1,6 +1,7 @@
 import { groupBy } from '../lists/groups';
 import { wordsOf } from '../text/fold';
-import { type BankFile, daysApart, type Movement, type NewMovement } from './movement';
+import { type BankFile, type Movement, type NewMovement } from './movement';
+import { nearestFinder } from './nearInTime';
 import type { BankPage } from './statement';
 
 /** One format dates a card payment when it was made, and another when it was settled. */
@@ -15,8 +16,7 @@ interface Sifted {
 }
 
 const byAmount = ({ currency, amount }: Movement): string => `${currency} ${amount}`;
-const byDay = (row: Movement): string => `${byAmount(row)} ${row.date}`;
-const byWords = (row: Movement): string => `${byDay(row)} ${wordsOf(row.text).join('')}`;
+const byWords = (row: Movement): string => `${byAmount(row)} ${wordsOf(row.text).join('')}`;
 
 function mayShareAccount(one: Movement, other: Movement): boolean {
   return one.account === null || other.account === null || one.account === other.account;
@@ -33,34 +33,32 @@ export function withoutRepeats({ format, movements }: BankFile, pages: BankPage[
 
   function pair(
     keyOf: (row: Movement) => string,
-    accepts: (row: Movement, known: Known) => boolean,
+    mostDays: number,
+    accepts: (row: Movement, known: Known) => boolean = () => true,
   ): void {
-    const groups = groupBy([...unpaired], keyOf);
+    const find = nearestFinder([...unpaired], keyOf);
     for (const row of movements.filter(each => !twins.has(each))) {
-      const group = groups.get(keyOf(row)) ?? [];
-      const at = group.findIndex(known => mayShareAccount(row, known) && accepts(row, known));
-      if (at >= 0) {
-        const [twin] = group.splice(at, 1);
+      const twin = find(
+        keyOf(row),
+        row,
+        mostDays,
+        known => unpaired.has(known) && mayShareAccount(row, known) && accepts(row, known),
+      );
+      if (twin) {
         twins.set(row, twin);
         unpaired.delete(twin);
       }
     }
   }
 
-  pair(byWords, () => true);
+  pair(byWords, 0);
   // Formats word a row differently, so there the account has to vouch for it.
-  pair(
-    byDay,
-    (row, known) => known.format !== format && row.account !== null && known.account !== null,
-  );
+  pair(byAmount, 0, (row, known) => known.format !== format && !!row.account && !!known.account);
   const [firstTwin] = twins.values();
   const fresh = movements.filter(row => !twins.has(row));
 
-  pair(byDay, () => true);
-  pair(
-    byAmount,
-    (row, known) => known.format !== format && daysApart(row, known) <= MOST_DAYS_BETWEEN_FORMATS,
-  );
+  pair(byAmount, 0);
+  pair(byAmount, MOST_DAYS_BETWEEN_FORMATS, (_, known) => known.format !== format);
   return {
     fresh: fresh.map(row => ({ ...row, mayRepeat: twins.has(row) })),
     earlierId: firstTwin?.statementId ?? null,

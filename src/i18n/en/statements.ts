@@ -117,4 +117,5 @@ export const statementsErrors: Record<StatementsError, string> = {
   proposalsChanged:
     'The books changed meanwhile, and the proposals were redone. Check them and confirm again.',
   tooManyRows: 'The statement has over {{max}} rows. Download it in shorter periods.',
+  unknownCurrency: 'The value “{{value}}” on line {{line}} is not a currency code such as RON.',
 };

@@ -123,4 +123,6 @@ export const statementsErrors: Record<StatementsError, string> = {
   proposalsChanged:
     'Evidența s-a schimbat între timp, iar propunerile au fost refăcute. Verifică-le și confirmă din nou.',
   tooManyRows: 'Extrasul are peste {{max}} de operațiuni. Descarcă-l pe perioade mai scurte.',
+  unknownCurrency:
+    'Valoarea „{{value}}” de pe rândul {{line}} nu este un cod de monedă, cum este RON.',
 };

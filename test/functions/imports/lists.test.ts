@@ -15,7 +15,12 @@ test('the preview gives each row its verdict, and each refused row its reason', 
   const owner = await anOwner();
   const known = await aCustomer(owner);
   const bytes = textFile(
-    'Denumire;Cod fiscal;Judet', `Alfa;${CODE};`, `Vechi;${known.fiscalCode};`, 'Beta;1234;', `Alfa bis;RO${CODE};`, 'Ion Rusu;;Ardeal',
+    'Denumire;Cod fiscal;Judet',
+    `Alfa;${CODE};`,
+    `Vechi;${known.fiscalCode};`,
+    'Beta;1234;',
+    `Alfa bis;RO${CODE};`,
+    'Ion Rusu;;Ardeal',
   );
 
   const rows = await owner.call('imports', 'preview', { list: 'customers', file: sent(bytes) });
@@ -31,7 +36,13 @@ test('the preview gives each row its verdict, and each refused row its reason', 
 
 test('companies and private persons are added once, however often the list is imported', async () => {
   const owner = await anOwner();
-  const file = sent(textFile('Client,CIF,Adresa,Oras', `Alfa SRL,RO ${CODE},Str. Morii 1 sector 3,Bucuresti`, `Ana Rusu,${CNP},Str. Lungă 2,Arad`));
+  const file = sent(
+    textFile(
+      'Client,CIF,Adresa,Oras',
+      `Alfa SRL,RO ${CODE},Str. Morii 1 sector 3,Bucuresti`,
+      `Ana Rusu,${CNP},Str. Lungă 2,Arad`,
+    ),
+  );
 
   await owner.call('imports', 'customers', { file });
   const again = await owner.call('imports', 'customers', { file });
@@ -57,5 +68,8 @@ test('an employee comes from a workbook with their contract, and only once', asy
 
   const employees = recordsOf(await employeesOf(owner.companyId).get());
   expect(employees).toMatchObject([{ name: 'Rusu Ana', hireDate: '2025-02-03' }]);
-  expect((await storedEmployee(owner, employees[0])).file).toMatchObject({ nationalId: CNP, terms: [{ grossSalary: 4600_00, hoursPerDay: 4 }] });
+  expect(await storedEmployee(owner, employees[0])).toMatchObject({
+    nationalId: CNP,
+    terms: [{ grossSalary: 4600_00, hoursPerDay: 4 }],
+  });
 });

@@ -1,5 +1,11 @@
 import { csvStatement, mt940Statement, sent } from '../../support/bankFiles';
-import { aBookEvent, aPurchase, figuresOf, reverseEvent, storedPurchase } from '../../support/books';
+import {
+  aBookEvent,
+  aPurchase,
+  figuresOf,
+  reverseEvent,
+  storedPurchase,
+} from '../../support/books';
 import { anInvoice, pay, reread } from '../../support/invoices';
 import { anOwner } from '../../support/people';
 import { aStatement, bookRow, bookSure, storedStatement } from '../../support/statements';
@@ -21,7 +27,11 @@ const bank = async () => (await figuresOf(owner)).bank;
 test('sure matches settle invoices and purchases, but only once they are confirmed', async () => {
   const invoices = [await anInvoice(owner.on(DAY)), await anInvoice(owner.on(DAY))];
   const purchase = await aPurchase(owner.on(DAY));
-  const statement = await imported([DAY, 476, 'GOR 1 si GOR 2'], [DAY, -59.5, 'CHERESTEA BARSA'], [DAY, 9, 'Altceva']);
+  const statement = await imported(
+    [DAY, 476, 'GOR 1 si GOR 2'],
+    [DAY, -59.5, 'CHERESTEA BARSA'],
+    [DAY, 9, 'Altceva'],
+  );
   expect(await bank()).toBe(0);
 
   const { counts } = await bookSure(owner, statement);
@@ -43,7 +53,10 @@ test('two identical rows are both booked, and a second import adds none', async 
 
 test.each([
   ['the same format', csvStatement([FEE, FEE, LATER_FEE])],
-  ['another format and wording', mt940Statement([[DAY, -15, 'Comision OP 1'], [DAY, -15, 'Comision OP 2'], LATER_FEE])],
+  [
+    'another format and wording',
+    mt940Statement([[DAY, -15, 'Comision OP 1'], [DAY, -15, 'Comision OP 2'], LATER_FEE]),
+  ],
 ])('an overlapping statement in %s books only its new rows', async (_, bytes) => {
   await booked(FEE);
 
@@ -59,7 +72,10 @@ test.each([
 ])('a booked amount met again in a file with %s is told apart by that', async (_, account, row) => {
   await booked(FEE);
 
-  const { rows } = await aStatement(owner, csvStatement([[DAY, -15, 'Comision lunar']], { account }));
+  const { rows } = await aStatement(
+    owner,
+    csvStatement([[DAY, -15, 'Comision lunar']], { account }),
+  );
 
   expect(rows).toMatchObject([row]);
 });
@@ -75,7 +91,11 @@ test('receipts and wages entered by hand are recognised, not booked again', asyn
   await pay(owner.on(DAY), await anInvoice(owner.on(DAY)), { amount: 100_00 });
   await aBookEvent(owner.on(DAY), 'wagesPaid', 50_00, { wageMonth: '2026-02' });
 
-  const { counts } = await booked([DAY, 100, 'GOR 1'], [DAY, -30, 'Salariu februarie'], [DAY, -20, 'Salariu februarie']);
+  const { counts } = await booked(
+    [DAY, 100, 'GOR 1'],
+    [DAY, -30, 'Salariu februarie'],
+    [DAY, -20, 'Salariu februarie'],
+  );
 
   expect(counts.done).toBe(3);
   expect(await bank()).toBe(50_00);

@@ -10,7 +10,11 @@ test('one tap books the sure rows, another is matched by hand, and the balances 
   const owner = await anOwner();
   await anInvoice(owner.on(DAY));
   const second = await anInvoice(owner.on(DAY));
-  const rows = [[DAY, 238, 'GOR 1'], [DAY, -15, 'Comision'], [DAY, 100, 'Transfer primit']];
+  const rows = [
+    [DAY, 238, 'GOR 1'],
+    [DAY, -15, 'Comision'],
+    [DAY, 100, 'Transfer primit'],
+  ];
   await openAppAs(owner, { device: aPhonePicking(csvStatement(rows, { closing: 323 })) });
   await press('Facturare');
   await press('Încasări');

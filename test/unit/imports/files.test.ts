@@ -13,7 +13,11 @@ test.each([
   ['semicolons and capitals', ['NUME;SUMA', 'Ana;1,5']],
   ['tabs and another order', ['Suma (lei)\tNume', '1,5\t Ana ']],
   ['a byte order mark and Windows line ends', ['\ufeffNume;Suma\r', 'Ana;1,5\r']],
-  ['a title, a rule and empty rows', ['Listă, martie, 2026', '', 'Nume;Suma', '---', ';', 'Ana;1,5']],
+  [
+    'a title, a rule and empty rows',
+    ['Listă, martie, 2026', '', 'Nume;Suma', '---', ';', 'Ana;1,5'],
+  ],
+  ['a header indented by a column', [';Nume;;Suma', 'Ana;;1,5;']],
   ['a repeated header whose columns move', ['Nume;;Suma', 'Nume;Suma;', 'Ana;1,5;']],
 ])('a table with %s gives the same row', async (_, lines) => {
   const { rows } = await readTable(textFile(...lines), LAYOUT);
@@ -34,7 +38,8 @@ test.each([
 
 test('a workbook with a value in its farthest cell is refused, not filled in', async () => {
   const parts = unzipSync(await workbook([['Nume', 'Suma']]));
-  const sheet = '<worksheet><sheetData><row r="9"><c r="XFD9"><v>1</v></c></row></sheetData></worksheet>';
+  const sheet =
+    '<worksheet><sheetData><row r="9"><c r="XFD9"><v>1</v></c></row></sheetData></worksheet>';
   const bytes = Buffer.from(zipSync({ ...parts, 'xl/worksheets/sheet1.xml': strToU8(sheet) }));
 
   await expect(readTable(bytes, LAYOUT)).rejects.toThrow('tableTooLarge');
@@ -77,8 +82,16 @@ test.each([
 });
 
 test.each([
-  [['2026-03-02 10:15']], [['02.03.2026']], [['2.3.26']], [['02 MARTIE 2026']], [['2-Mar-26']], [['March 2, 2026']],
-  [['20260302']], [[46083]], [['02/03/2026', '14/03/2026']], [['3/2/2026', '3/14/2026']],
+  [['2026-03-02 10:15']],
+  [['02.03.2026']],
+  [['2.3.26']],
+  [['02 MARTIE 2026']],
+  [['2-Mar-26']],
+  [['March 2, 2026']],
+  [['20260302']],
+  [[46083]],
+  [['02/03/2026', '14/03/2026']],
+  [['3/2/2026', '3/14/2026']],
 ])('the first date of the column %j is 2 March', column => {
   expect(dayReader(column)(column[0], 2)).toBe('2026-03-02');
 });

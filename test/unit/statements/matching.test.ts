@@ -4,7 +4,11 @@ import { OWN_IBAN } from '../../support/bankFiles';
 
 const ALFA_IBAN = 'RO11BBBB0000000000001234';
 const SAVINGS_IBAN = 'RO22CCCC0000000000005678';
-const ALFA = { partyId: 'alfa', partyName: 'Alfa Construct S.R.L.', partyCodes: ['18547290', ALFA_IBAN] };
+const ALFA = {
+  partyId: 'alfa',
+  partyName: 'Alfa Construct S.R.L.',
+  partyCodes: ['18547290', ALFA_IBAN],
+};
 const RUSU = { partyId: 'rusu', partyName: 'Ion Rusu', partyCodes: [] };
 
 function aPaper(number, lei, details = ALFA) {
@@ -13,12 +17,32 @@ function aPaper(number, lei, details = ALFA) {
 
 function anEntry(id, kind, lei, label = '') {
   const source = { type: kind === 'receipt' ? 'invoice' : 'bookEvent', id };
-  return { id, kind, source, label, date: '2026-03-09', amount: lei * 100, open: Math.abs(lei) * 100 };
+  return {
+    id,
+    kind,
+    source,
+    label,
+    date: '2026-03-09',
+    amount: lei * 100,
+    open: Math.abs(lei) * 100,
+  };
 }
 
 const BOOKS = {
-  invoices: [aPaper('GOR 0015', 77, RUSU), aPaper('GOR 0014', 500), aPaper('GOR 0013', 250), aPaper('GOR 0012', 100)],
-  purchases: [aPaper('CB/2026/0044', 60, { partyId: 'cb', partyName: 'Cherestea Bârsa SRL', partyCodes: [], isIncoming: false })],
+  invoices: [
+    aPaper('GOR 0015', 77, RUSU),
+    aPaper('GOR 0014', 500),
+    aPaper('GOR 0013', 250),
+    aPaper('GOR 0012', 100),
+  ],
+  purchases: [
+    aPaper('CB/2026/0044', 60, {
+      partyId: 'cb',
+      partyName: 'Cherestea Bârsa SRL',
+      partyCodes: [],
+      isIncoming: false,
+    }),
+  ],
   entries: [],
   wageMonths: [untouchedWageMonth('2026-02')],
   ownIbans: [OWN_IBAN, SAVINGS_IBAN],
@@ -28,8 +52,19 @@ const BOOKS = {
 
 /** For each `[lei, text]` of 10 March: its state, then what it is matched to. */
 function proposalsFor(rows, books = {}) {
-  const usual = { account: OWN_IBAN, date: '2026-03-10', currency: 'RON', partyName: '', isFee: false };
-  const read = rows.map(([lei, text, details]) => ({ ...usual, amount: lei * 100, text, ...details }));
+  const usual = {
+    account: OWN_IBAN,
+    date: '2026-03-10',
+    currency: 'RON',
+    partyName: '',
+    isFee: false,
+  };
+  const read = rows.map(([lei, text, details]) => ({
+    ...usual,
+    amount: lei * 100,
+    text,
+    ...details,
+  }));
   return withProposals(read, { ...BOOKS, ...books }).map(({ state, match }) => {
     const target = match?.parts?.map(({ id }) => id).join(' + ') ?? match?.event ?? match?.kind;
     return [state, target, match?.wageMonth].filter(Boolean).join(' ');
@@ -72,7 +107,12 @@ test.each([
 });
 
 test('an invoice goes to the row that names it, and to no other', () => {
-  expect(proposalsFor([[77, 'ION RUSU'], [77, 'GOR 15']])).toEqual(['unsure', 'sure GOR 0015']);
+  expect(
+    proposalsFor([
+      [77, 'ION RUSU'],
+      [77, 'GOR 15'],
+    ]),
+  ).toEqual(['unsure', 'sure GOR 0015']);
 });
 
 test('of two invoices alike, the older is proposed but not sure', () => {
@@ -86,31 +126,46 @@ test.each([
   [130, 'ALFA CONSTRUCT', 'sure one + two'],
   [30, 'Incasare', 'unsure two'],
   [100, 'GOR 12', 'unsure GOR 0012'],
-])('beside receipts of 100 and 30 entered by hand, %d lei from "%s" is %s', (lei, text, proposal) => {
-  const entries = [
-    anEntry('one', 'receipt', 100, 'GOR 0008 · Alfa Construct SRL'),
-    anEntry('two', 'receipt', 30, 'GOR 0009 · Alfa Construct SRL'),
-  ];
+])(
+  'beside receipts of 100 and 30 entered by hand, %d lei from "%s" is %s',
+  (lei, text, proposal) => {
+    const entries = [
+      anEntry('one', 'receipt', 100, 'GOR 0008 · Alfa Construct SRL'),
+      anEntry('two', 'receipt', 30, 'GOR 0009 · Alfa Construct SRL'),
+    ];
 
-  expect(proposalsFor([[lei, text]], { entries })).toEqual([proposal]);
-});
+    expect(proposalsFor([[lei, text]], { entries })).toEqual([proposal]);
+  },
+);
 
 test('each salary is a part of the wages that were recorded as one total', () => {
   const entries = [anEntry('total', 'wagesPaid', -5000)];
 
-  expect(proposalsFor([[-2700, 'Salariu Ana'], [-2300, 'Salariu Dan']], { entries })).toEqual(['sure total', 'sure total']);
+  expect(
+    proposalsFor(
+      [
+        [-2700, 'Salariu Ana'],
+        [-2300, 'Salariu Dan'],
+      ],
+      { entries },
+    ),
+  ).toEqual(['sure total', 'sure total']);
 });
 
 test('a salary that the recorded total cannot cover is not sure', () => {
   const entries = [anEntry('total', 'wagesPaid', -2699)];
 
-  expect(proposalsFor([[-2700, 'Salariu februarie']], { entries })).toEqual(['unsure wagesPaid 2026-02']);
+  expect(proposalsFor([[-2700, 'Salariu februarie']], { entries })).toEqual([
+    'unsure wagesPaid 2026-02',
+  ]);
 });
 
 test('wages for a month whose payroll is paid in full are not sure', () => {
   const wageMonths = [{ id: '2026-02', payrollCost: 9000_00, paid: 9000_00 }];
 
-  expect(proposalsFor([[-2700, 'Salariu februarie']], { wageMonths })).toEqual(['unsure wagesPaid 2026-02']);
+  expect(proposalsFor([[-2700, 'Salariu februarie']], { wageMonths })).toEqual([
+    'unsure wagesPaid 2026-02',
+  ]);
 });
 
 test.each([

@@ -18,7 +18,11 @@ test('an ING file joins undated lines across pages, and closes on its first row'
 
   expect(file).toMatchObject({
     movements: [
-      { amount: 1200_00, partyName: 'ALFA SRL', text: 'Incasare Ordonator:ALFA SRL Detalii:GOR 12' },
+      {
+        amount: 1200_00,
+        partyName: 'ALFA SRL',
+        text: 'Incasare Ordonator:ALFA SRL Detalii:GOR 12',
+      },
       { amount: -10_00, date: '2026-03-02' },
     ],
     closings: [{ date: '2026-03-14', amount: 1290_00 }],
@@ -37,33 +41,47 @@ test('a BCR file closes at its opening balance plus its rows, without the summar
   expect(file).toMatchObject({ movements: [{ amount: -1500_00 }], closings: [{ amount: 500_00 }] });
 });
 
-test.each(['15.00', '-15.00'])('a BT debit of %s is money out of the account in the title', async debit => {
-  const { movements } = await readBankFile(
-    textFile(
-      `Numar cont:,${OWN_IBAN} EUR`,
-      'Data tranzactie,Data valuta,Descriere,Referinta tranzactiei,Debit,Credit,Sold contabil',
-      `2026-03-02,2026-03-01,Total Petrol,R1,${debit},,85.00`,
-      `Total,,,,${debit},,`,
-    ),
-  );
+test.each(['15.00', '-15.00'])(
+  'a BT debit of %s is money out of the account in the title',
+  async debit => {
+    const { movements } = await readBankFile(
+      textFile(
+        `Numar cont:,${OWN_IBAN} EUR`,
+        'Data tranzactie,Data valuta,Descriere,Referinta tranzactiei,Debit,Credit,Sold contabil',
+        `2026-03-02,2026-03-01,Total Petrol,R1,${debit},,85.00`,
+        `Total,,,,${debit},,`,
+      ),
+    );
 
-  expect(movements).toMatchObject([{ date: '2026-03-02', amount: -15_00, currency: 'EUR', account: OWN_IBAN }]);
-});
+    expect(movements).toMatchObject([
+      { date: '2026-03-02', amount: -15_00, currency: 'EUR', account: OWN_IBAN },
+    ]);
+  },
+);
 
-test.each(['02/03/2026', new Date('2026-03-02')])('a Raiffeisen workbook dated %s is of 2 March', async date => {
-  const bytes = await workbook([
-    ['Cod IBAN:', OWN_IBAN],
-    ['Sold initial', 'Sold final'],
-    [2000, 749.5],
-    ['Data inregistrare', 'Suma debit', 'Suma credit', 'Cod fiscal beneficiar', 'Nume/Denumire\nordonator/beneficiar'],
-    [date, 1250.5, null, 18547290, 'BETA SRL'],
-  ]);
+test.each(['02/03/2026', new Date('2026-03-02')])(
+  'a Raiffeisen workbook dated %s is of 2 March',
+  async date => {
+    const bytes = await workbook([
+      ['Cod IBAN:', OWN_IBAN],
+      ['Sold initial', 'Sold final'],
+      [2000, 749.5],
+      [
+        'Data inregistrare',
+        'Suma debit',
+        'Suma credit',
+        'Cod fiscal beneficiar',
+        'Nume/Denumire\nordonator/beneficiar',
+      ],
+      [date, 1250.5, null, 18547290, 'BETA SRL'],
+    ]);
 
-  expect(await readBankFile(bytes)).toMatchObject({
-    movements: [{ date: '2026-03-02', amount: -1250_50, text: 'BETA SRL 18547290' }],
-    closings: [{ amount: 749_50 }],
-  });
-});
+    expect(await readBankFile(bytes)).toMatchObject({
+      movements: [{ date: '2026-03-02', amount: -1250_50, text: 'BETA SRL 18547290' }],
+      closings: [{ amount: 749_50 }],
+    });
+  },
+);
 
 test('a Revolut file counts completed rows, with their fees of either sign', async () => {
   const { movements } = await readBankFile(
@@ -117,7 +135,9 @@ test.each([
 });
 
 test('an MT940 file that stops before its closing balance is refused', async () => {
-  await expect(readBankFile(textFile(':60F:C260301RON0,', ':61:260302C1,NTRF'))).rejects.toThrow('cutShort');
+  await expect(readBankFile(textFile(':60F:C260301RON0,', ':61:260302C1,NTRF'))).rejects.toThrow(
+    'cutShort',
+  );
 });
 
 test('a CAMT.053 file gives its booked entries and its closing balance', async () => {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { textOf } from '../bytes';
 import { isZip } from '../zip';
-import { MOST_LINES, tableTooLarge } from './limits';
+import { MOST_COLUMNS, MOST_LINES, tableTooLarge } from './limits';
 import { sheetsOf } from './workbook';
 
 /** Only a workbook has numbers. A blank is the empty string. */
@@ -35,10 +35,13 @@ function cellOf(value: unknown): Cell {
 }
 
 function gridOf(lines: unknown[][], brokenLine: number | null): Grid {
-  if (lines.length > MOST_LINES) {
+  if (
+    lines.length > MOST_LINES ||
+    lines.some(line => line.findLastIndex(Boolean) >= MOST_COLUMNS)
+  ) {
     throw tableTooLarge();
   }
-  return { lines: lines.map(line => line.map(cellOf)), brokenLine };
+  return { lines: lines.map(line => line.slice(0, MOST_COLUMNS).map(cellOf)), brokenLine };
 }
 
 /** Each way to see the file as a table: a workbook's sheets, or a text split at each separator. */
@@ -56,7 +59,10 @@ export async function* gridsOf(bytes: Buffer): AsyncGenerator<Grid> {
   }
   for (const delimiter of SEPARATORS) {
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MOST_LINES + 1 });
-    const broken = errors.find(({ row = 0 }) => data[row]?.some(cell => cell.includes('\n')));
-    yield gridOf(data, broken ? (broken.row ?? 0) + 1 : null);
+    const misquoted = new Set(errors.map(({ row }) => row));
+    const broken = data.findIndex(
+      (cells, row) => misquoted.has(row) && cells.some(cell => cell.includes('\n')),
+    );
+    yield gridOf(data, broken < 0 ? null : broken + 1);
   }
 }

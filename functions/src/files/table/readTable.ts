@@ -31,7 +31,7 @@ export interface Table<Column extends string> {
 
 interface Header<Column extends string> {
   positions: Map<Column, number>;
-  width: number;
+  line: Cell[];
   missing: Column[][];
 }
 
@@ -56,13 +56,28 @@ function headerReader<Column extends string>({
       }
     }
     const missing = needs.filter(group => !group.some(column => positions.has(column)));
-    return { positions, width: line.length, missing };
+    return { positions, line, missing };
   };
 }
 
 /** A rule of dashes or the like holds nothing. */
 function isFilled(cell: Cell): boolean {
   return /[\p{L}\d]/u.test(String(cell));
+}
+
+function cellUnder<Column extends string>(
+  { positions, line }: Header<Column>,
+  column: Column,
+  row: Cell[],
+): Cell {
+  const at = positions.get(column);
+  if (at === undefined) {
+    return '';
+  }
+  const own = row[at] ?? '';
+  // Some of ING's files indent the header by one empty column, and not the rows.
+  const mayHaveSlipped = own === '' && line[0] === '' && line[2] === '' && line[at - 1] === '';
+  return mayHaveSlipped ? (row[at - 1] ?? '') : own;
 }
 
 function tableFrom<Column extends string>(
@@ -86,9 +101,8 @@ function tableFrom<Column extends string>(
       // A header that is repeated on each page can have its columns elsewhere.
       header = readHeader(all);
     } else if (all.some(isFilled)) {
-      const { positions, width } = header;
-      const cells = columns.map(column => [column, all[positions.get(column) ?? all.length] ?? '']);
-      const isTooWide = all.slice(width).some(isFilled);
+      const cells = columns.map(column => [column, cellUnder(header, column, all)]);
+      const isTooWide = all.slice(header.line.length).some(isFilled);
       rows.push({ line: index + 1, cells: Object.fromEntries(cells), all, isTooWide });
     }
   }

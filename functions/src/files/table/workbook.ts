@@ -1,5 +1,5 @@
 import { zipSync } from 'fflate';
-import readWorkbook from 'read-excel-file/node';
+import readWorkbook from 'read-excel-file/universal';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { sumOf } from '../../../../src/domain/money/bani';
 import { unzip } from '../zip';
@@ -38,7 +38,7 @@ export async function sheetsOf(bytes: Buffer): Promise<unknown[][][]> {
     level: 0,
   });
   try {
-    return (await readWorkbook(Buffer.from(measured))).map(sheet => sheet.data);
+    return (await readWorkbook(new Blob([Buffer.from(measured)]))).map(sheet => sheet.data);
   } catch {
     throw new AppError('imports.notATable');
   }

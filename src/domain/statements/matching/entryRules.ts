@@ -3,7 +3,7 @@ import type { PostingKind } from '../../ledger/posting';
 import { groupBy } from '../../lists/groups';
 import { type Bani, sumOf } from '../../money/bani';
 import { MOST_PARTS, type Proposal } from '../match';
-import { daysApart } from '../movement';
+import { daysApart, nearestFinder } from '../nearInTime';
 import type { Clues, Rule } from './clues';
 import type { OpenEntry } from './openEntries';
 import { isNumeric, phraseFinder, termsOf } from './phrases';
@@ -53,41 +53,27 @@ function recordedIn(entries: OpenEntry[]): Recorded[] {
   }));
 }
 
+function covers({ sum }: Clues): (recorded: Recorded) => boolean {
+  return ({ entries }) => entries[0].open > 0 && sumOf(entries, entry => entry.open) >= sum;
+}
+
 /** Finds what has the row's amount and a phrase that is in the row's text. */
 function finderBy(
   all: Recorded[],
   phraseOf: (entry: OpenEntry) => string,
-): (row: Clues) => Recorded[] {
-  const groups = groupBy(all, ({ amount, entries }) => `${amount} ${phraseOf(entries[0])}`);
+): (row: Clues) => Recorded | null {
+  const find = nearestFinder(all, ({ amount, entries }) => `${amount} ${phraseOf(entries[0])}`);
   const phrases = new Set(all.map(({ entries }) => phraseOf(entries[0])));
   const findPhrases = phraseFinder([...phrases], phrase =>
     termsOf(phrase).every(isNumeric) ? [] : [phrase],
   );
   return row =>
-    findPhrases(row.terms).flatMap(phrase => groups.get(`${row.amount} ${phrase}`) ?? []);
+    findPhrases(row.terms)
+      .map(phrase => find(`${row.amount} ${phrase}`, row, MOST_DAYS_OFF, covers(row)))
+      .find(Boolean) ?? null;
 }
 
-function nearest(
-  row: Clues,
-  candidates: Recorded[] = [],
-  mostDays = MOST_DAYS_OFF,
-): Recorded | null {
-  let best: Recorded | null = null;
-  let bestDays = mostDays + 1;
-  for (const candidate of candidates) {
-    const isOpen = sumOf(candidate.entries, entry => entry.open) >= row.sum;
-    if (isOpen && candidate.date !== best?.date && daysApart(row, candidate) < bestDays) {
-      best = candidate;
-      bestDays = daysApart(row, candidate);
-    }
-    if (bestDays === 0) {
-      break;
-    }
-  }
-  return best;
-}
-
-function take(row: Clues, recorded: Recorded | null, sureDays: number | null): Proposal | null {
+function take(row: Clues, recorded: Recorded | null, isTelling: boolean): Proposal | null {
   if (!recorded) {
     return null;
   }
@@ -98,43 +84,52 @@ function take(row: Clues, recorded: Recorded | null, sureDays: number | null): P
   });
   return {
     match: { kind: 'recorded', parts },
-    isSure: sureDays !== null && daysApart(row, recorded) <= sureDays,
+    isSure: isTelling && daysApart(row, recorded) <= SURE_DAYS_OFF,
   };
 }
 
 /** The rules that recognise what was entered by hand, or by payroll. */
 export function entryRules(open: OpenEntry[]): EntryRules {
   const all = recordedIn(open.map(entry => ({ ...entry })));
-  const byAmount = groupBy(all, ({ amount }) => amount);
-  const byKind = groupBy(all, ({ entries }) => entries[0].kind);
-  const byKindAndAmount = groupBy(all, ({ entries, amount }) => `${entries[0].kind} ${amount}`);
+  const ofAmount = nearestFinder(all, ({ amount }) => `${amount}`);
+  const ofKind = nearestFinder(all, ({ entries }) => entries[0].kind);
+  const ofBoth = nearestFinder(all, ({ entries, amount }) => `${entries[0].kind} ${amount}`);
   const withNumber = finderBy(all, entry => paperOf(entry).number);
   const withParty = finderBy(all, entry => paperOf(entry).party);
-  const lookalike = (row: Clues): Recorded | null =>
-    nearest(row, byAmount.get(row.amount), SURE_DAYS_OFF);
+  const withPurpose = (row: Clues): Recorded | null =>
+    ofBoth(`${row.purpose?.kind} ${row.amount}`, row, MOST_DAYS_OFF, covers(row));
+  const withAmount = (row: Clues): Recorded | null =>
+    ofAmount(`${row.amount}`, row, SURE_DAYS_OFF, covers(row));
 
   return {
-    byNumber: row => take(row, nearest(row, withNumber(row)), SURE_DAYS_OFF),
+    byNumber: row => take(row, withNumber(row), true),
 
-    byPartyOrPurpose(row) {
-      const withPurpose = byKindAndAmount.get(`${row.purpose?.kind} ${row.amount}`);
-      return take(row, nearest(row, withParty(row)) ?? nearest(row, withPurpose), SURE_DAYS_OFF);
-    },
+    byPartyOrPurpose: row => take(row, withParty(row) ?? withPurpose(row), true),
 
     asPartOfTotal(row) {
       const { kind, isPlain = false } = row.purpose ?? {};
       // A payment to the treasury's single account does not say which taxes it is for.
       const wanted = kind === 'taxPaid' && !isPlain ? 'wageTaxesPaid' : kind;
-      const totals = wanted && TOTALS.includes(wanted) ? byKind.get(wanted) : [];
-      return take(row, nearest(row, totals), isPlain && kind !== 'feePaid' ? SURE_DAYS_OFF : null);
+      if (!wanted || !TOTALS.includes(wanted)) {
+        return null;
+      }
+      return take(
+        row,
+        ofKind(wanted, row, MOST_DAYS_OFF, covers(row)),
+        isPlain && kind !== 'feePaid',
+      );
     },
 
-    byAmount: row => take(row, lookalike(row), null),
+    byAmount: row => take(row, withAmount(row), false),
 
     hasLookalike(row) {
-      const alike = (row.purpose && byKind.get(row.purpose.kind)) ?? [];
-      const isLeftOver = (recorded: Recorded): boolean => recorded.entries[0].open > 0 && daysApart(row, recorded) <= SURE_DAYS_OFF;
-      return lookalike(row) !== null || alike.some(isLeftOver);
+      const alike = ofKind(
+        row.purpose?.kind ?? '',
+        row,
+        SURE_DAYS_OFF,
+        ({ entries }) => entries[0].open > 0,
+      );
+      return (alike ?? withAmount(row)) !== null;
     },
   };
 }

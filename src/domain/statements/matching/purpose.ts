@@ -47,7 +47,9 @@ export function purposeOf({ amount, isFee, partyName }: Movement, terms: string[
     return { kind: 'feePaid', isPlain: isFee || partyName === '' };
   }
   const outgoing = TREASURY.test(words) ? TO_TREASURY : MONEY_OUT;
-  const [sign, ...others] = (amount > 0 ? MONEY_IN : outgoing).filter(([, pattern]) => pattern.test(words));
+  const [sign, ...others] = (amount > 0 ? MONEY_IN : outgoing).filter(([, pattern]) =>
+    pattern.test(words),
+  );
   const isMixed = others.some(([, , isPlain]) => isPlain);
   return sign ? { kind: sign[0], isPlain: sign[2] && !isMixed } : null;
 }
