@@ -1,12 +1,12 @@
-import { type PDFiumDocument, PDFiumLibrary, type PDFiumPage } from '@hyzyla/pdfium';
+import type { PDFiumDocument, PDFiumPage } from '@hyzyla/pdfium';
 import sharp from 'sharp';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { wordsOf } from '../../../../src/domain/text/fold';
 import { MAX_PAGES, MAX_SCANNED_PAGES } from '../../../../src/domain/documents/limits';
 import type { Page } from './Page';
+import { startPdfium } from './pdfium';
 import {
   type Picture,
-  READING_PIXELS,
   scaled,
   scaleToArea,
   type Size,
@@ -17,10 +17,11 @@ import {
 /** A scan may carry this much text of its own: a scanner's mark, or a signature's stamp. */
 const MAX_STAMP_LETTERS = 200;
 
+/** An A4 page at 200 dots an inch. */
+const DRAWING_PIXELS = 3_870_000;
+
 export async function openPdf(bytes: Buffer): Promise<Page[]> {
-  // The library never closes a page that it has not drawn, so each file gets an instance of its
-  // own, whose memory goes when the pages do.
-  const library = await PDFiumLibrary.init();
+  const library = await startPdfium();
   const pdf = await library.loadDocument(bytes).catch((error: Error) => {
     throw new AppError(
       /password|security/i.test(error.message)
@@ -84,7 +85,7 @@ function sizeOf(page: PDFiumPage): Size {
 }
 
 async function draw(page: PDFiumPage): Promise<Picture> {
-  const size = scaled(sizeOf(page), scaleToArea(sizeOf(page), READING_PIXELS));
+  const size = scaled(sizeOf(page), scaleToArea(sizeOf(page), DRAWING_PIXELS));
   const { data, width, height } = await page.render({ ...size, colorSpace: 'Gray' });
   return { pixels: data, width, height };
 }

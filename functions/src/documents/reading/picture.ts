@@ -55,9 +55,14 @@ export async function removeShadows(picture: Picture): Promise<Picture> {
   const samples = await resize(picture, scaled(picture, 1 / PAPER_SAMPLE_STEP));
   const window = Math.min(PAPER_SAMPLE_WINDOW, samples.width, samples.height);
   const paper = await resize(await toPicture(toSharp(samples).median(window)), picture);
-  const pixels = picture.pixels.map(
-    (grey, i) =>
-      (255 * (Math.min(grey, paper.pixels[i]) + 1)) / (Math.max(grey, paper.pixels[i]) + 1),
-  );
-  return { ...picture, pixels };
+  return { ...picture, pixels: likeness(picture.pixels, paper.pixels) };
+}
+
+/** White where two pictures agree, and darker the more they differ. */
+function likeness(one: Uint8Array, other: Uint8Array): Uint8Array {
+  const pixels = new Uint8Array(one.length);
+  for (let i = 0; i < pixels.length; i++) {
+    pixels[i] = (255 * (Math.min(one[i], other[i]) + 1)) / (Math.max(one[i], other[i]) + 1);
+  }
+  return pixels;
 }

@@ -13,21 +13,13 @@ export async function readPage(page: Page): Promise<PageReading> {
   if (!page.scanned) {
     return { text: page.ownText, turn: 0, figures: () => drawnFigures(page) };
   }
-  const { findText, readFigures, readProse, uprightTurn } = await import('./recognition/scan');
-  const scan = await findText(await page.draw());
-  if (!scan) {
-    return { text: page.ownText, turn: 0, figures: async () => '' };
-  }
-  return {
-    text: `${await readProse(scan)}\n${page.ownText}`.trim(),
-    turn: uprightTurn(scan),
-    figures: () => readFigures(scan),
-  };
+  const { readScan } = await import('./recognition/readScan');
+  const reading = await readScan(await page.draw());
+  return { ...reading, text: `${reading.text}\n${page.ownText}`.trim() };
 }
 
 /** A PDF may list its labels apart from their values, which only the drawn page puts together. */
 async function drawnFigures(page: Page): Promise<string> {
-  const { findText, readFigures } = await import('./recognition/scan');
-  const scan = await findText(await page.draw());
-  return scan ? readFigures(scan) : '';
+  const { readOnlyFigures } = await import('./recognition/readScan');
+  return readOnlyFigures(await page.draw());
 }

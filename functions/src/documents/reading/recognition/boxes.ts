@@ -36,6 +36,11 @@ export function cornersOf(box: Box): Point[] {
     .map(({ x, y }) => ({ x: box.x + x, y: box.y + y }));
 }
 
+export function holds(box: Box, point: Point): boolean {
+  const { x, y } = rotate({ x: point.x - box.x, y: point.y - box.y }, -box.angle);
+  return Math.abs(x) <= box.width / 2 && Math.abs(y) <= box.height / 2;
+}
+
 export function widen(box: Box, margin: number): Box {
   return { ...box, width: box.width + 2 * margin, height: box.height + 2 * margin };
 }
@@ -60,6 +65,23 @@ export function cutOut(picture: Picture, box: Box, height: number): Picture {
     }
   }
   return { pixels, width, height };
+}
+
+/** Where a box found in a cut-out lies in the picture that it was cut from. */
+export function putBack(found: Box, cut: Size, from: Box): Box {
+  const along = from.width / cut.width;
+  const down = from.height / cut.height;
+  const { x, y } = rotate(
+    { x: (found.x - cut.width / 2) * along, y: (found.y - cut.height / 2) * down },
+    from.angle,
+  );
+  return {
+    x: from.x + x,
+    y: from.y + y,
+    width: found.width * along,
+    height: found.height * down,
+    angle: found.angle + from.angle,
+  };
 }
 
 /** Blends the four nearest pixels. Beyond the picture, its edge repeats. */

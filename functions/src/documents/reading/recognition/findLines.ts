@@ -1,9 +1,9 @@
 import { sumOf } from '../../../../../src/domain/money/bani';
-import { type Picture, resize, scaleToArea, type Size } from '../picture';
+import { type Picture, resize, scaled, type Size, toPicture, toSharp } from '../picture';
 import { type Box, boxAround, type Point, widen } from './boxes';
 import { textChances } from './paddle';
+import { printedArea } from './printedArea';
 
-const DETECTION_PIXELS = 800_000;
 const DETECTION_STEP = 32;
 const MAX_DETECTION_SIDE = 4096;
 
@@ -18,25 +18,38 @@ function isLong(box: Box): boolean {
   return box.width > 3 * box.height;
 }
 
-/** A box for each run of text. They all point one way, which may be backwards. */
-export async function findLines(picture: Picture): Promise<Box[]> {
-  const size = detectionSize(picture);
-  const chances = await textChances(await resize(picture, size));
-  const cores = connectedAreas(chances, size.width).map(area =>
-    area.map(at => ({
-      x: (((at % size.width) + 0.5) * picture.width) / size.width,
-      y: ((Math.floor(at / size.width) + 0.5) * picture.height) / size.height,
+/**
+ * A box for each run of text, sought in a copy of the picture at this scale. They all point one
+ * way, which may be backwards.
+ */
+export async function findLines(picture: Picture, scale: number): Promise<Box[]> {
+  const copy = await resize(picture, withinLimit(scaled(picture, scale)));
+  // The model's time grows with the pixels, so it is spared the blank paper and the desk.
+  const area = printedArea(copy);
+  const printed = await toPicture(
+    toSharp(copy)
+      .extract(area)
+      .extend({ right: padding(area.width), bottom: padding(area.height), extendWith: 'copy' }),
+  );
+  const cores = connectedAreas(await textChances(printed), printed.width).map(core =>
+    core.map(at => ({
+      x: ((area.left + (at % printed.width) + 0.5) * picture.width) / copy.width,
+      y: ((area.top + Math.floor(at / printed.width) + 0.5) * picture.height) / copy.height,
     })),
   );
   const pageAngle = longAxis(cores.flatMap(aroundCentre));
   return cores.map(core => lineAround(core, pageAngle)).filter(line => line.height > 1);
 }
 
-function detectionSize(picture: Picture): Size {
-  const scale = Math.min(2, scaleToArea(picture, DETECTION_PIXELS));
-  const fit = (side: number): number =>
-    Math.min(MAX_DETECTION_SIDE, Math.ceil((side * scale) / DETECTION_STEP) * DETECTION_STEP);
-  return { width: fit(picture.width), height: fit(picture.height) };
+function withinLimit({ width, height }: Size): Size {
+  return {
+    width: Math.min(width, MAX_DETECTION_SIDE),
+    height: Math.min(height, MAX_DETECTION_SIDE),
+  };
+}
+
+function padding(side: number): number {
+  return Math.ceil(side / DETECTION_STEP) * DETECTION_STEP - side;
 }
 
 function connectedAreas(chances: Float32Array, width: number): number[][] {

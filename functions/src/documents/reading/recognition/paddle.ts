@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import type { Picture } from '../picture';
-import { loadOnce } from './loadOnce';
+import { loadOnce } from '../loadOnce';
 
 /** The recognition model takes lines of this many pixels. */
 export const LINE_HEIGHT = 48;
@@ -51,7 +51,9 @@ function latinLetters(dictionary: string): Letter[] {
 
 async function run(session: InferenceSession, { pixels, width, height }: Picture): Promise<Tensor> {
   const planes = new Float32Array(3 * pixels.length);
-  pixels.forEach((grey, i) => (planes[i] = grey / 127.5 - 1));
+  for (let i = 0; i < pixels.length; i++) {
+    planes[i] = pixels[i] / 127.5 - 1;
+  }
   planes
     .copyWithin(pixels.length, 0, pixels.length)
     .copyWithin(2 * pixels.length, 0, pixels.length);

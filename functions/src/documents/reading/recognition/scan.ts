@@ -1,47 +1,49 @@
 import { sumOf } from '../../../../../src/domain/money/bani';
-import {
-  type Picture,
-  READING_PIXELS,
-  removeShadows,
-  resize,
-  scaleToArea,
-  toSharp,
-} from '../picture';
+import { type Picture, READING_PIXELS, scaleToArea } from '../picture';
 import { type Box, boxAround, cornersOf, cutOut, turnOver, widen } from './boxes';
 import { findLines } from './findLines';
-import { LINE_HEIGHT, type LineReading, readLine } from './paddle';
-import { groupInRows } from './rows';
-import { readBlock } from './tesseract';
+import { LINE_HEIGHT, readLine } from './paddle';
 
 /** A picture whose text has been found but not yet read. */
 export interface Scan {
   picture: Picture;
   lines: Box[];
+  /** Some lines may then be missing. */
+  isSmallPrint: boolean;
   /** Holds all the lines, the right way up. */
   block: Box;
+  /** The block cut out, with its lines at the height that suits prose. */
+  level: Picture;
 }
 
-const SAMPLE_LINES = 3;
-const SAMPLE_WIDTH_IN_HEIGHTS = 6;
-const PROSE_LINE_HEIGHT = 38;
-const CONFIDENCE_TO_KEEP = 0.6;
-const CONFIDENCE_TO_READ_ONCE = 0.93;
-const SECOND_READING_STRETCH = 1.6;
+export const PROSE_LINE_HEIGHT = 38;
 
-/** Longer lines are small print, which is slow to read for figures and holds none. */
-const MAX_CELL_WIDTH_IN_HEIGHTS = 35;
+/** Enough to show where the text lies and how it runs, though some small print goes unseen. */
+const FIRST_LOOK_PIXELS = 800_000;
+const SMALL_PRINT_HEIGHT = 19;
+
+const SAMPLE_LINES = 6;
+const SAMPLE_WIDTH_IN_HEIGHTS = 6;
+const CLEAR_LEAD = 0.6;
 
 /** Null for a picture with no text. */
 export async function findText(picture: Picture): Promise<Scan | null> {
-  const found = await findLines(picture);
+  const lookScale = Math.min(2, scaleToArea(picture, FIRST_LOOK_PIXELS));
+  const found = await findLines(picture, lookScale);
   if (found.length === 0) {
     return null;
   }
-  const turned = found.map(turnOver);
-  const lines =
-    (await legibility(picture, turned)) > (await legibility(picture, found)) ? turned : found;
-  const block = boxAround(lines.flatMap(cornersOf), typical(lines, 'angle'));
-  return { picture, lines, block: widen(block, typical(lines, 'height')) };
+  const lines = (await isUpsideDown(picture, found)) ? found.map(turnOver) : found;
+  const lineHeight = typical(lines, 'height');
+  const block = widen(boxAround(lines.flatMap(cornersOf), typical(lines, 'angle')), lineHeight);
+  const scale = Math.min(PROSE_LINE_HEIGHT / lineHeight, scaleToArea(block, READING_PIXELS));
+  return {
+    picture,
+    lines,
+    isSmallPrint: lineHeight * lookScale < SMALL_PRINT_HEIGHT,
+    block,
+    level: cutOut(picture, block, Math.ceil(block.height * scale)),
+  };
 }
 
 /** The quarter turns, in degrees clockwise, that bring the text nearest to upright. */
@@ -49,49 +51,22 @@ export function uprightTurn({ block }: Scan): number {
   return -90 * Math.round(block.angle / (Math.PI / 2));
 }
 
-/** Tesseract knows Romanian words and their diacritics, but misreads a till's print. */
-export async function readProse({ picture, lines, block }: Scan): Promise<string> {
-  const scale = Math.min(
-    PROSE_LINE_HEIGHT / typical(lines, 'height'),
-    scaleToArea(block, READING_PIXELS),
-  );
-  const clean = await removeShadows(cutOut(picture, block, Math.ceil(block.height * scale)));
-  return readBlock(await toSharp(clean).png({ compressionLevel: 0 }).toBuffer());
-}
-
-/** PaddleOCR gets figures right even on worn paper. A tab parts the cells of a row. */
-export async function readFigures({ picture, lines, block }: Scan): Promise<string> {
-  const rows: string[] = [];
-  const short = lines.filter(line => line.width <= MAX_CELL_WIDTH_IN_HEIGHTS * line.height);
-  for (const row of groupInRows(short, block)) {
-    const cells = await Promise.all(row.map(cell => readCell(picture, cell)));
-    const legible = cells.filter(cell => cell.confidence >= CONFIDENCE_TO_KEEP);
-    rows.push(legible.map(cell => cell.text).join('\t'));
-  }
-  return rows.filter(Boolean).join('\n');
-}
-
-/** The model drops letters from narrow print, and finds them once the line is stretched. */
-async function readCell(picture: Picture, cell: Box): Promise<LineReading> {
-  const line = cutOut(picture, cell, LINE_HEIGHT);
-  const first = await readLine(line);
-  if (first.confidence >= CONFIDENCE_TO_READ_ONCE) {
-    return first;
-  }
-  const width = Math.ceil(line.width * SECOND_READING_STRETCH);
-  const second = await readLine(await resize(line, { width, height: LINE_HEIGHT }));
-  return second.confidence > first.confidence ? second : first;
-}
-
-async function legibility(picture: Picture, lines: Box[]): Promise<number> {
+/** Reads the largest lines both ways round, until one way is clearly the more legible. */
+async function isUpsideDown(picture: Picture, lines: Box[]): Promise<boolean> {
   const samples = lines
     .toSorted((a, b) => b.width * b.height - a.width * a.height)
     .slice(0, SAMPLE_LINES)
     .map(line => ({ ...line, width: Math.min(line.width, SAMPLE_WIDTH_IN_HEIGHTS * line.height) }));
-  const readings = await Promise.all(
-    samples.map(line => readLine(cutOut(picture, line, LINE_HEIGHT))),
-  );
-  return sumOf(readings, reading => reading.confidence);
+  let lead = 0;
+  for (const sample of samples) {
+    const asFound = await readLine(cutOut(picture, sample, LINE_HEIGHT));
+    const turned = await readLine(cutOut(picture, turnOver(sample), LINE_HEIGHT));
+    lead += turned.confidence - asFound.confidence;
+    if (Math.abs(lead) >= CLEAR_LEAD) {
+      break;
+    }
+  }
+  return lead > 0;
 }
 
 /** The median, with each line counted by its length. */
