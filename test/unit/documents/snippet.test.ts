@@ -8,6 +8,8 @@ const marked = (text, typed) =>
 test.each([
   ['Contract de\nînchiriere, Braşov', 'BRASOV inchir', 'Contract de [închiriere], [Braşov]'],
   ['CIF: RO31415920', '3141', 'CIF: [RO31415920]'],
+  ['CIF: RO 31415920', 'RO31415920', 'CIF: [RO 31415920]'],
+  ['Total 1.210,50 lei', '1210,50', 'Total [1.210],[50] lei'],
   ['Pop & Fiii <Vest> SRL', 'vest', 'Pop & Fiii <[Vest]> SRL'],
   ['Contract de comodat', 'scanare', ''],
 ])('in %j, "%s" is shown as %j', (text, typed, snippet) => {

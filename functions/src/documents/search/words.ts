@@ -2,13 +2,17 @@ import type { Snippet } from '../../../../src/domain/documents/search';
 import { wordsOf } from '../../../../src/domain/text/fold';
 import { matchesSearch } from '../../../../src/domain/text/searchKeys';
 
-const WORD = /([\p{L}\p{M}\p{N}]+)/gu;
+/** A fiscal code or an amount that is printed in pieces but typed in one. */
+const IN_PIECES = /\bRO \d{2,10}\b|\b\d{1,3}(?:[.,]\d{3})+\b/g;
+const WORD = new RegExp(String.raw`(${IN_PIECES.source}|[\p{L}\p{M}\p{N}]+)`, 'gu');
 const CHARACTERS_BEFORE = 30;
 const CHARACTERS_AFTER = 110;
 
-/** Adds the digits of codes as words of their own, so that `31415920` finds `RO31415920`. */
+/** Adds other ways to type a figure, so that `31415920` finds `RO31415920`, and `1210` finds `1.210,00`. */
 export function searchable(text: string): string {
-  return [text, ...(text.match(/(?<=[a-z])\d{3,}/gi) ?? [])].join(' ');
+  const bare = text.match(/(?<=[a-z])\d{3,}/gi) ?? [];
+  const joined = (text.match(IN_PIECES) ?? []).map(figure => wordsOf(figure).join(''));
+  return [text, ...bare, ...joined].join(' ');
 }
 
 /** The words around the first place where the text has the longest of the typed words. */
