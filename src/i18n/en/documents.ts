@@ -77,6 +77,7 @@ export const documents: Translation<typeof romanian> = {
   suggestion: {
     sure: 'We recognised: {{type}}, under {{category}}.',
     unsure: 'We are not sure. It may be: {{type}}, under {{category}}. Check before you confirm.',
+    onlyCategory: 'We recognised a document that goes under {{category}}.',
     none: 'We did not recognise the document. Choose its category and type.',
     confirmAndBook: 'Confirm and book the purchase',
     onlyConfirm: 'Only confirm',

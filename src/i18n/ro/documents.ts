@@ -79,6 +79,7 @@ export const documents = {
     sure: 'Am recunoscut: {{type}}, din categoria {{category}}.',
     unsure:
       'Nu suntem siguri. Ar putea fi: {{type}}, din categoria {{category}}. Verifică înainte să confirmi.',
+    onlyCategory: 'Am recunoscut un document din categoria {{category}}.',
     none: 'Nu am recunoscut documentul. Alege tu categoria și tipul.',
     confirmAndBook: 'Confirmă și înregistrează achiziția',
     onlyConfirm: 'Doar confirmă',

@@ -44,6 +44,48 @@ test.each([
   expect(suggestFor(lines)).toMatchObject({ type, category, sure: true });
 });
 
+test.each([
+  ['accounting', ['Balanța de verificare', 'Furnizori, clienți, capital social']],
+  ['accounting', ['DECONT DE CHELTUIELI', 'Bon fiscal 45', 'Factura 3301']],
+  ['hr', ['Curriculum vitae', 'Experiență profesională']],
+  ['hr', ['FIȘĂ DE INSTRUIRE INDIVIDUALĂ', 'Locul de muncă: atelier']],
+  ['hr', ['Notă internă', 'Anunțăm salariații că programul de muncă se scurtează.']],
+  ['company', ['ÎMPUTERNICIRE', 'Subscrisa o împuternicește pe Ana Rus în fața ANAF']],
+  ['company', ['DECLARAȚIE privind beneficiarii reali', 'Reprezentant legal: Ana Rus']],
+])('a paper with no type of its own goes under %s: %j', (category, lines) => {
+  expect(suggestFor(lines)).toMatchObject({ category, type: 'other', purchase: null });
+});
+
+test.each([
+  [
+    'employmentDecision',
+    [
+      'DECIZIA nr. 14',
+      'În temeiul Codului muncii încetează',
+      'contractul individual de muncă nr. 7',
+    ],
+  ],
+  ['resolution', ['HOTĂRÂREA nr. 2', 'a Adunării Generale, conform', 'actului constitutiv']],
+  ['deliveryNote', ['NOTĂ DE RECEPȚIE', 'Factura nr. 204, furnizor Molidul Alb SRL']],
+  [
+    'contract',
+    [
+      'CONTRACT DE VÂNZARE',
+      'Obiectul contractului: furnizorul vinde cumpărătorului cherestea.',
+      'Factura se emite la livrare, cu scadența la 30 de zile.',
+    ],
+  ],
+  ['purchaseInvoice', ['Contract de leasing nr. 44', ...invoice()]],
+])('a %s is not taken for a paper that it refers to', (type, lines) => {
+  expect(suggestFor(lines).type).toBe(type);
+});
+
+test("a supplier with an unusual name does not make the invoice the company's own", () => {
+  const lines = invoice({ supplier: ['Furnizor: Obștea Valea Mare', 'CIF: RO31415920'] });
+
+  expect(suggestFor(lines).purchase).toMatchObject({ fiscalCode: '31415920' });
+});
+
 test('an invoice for rent is not taken for the lease that it names', () => {
   const lines = [...invoice(), 'Chirie conform contract de închiriere nr. 4'];
 
@@ -79,6 +121,7 @@ test.each([
   ['one under the other', ['Furnizor: S.C. ATELIER VERDE S.R.L.', 'Client: Molidul Alb SRL']],
   ['side by side', ['Cumpărător\tVânzător', 'Molidul Alb SRL\tAtelier Verde SRL']],
   ['under a letterhead', ['Atelier Verde SRL', 'Beneficiar: Molidul Alb SRL']],
+  ['as in a letter', ['Atelier Verde SRL', 'Către: Molidul Alb SRL']],
   ['the company and a person', ['Atelier Verde SRL', 'Client: Ana Rus']],
   [
     'under a former name',

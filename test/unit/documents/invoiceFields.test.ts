@@ -26,6 +26,11 @@ test.each([
     'the last bill summed up',
     ['Total factură anterioară 2.420,00', 'TVA 210,00', 'Total factură 1.210,00'],
   ],
+  ['an equivalent in euro', ['TVA 210,00', 'Total 1.210,00', 'Echivalent total în EUR 237,25']],
+  ['euro beside lei', ['TVA 41,18 Euro 210,00 lei', 'Total factură 237,25 Euro 1.210,00 lei']],
+  ['whole lei', ['TVA 210 lei', 'Total de plată: 1.210 lei']],
+  ['a spaced thousand in a cell', ['Semnătura\t1 000.00\t210.00', 'Total\t1 210.00']],
+  ['a zero after the total', ['1000.00 1210.00 0.00', 'TOTAL PLATA 1210.00', 'TOTAL TVA 210.00']],
   ['a conversion into euro', ['TVA 210,00', 'Total de plată 1.210,00 RON', 'Total 237,25 EUR']],
 ])('totals are read with %s', (_, totals) => {
   expect(purchaseOf({ totals })).toMatchObject({ vat: 21000, gross: 121000 });
@@ -70,10 +75,12 @@ test.each([
 });
 
 test("a total in the file's own text needs no proof", () => {
-  expect(purchaseOf({ totals: ['Total de plată 1.270,00'] }, 'file')).toMatchObject({
-    vat: null,
-    gross: 127000,
-  });
+  expect(purchaseOf({ totals: ['Cota TVA 21%', 'Total de plată 1.270,00'] }, 'file')).toMatchObject(
+    {
+      vat: null,
+      gross: 127000,
+    },
+  );
 });
 
 test.each([
@@ -81,6 +88,8 @@ test.each([
   ['2026-11-03', ['Contract nr. 5 din 01.02.2020', 'Data: 3 noiembrie 2026']],
   ['2026-11-03', ['Data facturii', '2026-11-03']],
   ['2026-11-03', ['Scadența\tData facturii', '03.12.2026\t03-nov-26']],
+  ['2026-11-03', ['Deviz nr. 7 din 01.11.2026', 'Data (ziua, luna, anul) 03.11.2026']],
+  ['2026-05-12', ['Due date: 11 June 2026', 'Issue date: 12 May 2026']],
   [null, ['Data: 31.11.2026']],
   [null, ['Perioada 01.10.2026 - 31.10.2026', 'Termen de plată 03.12.2026']],
 ])('the date is %s in %j', (date, lines) => {
@@ -93,12 +102,16 @@ test.each([
   ['FX26 5512', ['FACTURA', 'Serie și număr: FX26 5512']],
   ['880', ['FACTURA', 'Nr. facturii: 880']],
   ['12/2026', ['Factura nr. 12/2026']],
+  ['2026/118', ['Factura nr. 2026/118']],
+  ['NORD 880', ['FACTURA', 'Seria: NORD', 'Nr. facturii: 880']],
+  ['MX-4417', ['FACTURA', 'Nr. document: MX-4417']],
   [null, ['FACTURA', 'Str. Morii nr. 14']],
 ])('the number is %s in %j', (number, head) => {
   expect(purchaseOf({ head }).number).toBe(number);
 });
 
 test.each([
+  ['31415920', ['Cod fiscal RO 31 415 920']],
   ['31415920', ['C.U.I. R0 31415920']],
   ['31415920', ['Factură fiscală 1234565', 'Cod fiscal 31415920']],
   ['31415920', ['Cod de înregistrare fiscală: 31415920']],
@@ -107,6 +120,18 @@ test.each([
   [null, ['IBAN RO49 AAAA 1B31 0075 9384 0000']],
 ])("the supplier's code is %s in %j", (fiscalCode, supplier) => {
   expect(purchaseOf({ supplier }).fiscalCode).toBe(fiscalCode);
+});
+
+test("a file's own text that never names VAT charges none", () => {
+  expect(purchaseOf({ totals: ['Total de plată 1.000,00'] }, 'file').vat).toBe(0);
+});
+
+test.each([
+  ['SCULE BUNE SRL', ['VANZATOR', 'Nume SCULE BUNE SRL']],
+  ['CABINET DE AVOCAT RUS ANA', ['CABINET DE AVOCAT RUS ANA']],
+  ['RUS ANA PERSOANĂ FIZICĂ AUTORIZATĂ', ['Furnizor: RUS ANA PERSOANĂ FIZICĂ AUTORIZATĂ']],
+])("the supplier's name is %s in %j", (supplierName, supplier) => {
+  expect(purchaseOf({ supplier }).supplierName).toBe(supplierName);
 });
 
 test('a second reading fills the gaps of the first and spells the name', () => {

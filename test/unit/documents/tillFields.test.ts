@@ -15,6 +15,7 @@ test('a till receipt gives every field of its purchase', () => {
 
 test.each([
   ['misread labels', ['T0TAL LEI 60.50', 'TOTAL TUA A - 21% 10.50', 'TOTAL TUA B0N 10.50']],
+  ['misread amounts', ['T O T A L 6O,5O', 'TOTAL IVA 10 ,50']],
   ['amounts under their labels', ['TOTAL', '60,50', 'TOTAL TVA', '10,50']],
   ['amounts over their labels', ['60,50', 'TOTAL', '10,50', 'TOTAL TVA']],
   ['a discount', ['SUBTOTAL 70,00', 'TOTAL REDUCERE 9,50', 'TOTAL 60,50', 'TVA A 21,00% 10,50']],

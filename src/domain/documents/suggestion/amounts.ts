@@ -28,9 +28,15 @@ export interface Entry {
 /** Two decimals after either mark, and not part of a date, a percentage or a longer number. */
 const AMOUNT = /((?<!\d[.,]?)-?(?:\d{1,3}(?:[.,]\d{3}){1,2}|\d{1,9})[.,] ?\d{2}(?![.,/-]?\d|\s*%))/;
 const FOREIGN_CURRENCY = /\b(eur|euro|usd|gbp|chf|huf)\b|[€$£]/i;
+const FOREIGN_BESIDE_LEI = new RegExp(
+  String.raw`-?\d[\d.,]* ?(?:${FOREIGN_CURRENCY.source})(?=\s+-?\d[\d.,]* ?(?:lei|ron)\b)`,
+  'gi',
+);
+const WHOLE_LEI = /(?<![\d.,] ?)(\d{1,3}(?:\.\d{3})+|\d+)(?= ?(?:lei|ron)\b)/gi;
 
 export function entriesOf(lines: string[]): Entry[] {
   return lines
+    .map(line => line.replace(FOREIGN_BESIDE_LEI, ''))
     .filter(line => !FOREIGN_CURRENCY.test(line))
     .flatMap(line => {
       const parts = mendDigits(line).split(AMOUNT);
@@ -70,7 +76,10 @@ export function amountsOf(entries: Entry[], kind: AmountKind): Bani[] {
 
 /** A total in lei settles it, whatever conversion is printed beside it. */
 export function isInForeignCurrency(lines: string[]): boolean {
-  const about = (label: RegExp): string[] => lines.filter(line => label.test(squash(line)));
+  const about = (label: RegExp): string[] =>
+    lines
+      .map(line => line.replace(FOREIGN_BESIDE_LEI, ''))
+      .filter(line => label.test(squash(line)) && !/echivalent/i.test(line));
   const isForeign = (line: string): boolean => FOREIGN_CURRENCY.test(line);
   const hasTotalInLei = about(/(total|plata|factura|curenta)\d*(lei|ron)/).some(
     line => !isForeign(line),
@@ -88,11 +97,20 @@ function kindOf(label: string): AmountKind {
 }
 
 function mendDigits(line: string): string {
-  const mended = line.replace(/\b\d[\dO]*[.,][\dO]{2}\b/g, amount => amount.replaceAll('O', '0'));
+  const mended = line
+    .replace(/\b\d[\dOl]*[.,][\dOl]{2}\b/g, amount =>
+      amount.replaceAll('O', '0').replaceAll('l', '1'),
+    )
+    .replace(/(?<=\d) (?=,\d\d\b)/g, '')
+    .replace(/(?<=^|\t)\d{1,3}( \d{3})+(?=[.,]\d\d(\t|$))/g, withoutSpaces);
   // In an item's row `2 150,00` is a quantity and a price, but in a total it is one amount.
   return /total|tva|deplata|sold|valoare/.test(squash(line))
-    ? mended.replace(/(?<![\d.,/-])\d{1,3}([ \u00a0]\d{3})+(?=[.,]\d\d)/g, whole =>
-        whole.replace(/\s/g, ''),
-      )
+    ? mended
+        .replace(/(?<![\d.,/-])\d{1,3}([ \u00a0]\d{3})+(?=[.,]\d\d)/g, withoutSpaces)
+        .replace(WHOLE_LEI, '$1,00')
     : mended;
+}
+
+function withoutSpaces(digits: string): string {
+  return digits.replace(/\s/g, '');
 }

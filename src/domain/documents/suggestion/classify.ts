@@ -1,58 +1,79 @@
 import { CLUES, type Clues } from './clues';
 import { linesOf, squash } from './labels';
-import {
-  DOCUMENT_CATEGORIES,
-  type DocumentCategory,
-  type DocumentType,
-  TYPES_BY_CATEGORY,
-} from './types';
+import { DOCUMENT_CATEGORIES, type Suggestion } from './types';
 
 const HEAD_LINES = 15;
 const OPENING_LETTERS = 6000;
 
 /** A phrase is worth one point, and a title more where a heading would stand. */
-const TITLE_POINTS = { atTheTop: 6, startingALine: 4, mentioned: 2 };
+const TITLE_POINTS = { heading: 7, startingALine: 5, mentioned: 2 };
 const POINTS_TO_GUESS = 2;
 const POINTS_TO_BE_SURE = 5;
 const LEAD_TO_BE_SURE = 2;
 
+const KINDS = DOCUMENT_CATEGORIES.flatMap(category =>
+  CLUES[category].map(clues => ({ ...clues, category })),
+);
+
+/** A paper that gives no clue is most often one for the books. */
+const UNKNOWN = { category: 'accounting', type: 'other', sure: false } as const;
+
+/** The opening of a document, squashed into one string. */
+interface Opening {
+  letters: string;
+  /** Where each line, and each cell of a line, starts. */
+  starts: number[];
+  headLength: number;
+}
+
 /** Takes one or more readings of a document; each type scores by the one that suits it best. */
-export function classify(texts: string[]): { type: DocumentType; sure: boolean } {
-  const readings = texts.map(text =>
-    linesOf(text.slice(0, OPENING_LETTERS)).map(line => line.split('\t').map(squash)),
-  );
-  const ranked = CLUES.map(clues => ({
-    type: clues.type,
-    points: Math.max(...readings.map(rows => titlePoints(rows, clues) + phrasePoints(rows, clues))),
+export function classify(texts: string[]): Omit<Suggestion, 'purchase'> {
+  const scores = texts.map(text => pointsByKind(openingOf(text)));
+  const ranked = KINDS.map(({ category, type }, i) => ({
+    category,
+    type,
+    points: Math.max(...scores.map(points => points[i])),
   })).sort((a, b) => b.points - a.points);
   // A cash receipt is often printed under the invoice that it pays.
   const isInvoice = ranked.some(
-    ({ type, points }) => type === 'purchaseInvoice' && points > TITLE_POINTS.atTheTop + 1,
+    ({ type, points }) => type === 'purchaseInvoice' && points > TITLE_POINTS.heading + 2,
   );
-  const [best, second] = ranked.filter(({ type }) => !(isInvoice && type === 'cashReceipt'));
-
-  return {
-    type: best.points >= POINTS_TO_GUESS ? best.type : 'other',
-    sure: best.points >= POINTS_TO_BE_SURE && best.points - second.points >= LEAD_TO_BE_SURE,
-  };
+  const [{ points, ...best }, second] = ranked.filter(
+    ({ type }) => !(isInvoice && type === 'cashReceipt'),
+  );
+  const sure = points >= POINTS_TO_BE_SURE && points - second.points >= LEAD_TO_BE_SURE;
+  return points >= POINTS_TO_GUESS ? { ...best, sure } : UNKNOWN;
 }
 
-/** A paper of no known type is most often one for the books. */
-export function categoryOf(type: DocumentType): DocumentCategory {
-  return (
-    DOCUMENT_CATEGORIES.find(category => TYPES_BY_CATEGORY[category].some(own => own === type)) ??
-    'accounting'
-  );
-}
-
-function titlePoints(rows: string[][], { title }: Clues): number {
-  const heading = rows.findIndex(cells => cells.some(cell => cell.search(title) === 0));
-  if (heading >= 0) {
-    return heading < HEAD_LINES ? TITLE_POINTS.atTheTop : TITLE_POINTS.startingALine;
+function openingOf(text: string): Opening {
+  const lines = linesOf(text.slice(0, OPENING_LETTERS));
+  const starts: number[] = [];
+  let letters = '';
+  for (const cell of lines.flatMap(line => line.split('\t'))) {
+    starts.push(letters.length);
+    letters += squash(cell);
   }
-  return title.test(rows.flat().join('')) ? TITLE_POINTS.mentioned : 0;
+  return { letters, starts, headLength: squash(lines.slice(0, HEAD_LINES).join(' ')).length };
 }
 
-function phrasePoints(rows: string[][], { phrases }: Clues): number {
-  return new Set(rows.flat().join('').match(phrases)).size;
+/** Only the first title is the paper's own. Later ones name the papers that it refers to. */
+function pointsByKind(opening: Opening): number[] {
+  const { letters, headLength } = opening;
+  const places = KINDS.map(clues => placeOfTitle(opening, clues));
+  const headingPlace = Math.min(...places, headLength - 1);
+  const titlePoints = ({ title }: Clues, place: number): number => {
+    if (place < Infinity) {
+      return place === headingPlace ? TITLE_POINTS.heading : TITLE_POINTS.startingALine;
+    }
+    return title.test(letters) ? TITLE_POINTS.mentioned : 0;
+  };
+  return KINDS.map(
+    (clues, i) => titlePoints(clues, places[i]) + new Set(letters.match(clues.phrases)).size,
+  );
+}
+
+/** A title starts a line or a cell, and may run on into the next. */
+function placeOfTitle({ letters, starts }: Opening, { title }: Clues): number {
+  const leading = new RegExp(`^(?:${title.source})`);
+  return starts.find(start => leading.test(letters.slice(start))) ?? Infinity;
 }

@@ -1,4 +1,4 @@
-import type { DocumentType } from './types';
+import type { DocumentCategory, DocumentType } from './types';
 
 export interface Clues {
   type: DocumentType;
@@ -8,24 +8,25 @@ export interface Clues {
   phrases: RegExp;
 }
 
-/** Matched against squashed text. A sales invoice differs from a purchase only by its parties. */
-export const CLUES: Clues[] = [
+/** A sales invoice differs from a purchase only by its parties. */
+const ACCOUNTING: Clues[] = [
   {
     type: 'tillReceipt',
     title: /bonfiscal/,
     phrases:
-      /numerar|totaltva|tva[a-e]\d|tvabon|totallei|subtotal|multumim|bucx|casier|amef|idunic|bf\d/g,
+      /numerar|totaltva|tva[a-e]\d|tvabon|totallei|subtotal|multumim|bucx|casier|amef|idunic|bf\d|(nr|numar)bon|(card|rest)(?=\d)/g,
   },
   {
     type: 'proforma',
     title: /(factura)?proforma/,
-    phrases: /furnizor|cumparator|client|pretunitar|cantitate|scaden|total(de)?plata|faratva/g,
+    phrases:
+      /furnizor|cumparator|client|pretunitar|cantitate|scaden|total(de)?plata|faratva|total(?=[a-z]{0,15}\d)|tva(?=\d{4})/g,
   },
   {
     type: 'purchaseInvoice',
-    title: /factura(?!proforma|re|t[aeu])|invoice/,
+    title: /(roe)?factura(?!proforma|re|t[aeu](?!de)|se(emite|va)|vafi)|(tax)?invoice/,
     phrases:
-      /furnizor|cumparator|client|pretunitar|cantitate|scaden|total(de)?plata|faratva|facturii/g,
+      /furnizor|cumparator|client|pretunitar|cantitate|scaden|total(de)?plata|faratva|facturii|total(?=[a-z]{0,15}\d)|tva(?=\d{4})/g,
   },
   {
     type: 'cashReceipt',
@@ -34,7 +35,7 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'bankStatement',
-    title: /extras(de)?cont|accountstatement/,
+    title: /extras(ul)?(de)?cont|(lista|istoric)(de)?tranzactii|accountstatement/,
     phrases: /soldinitial|soldfinal|rulaj|debit|credit|comision|tranzacti/g,
   },
   {
@@ -49,12 +50,23 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'taxReturn',
-    title: /decontdet(axa|va)|declarati[ea](privind|informativa|unica|\d{3})/,
+    title:
+      /decont(ul)?det(axa|va)|declarati[ea](privind(oblig|impoz|venit)|informativa|unica|d?\d{3})|recipisa/,
     phrases: /anaf|perioadaderaportare|bugetuldestat|obligatiiledeplata|rectificativa/g,
   },
   {
+    type: 'other',
+    title:
+      /balanta|bilant|situatiifinanciare|registrul?(decasa|jurnal|inventar)|jurnal(de|pentru)|decont(de)?cheltuieli|deciziedeimpunere|fisa(de)?cont|listadeinventar|bondeconsum|notacontabila|foaiedeparcurs|raport(fiscal|z)|confirmare(de)?sold|somatie|borderou/,
+    phrases: /solduri|rulaj|incasari|cheltuieli|avans|contribuabil|impozit|furnizori|amortiz/g,
+  },
+];
+
+const HR: Clues[] = [
+  {
     type: 'employmentContract',
-    title: /(actaditional.{0,30})?contract(ul)?(individual)?demunca/,
+    title:
+      /(actaditional.{0,30})?contract(ul)?(individual)?de(munca|ucenicie)|actaditional.{0,30}lacim/,
     phrases: /angajator|salariat|felulmuncii|loculdemunca|salariuldebaza|preaviz|perioadadeproba/g,
   },
   {
@@ -65,7 +77,7 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'leaveRequest',
-    title: /cerere.{0,20}concediu/,
+    title: /cerere.{0,200}(concediu|zilelibere|invoire)/,
     phrases: /subsemnat|aproba|concediu|zilelucratoare|odihna/g,
   },
   {
@@ -76,11 +88,12 @@ export const CLUES: Clues[] = [
   {
     type: 'employeeCertificate',
     title: /adeverinta/,
-    phrases: /adever(este|im)|angajat|salariat|functia|aiservi|vechime/g,
+    phrases: /adever(este|im)|atesta|angajat|salariat|functia|aiservi|vechime/g,
   },
   {
     type: 'employmentDecision',
-    title: /demisie|decizi[ea].{0,20}(incetare|concediere|suspendare|sanctionare)/,
+    title:
+      /((cerere|notificare)(de)?)?demisi[ea]|preaviz(?!ul|de)|decizi[ea].{0,400}(muncii|demunca|salari|concedi)/,
     phrases: /codulmuncii|532003|salariat|preaviz|incetare|individualdemunca|decide/g,
   },
   {
@@ -99,6 +112,16 @@ export const CLUES: Clues[] = [
     phrases: /idrou|identitycard|locnastere|spclep|nationality/g,
   },
   {
+    type: 'other',
+    title:
+      /curriculumvitae|cereredeangajare|ofertade(angajare|munca)|fisa(individuala)?de(instrui|evaluare|lichidare)|regulament(ul)?(intern|deordine)|registrulgeneraldeevidenta|ordindedeplasare|diploma|certificatde(calificare|absolvire|nastere|casatorie)|notadelichidare/,
+    phrases:
+      /salaria[tl]|salariu|angaja(tor|t|re)|muncii|demunca|functia|ocupati|profesional|concediu|disciplinar|codcor|revisal|intretinere/g,
+  },
+];
+
+const COMPANY: Clues[] = [
+  {
     type: 'registrationCertificate',
     title: /certificatdeinregistrare/,
     phrases:
@@ -106,7 +129,7 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'articlesOfAssociation',
-    title: /act(ul)?constitutiv|statutulsocietatii/,
+    title: /(actaditional.{0,30})?act(ul)?constitutiv|statutulsocietatii/,
     phrases: /asociat|capitalulsocial|partisociale|dizolvare|dividende|formajuridica/g,
   },
   {
@@ -116,7 +139,7 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'resolution',
-    title: /(hotararea?|decizi[ea]).{0,20}(aga|adunarii|asociat)/,
+    title: /(hotararea?|decizi[ea]|procesverbal).{0,30}(aga|adunarii|asociat)/,
     phrases: /adunar(ea|ii)general|asociat(ul)?unic|hotaras|unanimitate|ordineadezi/g,
   },
   {
@@ -126,12 +149,27 @@ export const CLUES: Clues[] = [
   },
   {
     type: 'contract',
-    title: /contract(?!ul|ant|ual|individual|de(munca|(sub)?inchiriere|locatiune|comodat))/,
+    title:
+      /contract(?!ul|ant|ual|individual|de(munca|ucenicie|(sub)?inchiriere|locatiune|comodat))|acordde(confidentialitate|colaborare|parteneriat)|conventie|(anexa|actaditional).{0,30}lacontractulde(prest|vanz|furniz)/,
     phrases: /partilecontractante|obiectulcontractului|prestator|fortamajora|litigii|reziliere/g,
   },
   {
     type: 'permit',
-    title: /autorizati[ea]|licentade|acorddefunctionare/,
+    title: /autorizati[ea]|licentade|(acord|aviz)de(functionare|mediu|securitate)/,
     phrases: /seautorizeaza|primaria|functionare|valabil|titular/g,
   },
+  {
+    type: 'other',
+    title:
+      /incheiere(a)?nr|rezolutia|extrasdecartefunciara|imputernicire|procura|specimendesemnatura|polita|certificatde(cazier|atestare)fiscal|certificatdeinregistrareamarcii|declaratie.{0,20}beneficiar(ul|ii)real/,
+    phrases:
+      /registrul(ui)?comertului|sediul(ui)?social|parti(le)?sociale|asociat|subscrisa|reprezenta(nt|ta)legal|monitoruloficial|tribunal|asigurator/g,
+  },
 ];
+
+/** Matched against squashed text. Each category ends with the papers that have no type of their own. */
+export const CLUES: Record<DocumentCategory, Clues[]> = {
+  accounting: ACCOUNTING,
+  hr: HR,
+  company: COMPANY,
+};

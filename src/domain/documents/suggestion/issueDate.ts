@@ -8,7 +8,8 @@ interface LabelledDay {
   day: Day;
 }
 
-const MONTHS = ['ian', 'feb', 'mar', 'apr', 'mai', 'iun', 'iul', 'aug', 'sep', 'oct', 'no', 'dec'];
+/** How each month's name begins, in Romanian or English. */
+const MONTHS = '[ij]an feb mar apr ma[iy] [ij]un [ij]ul aug sep oct no dec'.split(' ');
 
 /** A full year may run into the time or the word after it; a short one may not. */
 const DAY_FIRST = new RegExp(
@@ -24,12 +25,13 @@ const TILL_RECEIPT_ID = /(?<!\d)\d{10}(20\d\d)(\d\d)(\d\d)\d{14}(?!\d)/;
 const DATE_SHORT_OF_A_DIGIT = /(?<!\d)\d[./-](\d\d[./-])?20\d\d/;
 
 const OTHER_DATE =
-  /scaden|termen|panala|perioad|limita|contract|livrar|aviz|comand|citir|expir|valabil|anterio|preceden|curs|platii|[o0]ra$/;
+  /scaden|duedate|termen|ultimazi|panala|perioad|limita|contract|livrar|aviz|deviz|comand|citir|expir|valabil|anterio|preceden|curs|platii|[o0]ra$/;
 
 /** Best first. */
 const ISSUE_LABELS = [
-  /emiter|emisa|datafactur/,
-  /dat[ae](ziluna(anul|an)|siora)?$|(factura|seria|nr|numar).*(din|\d)$/,
+  /emiter|emisa|datafactur|issue|invoicedate/,
+  /dat[ae](zi(ua)?luna(anul|an)|siora)?$|(factura|seria).*(din|\d)$/,
+  /(nr|numar).*(din|\d)$/,
 ];
 
 export function issueDate(lines: string[]): Day | null {
@@ -64,12 +66,16 @@ function datesIn(line: string, lineAbove: string): LabelledDay[] {
     label = cells.at(-1) ?? label;
     from = match.index + match[0].length;
     const [, dayOfMonth, month, monthName, year] = match;
-    const day = toDay(year, monthName ? MONTHS.indexOf(monthName) + 1 : Number(month), dayOfMonth);
+    const day = toDay(year, monthName ? monthNamed(monthName) : Number(month), dayOfMonth);
     if (day) {
       dates.push({ label, day });
     }
   }
   return dates;
+}
+
+function monthNamed(name: string): number {
+  return MONTHS.findIndex(month => new RegExp(month).test(name)) + 1;
 }
 
 function toDay(year: string, month: number, day: string): Day | null {

@@ -12,6 +12,7 @@ export function squash(text: string): string {
     .join('')
     .replace(/t[o0qd]ta[l1i]/g, 'total')
     .replace(/(^|total)t[uy]a/g, '$1tva')
+    .replace(/totaliva/g, 'totaltva')
     .replace(/f[il1][s5]ca[l1i]/g, 'fiscal')
     .replace(/b0n/g, 'bon');
 }

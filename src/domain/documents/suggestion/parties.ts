@@ -16,14 +16,17 @@ interface Party {
 
 /** A word that heads a party's details, unlike the one in `Cod client` or `CIF client`. */
 const HEADING =
-  /(?<!(?:cod|cont|cif|cui|id|nr)\.?\s?)\b(furnizor|v[aâă]nz[aă]tor|prestator|emitent|client|cump[aă]r[aă]tor|beneficiar)\b/i;
-const BUYER = /client|cumparator|beneficiar/;
+  /(?<!(?:cod|cont|cif|cui|id|nr)\.?\s?)\b(furnizor|v[aâă]nz[aă]tor|prestator|emitent|supplier|seller|client|cump[aă]r[aă]tor|beneficiar|c[aă]tre(?=\s?:)|customer|buyer|bill to)\b/i;
+const BUYER = /client|cumparator|beneficiar|catre|customer|buyer|bill ?to/;
 const BUYER_HEADING = new RegExp(`^(${BUYER.source}) ?(:|$)`);
 const LINES_UNDER_A_HEADING = 3;
 
 const FIRM =
-  /[\p{Lu}\d][^\t:|,]*?(?:S\.?\s?R\.?\s?L|\s(?:S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})/gu;
+  /[\p{Lu}\d][^\t:|,]*?(?:[S5]\.?\s?R\.?\s?L|\s(?:PERSOAN[AĂ] FIZIC[AĂ] AUTORIZAT[AĂ]|[IÎ]NTREPRINDERE INDIVIDUAL[AĂ]|R\.A|S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})|(?:CABINET|Cabinet) [^\t:|,\d]+/gu;
 
+const BEFORE_A_NAME = /^((Nume|Denumire) )?(S\.C\.\s?|SC\s)?/;
+
+const CODE_IN_THOUSANDS = /(?<![\d.,])\d\d?([ .])\d{3}\1\d{3}(?![\d.,]?\d)/g;
 const CODE_LABEL =
   /\bc\.?[il1]\.?f|\bc\.?u\.?[il1]|\bc\.?f|(?:c[o0]d|are)\s?f[il1]scala?|unic\s?de\s?inregistrare|cod\s?(?:unic|tva)/;
 const CODE = new RegExp(
@@ -77,14 +80,23 @@ function partiesOf(lines: string[]): Party[] {
     waiting = waiting.filter(heading => line - heading.line <= LINES_UNDER_A_HEADING);
     text.split(HEADING).forEach((part, i) => {
       if (i % 2 === 1) {
+        // An earlier heading may have had its party: a name that does not look like a firm's.
+        waiting = waiting.filter(heading => lines.slice(heading.line, line).every(isOnlyHeadings));
         waiting.push({ role: BUYER.test(fold(part)) ? 'buyer' : 'supplier', line });
       }
       for (const name of part.match(FIRM) ?? []) {
-        parties.push({ name: name.replace(/^(S\.C\.\s?|SC\s)/, ''), role: waiting.shift()?.role });
+        parties.push({
+          name: name.replace(BEFORE_A_NAME, '').replace(/5(?=\.?R)/, 'S'),
+          role: waiting.shift()?.role,
+        });
       }
     });
   });
   return parties;
+}
+
+function isOnlyHeadings(line: string): boolean {
+  return line.split(HEADING).every((part, i) => i % 2 === 1 || squash(part) === '');
 }
 
 function isNamed(party: Party, company: OwnCompany): boolean {
@@ -93,7 +105,7 @@ function isNamed(party: Party, company: OwnCompany): boolean {
 }
 
 function codesIn(line: string): FiscalCode[] {
-  const text = fold(line);
+  const text = fold(line).replace(CODE_IN_THOUSANDS, code => code.replace(/\D/g, ''));
   const endsWithBuyer = new RegExp(`(${BUYER.source})(cif|cui)?$`);
   return [...text.matchAll(CODE)]
     .filter(match => !endsWithBuyer.test(squash(text.slice(0, match.index))))

@@ -1,4 +1,4 @@
-import { categoryOf, classify } from './classify';
+import { classify } from './classify';
 import { invoiceNumber, tillNumber } from './documentNumber';
 import { issueDate, tillDate } from './issueDate';
 import { linesOf, squash } from './labels';
@@ -8,15 +8,14 @@ import type { OwnCompany, SuggestedPurchase, Suggestion, Transcript } from './ty
 
 /** Takes one or more readings of the same document, the one to trust most first. */
 export function suggest(transcripts: Transcript[], company: OwnCompany): Suggestion {
-  const { type, sure } = classify(transcripts.map(({ text }) => text));
-  const suggestion = { category: categoryOf(type), type, sure, purchase: null };
-  if (type === 'tillReceipt') {
+  const suggestion = { ...classify(transcripts.map(({ text }) => text)), purchase: null };
+  if (suggestion.type === 'tillReceipt') {
     return {
       ...suggestion,
       purchase: merge(transcripts.map(one => readTillReceipt(one, company))),
     };
   }
-  if (type !== 'purchaseInvoice') {
+  if (suggestion.type !== 'purchaseInvoice') {
     return suggestion;
   }
   if (isIssuedBy(company, linesOf(transcripts[0].text))) {

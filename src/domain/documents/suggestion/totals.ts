@@ -9,6 +9,7 @@ export interface Totals {
 }
 
 const NEAR_MISS: Bani = 30;
+const VAT_WORD = /t\.?v\.?a|\bvat\b|\btax/i;
 const NO_VAT = /neplatito(a)?r(e)?(de)?tva|scutit(a)?(de)?tva|taxareinversa/;
 
 export function invoiceTotals(lines: string[], exact: boolean): Totals | null {
@@ -22,7 +23,7 @@ export function invoiceTotals(lines: string[], exact: boolean): Totals | null {
   // What is due may include an earlier balance, which is no part of this purchase.
   const candidates = [invoiced, ...balances.map(balance => due - balance), due];
   for (const gross of candidates.filter(amount => amount > 0)) {
-    const vat = vatBesideNet(gross, entries) ?? provenVat(gross, entries);
+    const vat = invoiceVat(gross, entries);
     if (vat !== null) {
       const sums = amountsOf(entries, 'net').map(net => net + vat);
       return exact || !isContradicted(gross, sums) ? { gross, vat } : null;
@@ -38,7 +39,15 @@ export function invoiceTotals(lines: string[], exact: boolean): Totals | null {
   if (gross <= 0 || !(exact || hasWitness)) {
     return null;
   }
-  return { gross, vat: carriesNoVat(lines, entries) ? 0 : repeatedVat(gross, entries, exact) };
+  // Recognition may miss the word, so only the file's own text shows that VAT is never mentioned.
+  const isFree = carriesNoVat(lines, entries) || (exact && !VAT_WORD.test(lines.join(' ')));
+  return { gross, vat: isFree ? 0 : repeatedVat(gross, entries, exact) };
+}
+
+/** A zero beside the total may be a discount or a payment, so any VAT that fits comes before it. */
+function invoiceVat(gross: Bani, entries: Entry[]): Bani | null {
+  const beside = vatBesideNet(gross, entries);
+  return beside || (provenVat(gross, entries) ?? beside);
 }
 
 export function tillTotals(lines: string[], exact: boolean): Totals | null {

@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice } from '../../../components';
@@ -15,22 +16,22 @@ export function SuggestionCard(props: FilingFieldsProps): ReactElement {
 
 function Verdict({ suggestion }: { suggestion: Suggestion | null }): ReactElement {
   const { t } = useTranslation();
-  if (!suggestion || suggestion.type === 'other') {
-    return (
-      <Notice tone="warning" icon="help-circle-outline" message={t('documents.suggestion.none')} />
-    );
-  }
-  const named = {
-    type: t(`documents.types.${suggestion.type}`),
-    category: t(`documents.categories.${suggestion.category}`),
-  };
-  return suggestion.sure ? (
-    <Notice tone="primary" icon="creation" message={t('documents.suggestion.sure', named)} />
+  const message = verdictOn(t, suggestion);
+  return suggestion?.sure ? (
+    <Notice tone="primary" icon="creation" message={message} />
   ) : (
-    <Notice
-      tone="warning"
-      icon="help-circle-outline"
-      message={t('documents.suggestion.unsure', named)}
-    />
+    <Notice tone="warning" icon="help-circle-outline" message={message} />
   );
+}
+
+function verdictOn(t: TFunction, suggestion: Suggestion | null): string {
+  if (!suggestion || (suggestion.type === 'other' && !suggestion.sure)) {
+    return t('documents.suggestion.none');
+  }
+  const category = t(`documents.categories.${suggestion.category}`);
+  if (suggestion.type === 'other') {
+    return t('documents.suggestion.onlyCategory', { category });
+  }
+  const named = { type: t(`documents.types.${suggestion.type}`), category };
+  return t(suggestion.sure ? 'documents.suggestion.sure' : 'documents.suggestion.unsure', named);
 }
