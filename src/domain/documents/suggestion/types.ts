@@ -1,4 +1,5 @@
 import type { Day } from '../../dates/days';
+import type { ReceivedSummary } from '../../efactura/received';
 import type { FiscalCode } from '../../identifiers/fiscalCode';
 import type { Bani } from '../../money/bani';
 
@@ -65,6 +66,8 @@ export interface Suggestion {
   sure: boolean;
   /** Only for a supplier's invoice or a till receipt. */
   purchase: SuggestedPurchase | null;
+  /** Only on a received e-Factura, whose file states all of this. */
+  efactura?: ReceivedSummary;
 }
 
 /** The company that uploaded the document. */
