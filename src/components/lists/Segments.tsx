@@ -38,7 +38,7 @@ export function Segments<Value extends OptionValue>({
             role="tab"
             aria-selected={chosen}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isCrowded && styles.close]}
           >
             <View style={[styles.face, !isCrowded && styles.padded, chosen && thumb]}>
               <Text
@@ -73,5 +73,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.sm,
   },
   padded: { paddingHorizontal: spacing.xs },
+  close: { paddingHorizontal: spacing.xs / 2 },
   wrapping: { flexWrap: 'wrap' },
 });

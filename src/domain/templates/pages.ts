@@ -31,7 +31,7 @@ export const TEXT_STYLE = `
 `;
 
 /** For a text that runs the width of a phone, where justified lines would gape. */
-export const NARROW_STYLE = `
+const NARROW_STYLE = `
   html { background: white; }
   [style*='justify'] { text-align: left !important; }
 `;

@@ -58,12 +58,12 @@ const KINDS = {
   'details.goods': 'multiline',
 } satisfies Record<string, PlaceholderKind>;
 
-export type Placeholder = keyof typeof KINDS;
+type Placeholder = keyof typeof KINDS;
 
 export const PLACEHOLDERS = Object.keys(KINDS) as Placeholder[];
 
 export const GROUPS = ['employee', 'company', 'document', 'period', 'income', 'details'] as const;
-export type Group = (typeof GROUPS)[number];
+type Group = (typeof GROUPS)[number];
 
 /** What the app knows, in the form in which a user would type it. */
 export type Facts = Partial<Record<Placeholder, string>>;

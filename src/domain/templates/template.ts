@@ -8,7 +8,7 @@ export const templateNamingSchema = z.object({
   docType: z.enum(TEMPLATE_TYPES),
 });
 
-export type TemplateNaming = z.infer<typeof templateNamingSchema>;
+type TemplateNaming = z.infer<typeof templateNamingSchema>;
 
 export interface TemplateContent extends TemplateNaming {
   /** As its owner stored it, so possibly hostile. Only body.ts turns it into markup. */

@@ -24,7 +24,7 @@ export const groups = {
     hint: 'Se cer când generezi documentul.',
   },
   own: {
-    name: 'Câmp propriu',
+    name: 'Propriu',
     hint: 'Dă-i un nume, iar valoarea se cere când generezi documentul.',
   },
 };

@@ -10,6 +10,7 @@ import { archiveSource } from '../../../src/api/templates';
 import { WHOLE_ARCHIVE } from '../../../src/domain/templates/archive';
 import { aClientOf } from '../../support/clients';
 import { anEmployee } from '../../support/hr';
+import { aClosedRun, anOpenRun } from '../../support/payroll';
 import { anOwner } from '../../support/people';
 import { anArchivedPaper, aPrintedPaper } from '../../support/templates';
 
@@ -93,6 +94,21 @@ test('the representative named on one paper is offered for the next', async () =
   await anArchivedPaper(owner);
 
   expect((await factsOf(owner))['company.representative']).toBe('Radu Ion');
+});
+
+test('an income certificate is filled from closed payroll runs only', async () => {
+  const owner = (await anOwner()).on('2026-12-02');
+  const { id } = await anEmployee(owner, { hireDate: '2026-10-01', grossSalary: 8000_00 });
+  await aClosedRun(owner, '2026-10');
+  await anOpenRun(owner, '2026-11');
+
+  expect(await factsOf(owner, id)).toMatchObject({
+    'income.period': 'octombrie 2026',
+    'income.gross': '8000,00',
+    'income.contributions': '2800,00',
+    'income.tax': '520,00',
+    'income.net': '4680,00',
+  });
 });
 
 describe('the archive’s filter', () => {

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native-paper';
 import { archiveSource } from '../../../api/templates';
 import { type EmptyStateProps, IconTile, ListCard, PagedList } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
@@ -24,6 +25,14 @@ export function PaperList({ filter, empty, header }: PaperListProps): ReactEleme
   const { t } = useTranslation();
   const papers = useLiveList(archiveSource(useCompany().id, filter));
   const stored = useStoredFile();
+  const [openedId, setOpenedId] = useState<string | null>(null);
+
+  function open(paper: GeneratedDocument): void {
+    if (!stored.busy) {
+      setOpenedId(paper.id);
+      stored.open(storedFileOf(paper));
+    }
+  }
 
   const cardOf = (paper: GeneratedDocument): ReactElement => (
     <ListCard
@@ -33,7 +42,11 @@ export function PaperList({ filter, empty, header }: PaperListProps): ReactEleme
         t('templates.archive.entry', { number: paper.number, date: formatDay(paper.date) }),
         paper.employeeName,
       )}
-      onPress={() => stored.open(storedFileOf(paper))}
+      trailing={
+        stored.busy &&
+        openedId === paper.id && <ActivityIndicator aria-label={t('common.loading')} />
+      }
+      onPress={() => open(paper)}
     />
   );
 
