@@ -1,6 +1,7 @@
 import type { CollectionReference } from 'firebase-admin/firestore';
 import { labelOf, type Purchase, statusOf } from '../../../src/domain/books/purchase';
-import { companyCollection, found } from '../core/firestore';
+import { isSamePaper, type Paper, paperKeysOf } from '../../../src/domain/books/samePaper';
+import { companyCollection, found, recordsOf } from '../core/firestore';
 import type { Change, Outcome } from '../core/once';
 
 export function purchasesOf(companyId: string): CollectionReference<Purchase> {
@@ -9,6 +10,19 @@ export function purchasesOf(companyId: string): CollectionReference<Purchase> {
 
 export async function readPurchase({ tx, company }: Change, id: string): Promise<Purchase> {
   return found(await tx.get(purchasesOf(company.id).doc(id)));
+}
+
+/** The standing purchase that was booked from the same paper, if any. */
+export async function findBookedPaper(
+  { tx, company }: Change,
+  paper: Paper,
+): Promise<Purchase | undefined> {
+  const keys = paperKeysOf(paper);
+  if (keys.length === 0) {
+    return undefined;
+  }
+  const alike = purchasesOf(company.id).where('paperKeys', 'array-contains-any', keys);
+  return recordsOf(await tx.get(alike)).find(other => !other.reversal && isSamePaper(other, paper));
 }
 
 /** Stores a purchase with the status that its payments give it. */

@@ -5,7 +5,7 @@ import {
   type PurchaseDetails,
   purchasePosting,
 } from '../../../src/domain/books/purchase';
-import { isSamePaper, paperKeysOf } from '../../../src/domain/books/samePaper';
+import { paperKeysOf } from '../../../src/domain/books/samePaper';
 import { formatDay } from '../../../src/domain/dates/format';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { searchKeysOf } from '../../../src/domain/text/searchKeys';
@@ -15,7 +15,7 @@ import { type Change, once } from '../core/once';
 import { findDocument } from '../documents/records';
 import { post } from '../ledger/post';
 import { bookPayment } from './payPurchase';
-import { aboutPurchase, purchasesOf, savePurchase } from './purchases';
+import { aboutPurchase, findBookedPaper, purchasesOf, savePurchase } from './purchases';
 import { datedId, newTrail } from './trail';
 
 export const recordPurchase: Handler<'books', 'recordPurchase'> = (input, context) =>
@@ -41,15 +41,8 @@ async function refuseBookedDocument(change: Change, documentId: string): Promise
   }
 }
 
-async function refuseBookedPaper({ tx, company }: Change, details: PurchaseDetails): Promise<void> {
-  const keys = paperKeysOf(details);
-  if (keys.length === 0) {
-    return;
-  }
-  const alike = await tx.get(
-    purchasesOf(company.id).where('paperKeys', 'array-contains-any', keys),
-  );
-  const twin = recordsOf(alike).find(other => !other.reversal && isSamePaper(other, details));
+async function refuseBookedPaper(change: Change, details: PurchaseDetails): Promise<void> {
+  const twin = await findBookedPaper(change, details);
   if (twin) {
     throw new AppError('books.alreadyBooked', { label: labelOf(twin), date: formatDay(twin.date) });
   }

@@ -1,3 +1,4 @@
 import { callable } from '../core/callable';
 
-export const efactura = callable('efactura');
+// Parsed XML takes many times its file's size in memory.
+export const efactura = callable('efactura', { memory: '1GiB', concurrency: 8 });

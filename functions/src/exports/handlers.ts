@@ -1,3 +1,5 @@
 import type { Handlers } from '../core/context';
+import { exportMonth } from './month';
+import { nextPart } from './nextPart';
 
-export const handlers: Handlers<'exports'> = {};
+export const handlers: Handlers<'exports'> = { month: exportMonth, nextPart };

@@ -1,7 +1,7 @@
 import { fold } from '../text/fold';
 import type { PurchaseDetails } from './purchase';
 
-type Paper = Pick<PurchaseDetails, 'fiscalCode' | 'number' | 'date' | 'isTillReceipt'>;
+export type Paper = Pick<PurchaseDetails, 'fiscalCode' | 'number' | 'date' | 'isTillReceipt'>;
 
 const CAPTIONS = ['factura', 'seria', 'serie', 'nr', 'no', 'numar', 'numarul'];
 

@@ -1,11 +1,11 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import type { PurchasePrefill } from '../books/prefill';
+import type { PurchaseDetails } from '../books/purchase';
 import type { Day } from '../dates/days';
 import { AppError } from '../errors/AppError';
 import { message, readWith } from '../errors/validation';
 import { type FiscalCode, isValidFiscalCode } from '../identifiers/fiscalCode';
-import { type Bani, formatAmount, roundToBani } from '../money/bani';
+import { type Bani, formatAmount, formatLei, roundToBani } from '../money/bani';
 import { type Decimal, parseDecimal } from '../money/decimals';
 import { dotted } from '../text/dotted';
 
@@ -63,7 +63,7 @@ export interface ReceivedInvoice {
 }
 
 export function formatIn(currency: string, amount: Bani): string {
-  return `${formatAmount(amount)} ${currency === LEI ? 'lei' : currency}`;
+  return currency === LEI ? formatLei(amount) : `${formatAmount(amount)}\u00a0${currency}`;
 }
 
 export function refuseUnlessAddressedTo(own: FiscalCode, invoice: ReceivedInvoice): void {
@@ -76,12 +76,8 @@ export function refuseUnlessAddressedTo(own: FiscalCode, invoice: ReceivedInvoic
   }
 }
 
-interface Paper {
-  supplierName: string;
-  fiscalCode: FiscalCode | null;
-  number: string;
-  date: Day;
-}
+type Paper = Pick<PurchaseDetails, 'supplierName' | 'fiscalCode' | 'number' | 'date'>;
+type KnownPurchase = Paper & Pick<PurchaseDetails, 'dueDate' | 'vat' | 'gross'>;
 
 /** What tells its purchase from others. The books take only Romanian fiscal codes. */
 export function paperOf({ supplier, number, date }: ReceivedSummary): Paper {
@@ -90,7 +86,7 @@ export function paperOf({ supplier, number, date }: ReceivedSummary): Paper {
 }
 
 /** The VAT that an invoice states in lei is the one to deduct, whatever the rate gives. */
-export function purchaseOf(summary: ReceivedSummary, exchangeRate: Decimal = '1'): PurchasePrefill {
+export function purchaseOf(summary: ReceivedSummary, exchangeRate: Decimal = '1'): KnownPurchase {
   const inLei = (amount: Bani): Bani => roundToBani(new Big(amount).times(exchangeRate));
   const vat = summary.vatInLei ?? inLei(summary.vat);
   const gross = inLei(summary.gross - summary.vat) + vat;

@@ -1,1 +1,1 @@
-export type ExportsError = never;
+export type ExportsError = 'emptyMonth' | 'monthTooLarge';

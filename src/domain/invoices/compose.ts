@@ -1,6 +1,7 @@
 import type { Company } from '../companies/company';
 import { formatNumber } from '../companies/series';
 import { addDays, type Day, daysBetween } from '../dates/days';
+import { refuseVatDrift } from '../efactura/vatDrift';
 import { AppError } from '../errors/AppError';
 import { parseOrRefuse } from '../errors/validation';
 import { MAX_BANI } from '../money/bani';
@@ -46,6 +47,7 @@ export function compose(content: InvoiceContent, company: Company, customer: Par
   }
   if (invoice.type === 'fiscal') {
     refuseUnfitParties(invoice);
+    refuseVatDrift(lines);
   }
   return invoice;
 }

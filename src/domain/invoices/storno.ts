@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import type { Day } from '../dates/days';
+import { refuseVatDrift } from '../efactura/vatDrift';
 import { AppError } from '../errors/AppError';
 import { type Decimal, formatDecimal } from '../money/decimals';
 import type { Unnumbered } from './compose';
@@ -64,6 +65,7 @@ export function composeStorno(original: Invoice, request: StornoRequest, today: 
   if (totals.grossTotal === 0) {
     throw new AppError('invoices.emptyStorno');
   }
+  refuseVatDrift(lines);
   const { id, fullNumber, issueDate, series, customerId, seller, buyer } = original;
   return {
     ...totals,

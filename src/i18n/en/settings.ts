@@ -19,6 +19,7 @@ export const settings: Translation<typeof romanian> = {
       title: 'Lock on past months',
       hint: 'Stops entries in months already filed',
     },
+    Export: { title: 'Export', hint: 'A month’s journals, SAGA files or all records' },
     Audit: { title: 'Audit trail', hint: 'Who changed what, and when' },
     CompanyCheck: { title: 'Check a company', hint: 'A partner’s details, by fiscal code' },
   },

@@ -17,6 +17,7 @@ export const settings = {
       title: 'Blocarea lunilor declarate',
       hint: 'Oprește înregistrările în lunile trecute',
     },
+    Export: { title: 'Export', hint: 'Jurnalele lunii, fișiere SAGA sau toate datele' },
     Audit: { title: 'Jurnalul modificărilor', hint: 'Cine, ce și când a modificat' },
     CompanyCheck: { title: 'Verifică o firmă', hint: 'Datele unui partener, după codul fiscal' },
   },

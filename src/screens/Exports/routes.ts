@@ -1,5 +1,10 @@
 import type { Screens } from '../../navigation/types';
+import { ExportScreen } from './ExportScreen';
 
-export type ExportsRoutes = {};
+export type ExportsRoutes = {
+  Export: undefined;
+};
 
-export const exportsScreens: Screens<ExportsRoutes> = {};
+export const exportsScreens: Screens<ExportsRoutes> = {
+  Export: () => ExportScreen,
+};

@@ -4,9 +4,11 @@ import { invoiceSource } from '../../api/invoices';
 import { slotsSource } from '../../api/receipts';
 import { Loaded, Screen } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
+import { goesToEfactura } from '../../domain/efactura/submission';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import type { ScreenProps } from '../../navigation/types';
+import { SubmissionCard } from '../Efactura/SubmissionCard';
 import { InvoiceReceipts } from '../Receipts/InvoiceReceipts';
 import { InvoiceButtons } from './detail/InvoiceButtons';
 import { InvoiceLines } from './detail/InvoiceLines';
@@ -39,6 +41,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
           <InvoiceLinks invoice={invoice} />
           <InvoiceReceipts invoice={invoice} slots={slots} />
           {!invoice.isOpening && <InvoiceLines invoice={invoice} />}
+          {goesToEfactura(invoice) && <SubmissionCard invoice={invoice} />}
         </Screen>
       )}
     </Loaded>

@@ -5,7 +5,9 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const LINKS = [
   { screen: 'Purchases', icon: 'cart-outline', words: 'books.purchases' },
+  { screen: 'Efactura', icon: 'file-xml-box', words: 'efactura' },
   { screen: 'BookEvents', icon: 'swap-horizontal', words: 'books.events' },
+  { screen: 'Statements', icon: 'bank-outline', words: 'statements' },
   { screen: 'Reports', icon: 'chart-line', words: 'reports' },
 ] as const;
 

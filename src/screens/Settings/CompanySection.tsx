@@ -9,6 +9,7 @@ const ROWS = [
   { route: 'CompanySettings', icon: 'domain' },
   { route: 'Members', icon: 'account-multiple-outline' },
   { route: 'BooksLock', icon: 'lock-outline' },
+  { route: 'Export', icon: 'folder-zip-outline' },
   { route: 'Audit', icon: 'history' },
   { route: 'CompanyCheck', icon: 'text-box-search-outline' },
 ] as const;

@@ -8,6 +8,7 @@ import {
   type Filing,
   isPurchasePaper,
 } from '../../../domain/documents/document';
+import { LEI, purchaseOf } from '../../../domain/efactura/received';
 import { useCall } from '../../../hooks/useCall';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useStoredFile } from '../../../hooks/useStoredFile';
@@ -31,7 +32,13 @@ export function NextStep({ document, proposal }: NextStepProps): ReactElement {
   const canBook = isPurchasePaper(type) && !purchase;
 
   function book(): void {
-    const prefill = { ...document.suggestion?.purchase, isTillReceipt: type === 'tillReceipt' };
+    const efactura = document.suggestion?.efactura;
+    if (efactura && efactura.currency !== LEI) {
+      navigation.navigate('ExchangeRate', { documentId, summary: efactura });
+      return;
+    }
+    const known = efactura ? purchaseOf(efactura) : document.suggestion?.purchase;
+    const prefill = { ...known, isTillReceipt: type === 'tillReceipt' };
     navigation.navigate('PurchaseForm', { documentId, prefill });
   }
 

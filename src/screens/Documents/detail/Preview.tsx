@@ -8,7 +8,9 @@ import type { CompanyDocument } from '../../../domain/documents/document';
 import { fileKey, fileNameOf } from '../../../domain/documents/files';
 import { useOnline } from '../../../hooks/useOnline';
 import { useStoredFile } from '../../../hooks/useStoredFile';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing, useAppTheme } from '../../../theme';
+import { ReceivedGlimpse } from '../../Efactura/ReceivedGlimpse';
 import { thumbnailUri } from '../Thumbnail';
 
 interface PreviewProps {
@@ -21,10 +23,16 @@ export function Preview({ document, height }: PreviewProps): ReactElement {
   const { t } = useTranslation();
   const backgroundColor = useAppTheme().palette.tones.neutral.tint;
   const stored = useStoredFile();
+  const navigation = useAppNavigation();
+  const efactura = document.suggestion?.efactura;
+  const open = (): unknown =>
+    efactura
+      ? navigation.navigate('ReceivedInvoice', { fileId: document.fileId })
+      : stored.open(document);
   return (
-    <Card divided label={t('documents.viewer.open')} onPress={() => stored.open(document)}>
+    <Card divided label={t('documents.viewer.open')} onPress={open}>
       <View style={[styles.frame, { height, backgroundColor }]}>
-        <Glimpse document={document} />
+        {efactura ? <ReceivedGlimpse summary={efactura} /> : <Glimpse document={document} />}
         <View style={styles.corner}>
           <Badge
             tone="primary"
