@@ -19,7 +19,7 @@ import { kindOf } from './wording';
 
 export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
   const { t } = useTranslation();
-  const { id, collect = false } = route.params;
+  const { id } = route.params;
   const companyId = useCompany().id;
   const live = useLiveRecord(invoiceSource(companyId, id));
   const slots = useLiveList(slotsSource(companyId, id)).items;
@@ -33,7 +33,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>): ReactElement {
           actions={<InvoiceMenu invoice={invoice} slots={slots} />}
           footer={
             (invoice.isOpen || !invoice.isOpening) && (
-              <InvoiceButtons invoice={invoice} slots={slots} startsCollecting={collect} />
+              <InvoiceButtons invoice={invoice} slots={slots} />
             )
           }
         >

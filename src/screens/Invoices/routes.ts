@@ -7,8 +7,7 @@ import { OpeningInvoiceScreen } from './OpeningInvoiceScreen';
 import { StornoScreen } from './StornoScreen';
 
 export type InvoicesRoutes = {
-  /** With `collect`, it opens on the form for a payment. */
-  Invoice: { id: string; collect?: boolean };
+  Invoice: { id: string };
   InvoiceForm: { customerId?: string; draft?: Draft; copyOf?: Invoice } | undefined;
   OpeningInvoice: undefined;
   Storno: { invoice: Invoice };

@@ -20,13 +20,10 @@ function nextStepOf({ invoice, slots }: Settlement): Step | null {
   return invoice.isOpen && amountOpen({ invoice, slots }) > 0 ? 'payment' : null;
 }
 
-export function InvoiceButtons({
-  startsCollecting,
-  ...settlement
-}: Settlement & { startsCollecting: boolean }): ReactElement {
+export function InvoiceButtons(settlement: Settlement): ReactElement {
   const { t } = useTranslation();
   const print = usePrint();
-  const [step, setStep] = useState<Step | null>(startsCollecting ? 'payment' : null);
+  const [step, setStep] = useState<Step | null>(null);
   const { invoice } = settlement;
   const next = nextStepOf(settlement);
   const close = (): void => setStep(null);
