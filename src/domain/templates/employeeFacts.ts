@@ -50,17 +50,17 @@ function payOf({ hoursPerDay, grossSalary }: Terms): string {
   return `${counted(hoursPerDay, 'oră', 'ore')} pe zi, salariu de bază brut ${formatLei(grossSalary)}`;
 }
 
-function historyOf({ employee, file: { terms, firstYear } }: EmployeeWithFile, today: Day): string {
+function historyOf({ employee, file }: EmployeeWithFile, today: Day): string {
+  const { terms, firstYear } = file;
   const through = servedThrough(employee, today);
-  const hired = `${formatDay(employee.hireDate)} – angajare`;
-  // Of someone hired before the app kept count, the first known pay may not be the starting pay.
-  const start =
-    yearOf(employee.hireDate) < firstYear
-      ? `${hired}\nÎn anul ${Math.min(firstYear, yearOf(through))}`
-      : hired;
   const changes = terms.filter(
     (next, index) => index > 0 && next.from <= through && payOf(next) !== payOf(terms[index - 1]),
   );
+  const hired = `${formatDay(employee.hireDate)} – angajare`;
+  const lastInForce = formatDay(changes.length > 0 ? addDays(changes[0].from, -1) : through);
+  // Of someone hired before the app kept count, the first known pay may not be the starting pay.
+  const start =
+    yearOf(employee.hireDate) < firstYear ? `${hired}\n${lastInForce} – în vigoare` : hired;
   return [
     `${start}: ${payOf(terms[0])}`,
     ...changes.map(change => `${formatDay(change.from)} – modificare: ${payOf(change)}`),

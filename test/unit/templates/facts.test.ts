@@ -71,9 +71,19 @@ test('no starting pay is claimed for someone hired before the app kept count', (
     'employee.period': 'în perioada 06.01.2020 – 26.02.2027',
     'employee.history':
       '06.01.2020 – angajare\n' +
-      'În anul 2027: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
+      '26.02.2027 – în vigoare: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
       '26.02.2027 – ultima zi de contract',
   });
+});
+
+test('the first known pay is dated to the day before a backdated raise', () => {
+  const records = edited(employeeRecords(), {
+    terms: { from: '2026-03-01', grossSalary: 5900_00 },
+  });
+
+  expect(employeeFacts(records, '2027-01-08')['employee.history']).toMatch(
+    /28\.02\.2026 – în vigoare: .*4\.600,00.*\n01\.03\.2026 – modificare: .*5\.900,00/,
+  );
 });
 
 test('sick leave counts only its calendar days within the last 12 or 24 months', () => {
