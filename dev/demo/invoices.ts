@@ -1,6 +1,8 @@
 import { companies, companyCollection, found } from '../../functions/src/core/firestore';
+import type { Customer } from '../../src/domain/customers/customer';
 import { addDays, type Day, daysBetween } from '../../src/domain/dates/days';
 import type { Issued } from '../../src/domain/invoices/calls';
+import { compose, type Unnumbered } from '../../src/domain/invoices/compose';
 import type { InvoiceContent } from '../../src/domain/invoices/content';
 import { type Draft, draftOf } from '../../src/domain/invoices/draft';
 import { blankInvoice } from '../../src/domain/invoices/typedInvoice';
@@ -8,17 +10,21 @@ import { lineAsTyped } from '../../src/domain/invoices/typedLine';
 import type { Demo, Trade } from './cast';
 import { DEMO_SERIES, demoCustomersOf } from './customers';
 import { seededDice } from './invented';
+import { addOldSales } from './oldSales';
 import { linesWorth } from './wares';
 
 /** The days of each month on which a company invoices, and for about how many lei before VAT. */
 const RHYTHMS: Record<Trade, { dates: number[]; lei: number }> = {
-  workshop: { dates: [1, 7, 15, 24], lei: 24_000 },
+  workshop: { dates: [1, 5, 10, 15, 21, 27], lei: 16_000 },
   shop: { dates: [1, 16], lei: 1800 },
   studio: { dates: [1, 11, 22], lei: 4800 },
 };
 
 /** What is not an ordinary sale, by how many days ago it happened. */
 const DAYS_AGO = { storno: 45, converted: 19, proforma: 4 };
+
+/** Older sales are loaded in bulk, with nothing in the feed or the audit trail. */
+const RECENT_DAYS = 75;
 
 const ONE_HOUR = 3_600_000;
 
@@ -34,9 +40,14 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
   const company = found(await companies.doc(owner.companyId).get());
   const customers = await demoCustomersOf(owner);
   let sales = 0;
+  const nextCustomer = (): Customer => customers[sales++ % customers.length];
+  const isSaleDay = (day: Day): boolean => dates.includes(Number(day.slice(-2)));
 
-  function saleOn(day: Day, percentOfUsual: number): InvoiceContent & { customerName: string } {
-    const { id, name } = customers[sales++ % customers.length];
+  function saleOn(
+    day: Day,
+    percentOfUsual: number,
+    { id, name } = nextCustomer(),
+  ): InvoiceContent & { customerName: string } {
     const lines = linesWorth((lei * percentOfUsual) / 100, trade, dice);
     return { ...blankInvoice(company, day, id), customerName: name, series, lines };
   }
@@ -46,9 +57,19 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
   const offer = (day: Day): Promise<Issued> =>
     issue({ ...saleOn(day, 40), type: 'proforma', series: 'PRO' });
 
-  for (let day = firstDay; day <= today; day = addDays(day, 1)) {
+  const firstRecentDay = addDays(today, -RECENT_DAYS);
+  const oldSales: Unnumbered[] = [];
+  for (let day = firstDay; day < firstRecentDay; day = addDays(day, 1)) {
+    if (isSaleDay(day)) {
+      const customer = nextCustomer();
+      oldSales.push(compose(saleOn(day, dice.between(70, 130), customer), company, customer));
+    }
+  }
+  await addOldSales(owner, oldSales);
+
+  for (let day = firstRecentDay; day <= today; day = addDays(day, 1)) {
     const daysAgo = daysBetween(day, today);
-    if (dates.includes(Number(day.slice(-2)))) {
+    if (isSaleDay(day)) {
       await issue(saleOn(day, dice.between(70, 130)));
     }
     if (daysAgo === DAYS_AGO.storno) {

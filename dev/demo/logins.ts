@@ -13,4 +13,4 @@ export const DEMO_LOGINS = {
 };
 
 /** A company in the bundled register, for trying "add by fiscal code". */
-export const FISCAL_CODE_TO_TRY = '14399840';
+export const FISCAL_CODE_TO_TRY = '1973096';
