@@ -8,7 +8,7 @@ import { once } from '../core/once';
 import { post } from '../ledger/post';
 import { readSettlement } from '../receipts/records';
 import { recordStorno } from '../receipts/settle';
-import { announceAbout, updateInvoice } from './records';
+import { announceAbout, readInvoice, updateInvoice } from './records';
 
 /** The invoice keeps its number, and leaves the books on the day that it entered them. */
 export const cancel: Handler<'invoices', 'cancel'> = (input, context) =>
@@ -19,6 +19,8 @@ export const cancel: Handler<'invoices', 'cancel'> = (input, context) =>
       throw new AppError(obstacle);
     }
     const original = invoice.stornoOf && (await readSettlement(change, invoice.stornoOf.id));
+    const proforma =
+      invoice.convertedFromId && (await readInvoice(change, invoice.convertedFromId));
 
     const cancelled: Invoice = { ...invoice, status: 'cancelled', balance: 0, isOpen: false };
     updateInvoice(change, invoice, cancelled);
@@ -28,6 +30,9 @@ export const cancel: Handler<'invoices', 'cancel'> = (input, context) =>
       post(change, reversalOf(posting, invoice.issueDate));
     } else if (invoice.type === 'fiscal') {
       post(change, reversalOf(invoicePosting(invoice), invoice.issueDate));
+    }
+    if (proforma) {
+      updateInvoice(change, proforma, { ...proforma, status: 'issued', convertedToId: null });
     }
     announceAbout(change, invoice, 'invoiceCancelled');
     return mentionOf(invoice);

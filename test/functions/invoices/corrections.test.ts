@@ -2,7 +2,7 @@ import { collectionTotalsOf } from '../../../functions/src/receipts/collection';
 import { pruneSettledDueDates } from '../../../functions/src/receipts/prune';
 import { allOpen } from '../../../src/domain/receipts/collection';
 import { figuresOf } from '../../support/books';
-import { anInvoice, aStorno, pay, reread, slotsOf } from '../../support/invoices';
+import { anInvoice, aProforma, aStorno, pay, reread, slotsOf } from '../../support/invoices';
 import { anOwner } from '../../support/people';
 
 const NOTHING = { income: 0, vat: 0, receivables: 0, payable: 0, bank: 0 };
@@ -90,6 +90,13 @@ test('reversing the receipt of a credited invoice leaves nobody owing', async ()
   await aStorno(owner, invoice);
   await reverse(1);
   expect(await figuresOf(owner)).toMatchObject(NOTHING);
+});
+
+test('a proforma whose invoice is cancelled can be converted again', async () => {
+  const { id: invoiceId } = await aProforma(owner);
+  const convert = () => owner.call('invoices', 'convert', { invoiceId, series: 'GOR' });
+  await cancel(await convert());
+  expect((await convert()).fullNumber).toBe('GOR 0003');
 });
 
 test('cancelling a storno restores its original', async () => {
