@@ -1,6 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { openAppAs, fill, pickDate, press, see } from '../../support/app';
-import { figuresOf } from '../../support/books';
+import { aBookEvent, figuresOf } from '../../support/books';
 import { aClosedMonth, anEmployee } from '../../support/hr';
 import { aClosedRun, anOpenRun, storedRun } from '../../support/payroll';
 import { anOwner } from '../../support/people';
@@ -19,6 +19,11 @@ async function openMarchPayroll(user) {
   await press('Salarii');
   await press(/martie 2026/);
   return app;
+}
+
+async function savedOn({ storage }) {
+  const keys = await storage.getAllKeys();
+  return (await Promise.all(keys.map(key => storage.getItem(key)))).join();
 }
 
 test('one tap on closed attendance calculates the payroll, and closing it books the cost', async () => {
@@ -96,4 +101,19 @@ test('a closed run’s wages are paid from the bank, and its sheet is printed fo
   await press('Stat de plată (PDF)');
   await see('Stat de plată martie 2026');
   await waitFor(() => expect(device.printToPdf).toHaveBeenCalledTimes(1));
+});
+
+test('the phone keeps no copy of a payslip, nor of a wage payment in the books', async () => {
+  const owner = await anEmployer();
+  await aClosedRun(owner, month);
+  await aBookEvent(owner, 'wagesPaid', 4680_00, { wageMonth: month });
+  await aBookEvent(owner, 'oldDebtPaid', 12_34);
+  const { device } = await openMarchPayroll(owner);
+  await see('Barbu Andrei');
+  await press('Înapoi');
+  await press('Panou');
+  await press(/^Bancă/);
+
+  await waitFor(async () => expect(await savedOn(device)).toContain('oldDebtPaid'));
+  expect(await savedOn(device)).not.toMatch(/\b(468000|800000)\b/);
 });

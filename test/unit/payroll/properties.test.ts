@@ -6,6 +6,7 @@ import { duesOf } from '../../../src/domain/payroll/dues';
 import { proposedCertificates } from '../../../src/domain/payroll/entry';
 import { EARNINGS } from '../../../src/domain/payroll/payslip';
 import { totalsOf } from '../../../src/domain/payroll/run';
+import { STAGES, stepsTo } from '../../../src/domain/payroll/steps';
 import { aPayslip, runOf } from '../../support/payslips';
 
 const between = (min, max) => fc.integer({ min, max });
@@ -54,6 +55,14 @@ test('net pay, taxes and withholdings always add up to the gross, and so do the 
     const { toPay, advance, withheld, cas, cass, tax, gross } = figures;
     expect(toPay + advance + withheld + cas + cass + tax).toBe(gross);
     expect(sumOf(EARNINGS, earning => figures[earning])).toBe(gross);
+  });
+});
+
+test('the steps that a payslip shows always add up to their result', () => {
+  const exact = STAGES.filter(stage => stage !== 'taxBase');
+  forAny(anyPayslip, ({ figures }) => {
+    const sums = exact.map(stage => sumOf(stepsTo(stage, figures), ({ amount }) => amount));
+    expect(sums).toEqual(exact.map(stage => figures[stage]));
   });
 });
 

@@ -19,8 +19,9 @@ type Taxes = TopUps &
 
 function wasLoweredThatYear(history: Terms[], day: Day): boolean {
   return history.some(
-    ({ from, grossSalary }, index) =>
+    ({ from, grossSalary, hoursPerDay }, index) =>
       index > 0 &&
+      hoursPerDay === FULL_TIME_HOURS &&
       grossSalary < history[index - 1].grossSalary &&
       from <= day &&
       yearOf(from) === yearOf(day),

@@ -7,7 +7,8 @@ import { dotted } from '../../text/dotted';
 import { duesOf } from '../dues';
 import type { Figures, Payslip } from '../payslip';
 import { type PayrollRun, totalsOf } from '../run';
-import { FIGURE_NAMES, PAYEE_NAMES } from './wording';
+import { stepsTo } from '../steps';
+import { FIGURE_NAMES, PAYEE_NAMES, STAGE_NAMES } from './wording';
 
 const TITLE = 'Stat de plată';
 
@@ -16,6 +17,7 @@ const STYLE = `
   .people { margin-top: 8pt; }
   .people th, .people td { padding: 3pt; font-size: 7.5pt; line-height: 1.25; }
   .people th { white-space: normal; vertical-align: bottom; }
+  .person { width: 140pt; }
   .total { font-weight: bold; }
   .closing { display: flex; gap: 24pt; align-items: flex-start; margin-top: 12pt; font-size: 8.5pt; }
   .closing td, .closing th { padding: 2pt 5pt; }
@@ -38,8 +40,6 @@ const COLUMNS: [title: string, amountOf: (figures: Figures) => Bani][] = [
   ['Avans, rețineri', each => each.advance + each.withheld],
   ['Rest de plată', ({ toPay }) => toPay],
 ];
-
-const EMPLOYER_FIGURES = ['cam', 'casTopUp', 'cassTopUp', 'fundSickPay', 'cost'] as const;
 
 /** Some of a run's payslips, by name, and how many come before them. */
 export interface RunPart {
@@ -77,11 +77,12 @@ function closingOf(run: PayrollRun): Html {
         <td class="figure">${formatLei(amount)}</td>
       </tr>`,
   );
-  const costs = EMPLOYER_FIGURES.filter(figure => totals[figure] !== 0).map(
-    figure =>
+  const total = { figure: 'cost', amount: totals.cost } as const;
+  const costs = [...stepsTo('cost', totals), total].map(
+    ({ figure, amount }) =>
       html`<tr>
         <td>${FIGURE_NAMES[figure]}</td>
-        <td class="figure">${formatLei(totals[figure])}</td>
+        <td class="figure">${formatLei(amount)}</td>
       </tr>`,
   );
   return html`<div class="whole">
@@ -96,7 +97,7 @@ function closingOf(run: PayrollRun): Html {
       </table>
       <table>
         <tr>
-          <th>Angajator</th>
+          <th>${STAGE_NAMES.cost}</th>
           <th class="figure">Suma</th>
         </tr>
         ${costs}
@@ -125,7 +126,7 @@ export function sheetPage(issuer: string, { run, payslips, offset }: RunPart): s
       <thead>
         <tr>
           <th>Nr.</th>
-          <th>Nume și prenume</th>
+          <th class="person">Nume și prenume</th>
           <th class="figure">Zile lucrate / CO / CM</th>
           ${COLUMNS.map(([title]) => html`<th class="figure">${title}</th>`)}
           <th>Semnătura</th>
