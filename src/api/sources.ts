@@ -33,6 +33,10 @@ export interface ListSource<T> extends RecordSource<T> {
   unsavedKinds?: readonly unknown[];
 }
 
+export function maySave<T>({ unsavedKinds = [] }: ListSource<T>, record: T): boolean {
+  return !unsavedKinds.includes((record as { kind?: unknown }).kind);
+}
+
 /** Matches records' `searchKeys`. It needs no composite index as long as nothing is ordered. */
 export function matching(typed: string): Condition[] {
   return searchTermsOf(typed).map(term => [`searchKeys.${term}`, '==', true]);

@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import type { ListSource } from '../api/sources';
+import { type ListSource, maySave } from '../api/sources';
 import { watchList } from '../api/watch';
 import { useFirebase } from '../context/ServicesContext';
 import type { LiveList } from './liveState';
@@ -22,7 +22,7 @@ export function useLiveList<T>(listSource: ListSource<T> | null): LiveList<T> {
       source && {
         key: `${source.path}?${JSON.stringify([source.where, source.anyOf, source.orderBy, pageSize])}`,
         saved: source.saved,
-        savedPart: items => items.slice(0, pageSize),
+        savedPart: items => items.slice(0, pageSize).filter(item => maySave(source, item)),
         watch: watcher => watchList(firebase, source, count, watcher),
       },
     [firebase, source, count, pageSize],
