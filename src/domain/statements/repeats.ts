@@ -1,4 +1,3 @@
-import { groupBy } from '../lists/groups';
 import { wordsOf } from '../text/fold';
 import { type BankFile, type Movement, type NewMovement } from './movement';
 import { nearestFinder } from './nearInTime';
