@@ -4,6 +4,7 @@ import { addBooks } from './books';
 import { createCast } from './cast';
 import { addCustomers } from './customers';
 import { addDocuments } from './documents';
+import { addEfactura } from './efactura';
 import { addFeed } from './feed';
 import { addHr } from './hr';
 import { addInvoices } from './invoices';
@@ -23,6 +24,7 @@ const STEPS = [
   addTemplates,
   addDocuments,
   addStatements,
+  addEfactura,
   addFeed,
 ];
 

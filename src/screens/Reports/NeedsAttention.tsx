@@ -5,6 +5,7 @@ import { valueOf } from '../../domain/reports/metrics';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { usePurchasesAttention } from '../Books/usePurchasesAttention';
 import { useDocumentsToConfirm } from '../Documents/useDocumentsToConfirm';
+import { useEfacturaAttention } from '../Efactura/useEfacturaAttention';
 import { useAttendanceAttention } from '../Hr/useAttendanceAttention';
 import { useInvoicesAttention } from '../Invoices/useInvoicesAttention';
 import { usePayrollAttention } from '../Payroll/usePayrollAttention';
@@ -32,6 +33,7 @@ export function NeedsAttention(figures: FiguresProps): ReactElement | null {
   const { t } = useTranslation();
   const items = [
     ...useInvoicesAttention(),
+    ...useEfacturaAttention(),
     ...usePurchasesAttention(),
     ...useDocumentsToConfirm(),
     ...useStatementsAttention(),
