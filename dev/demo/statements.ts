@@ -54,7 +54,7 @@ export async function addStatements({ workshop: { owner }, today }: Demo): Promi
   const { companyId } = owner;
   const since = addDays(today, -4);
   const unbooked = [
-    { date: since, party: '', text: 'Comision administrare pachet', amount: -29_00 },
+    { date: today, party: '', text: 'Comision administrare pachet', amount: -29_00 },
     { date: since, party: '', text: 'Dobanda cont curent', amount: 41_37 },
     ...(await fromCustomers(companyId, today)),
     ...(await toSuppliers(companyId, today)),

@@ -160,6 +160,17 @@ test('a salary that the recorded total cannot cover is not sure', () => {
   ]);
 });
 
+test.each([
+  ['2026-03-09', 'unsure total'],
+  ['2026-02-28', 'sure feePaid'],
+])('beside a total of fees recorded on %s, a fee of 2 March is %s', (date, proposal) => {
+  const entries = [{ ...anEntry('total', 'feePaid', -120), date }];
+
+  expect(proposalsFor([[-29, 'Comision', { date: '2026-03-02' }]], { entries })).toEqual([
+    proposal,
+  ]);
+});
+
 test('wages for a month whose payroll is paid in full are not sure', () => {
   const wageMonths = [{ id: '2026-02', payrollCost: 9000_00, paid: 9000_00 }];
 

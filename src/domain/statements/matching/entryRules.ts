@@ -1,4 +1,5 @@
 import type { Day } from '../../dates/days';
+import { monthOf } from '../../dates/months';
 import type { PostingKind } from '../../ledger/posting';
 import { groupBy } from '../../lists/groups';
 import { type Bani, sumOf } from '../../money/bani';
@@ -57,6 +58,11 @@ function covers({ sum }: Clues): (recorded: Recorded) => boolean {
   return ({ entries }) => entries[0].open > 0 && sumOf(entries, entry => entry.open) >= sum;
 }
 
+/** Wages and taxes are paid after their month, but fees are summed within it. */
+function kindKeyOf(kind: PostingKind | undefined, date: Day): string {
+  return kind === 'feePaid' ? `${kind} ${monthOf(date)}` : `${kind}`;
+}
+
 /** Finds what has the row's amount and a phrase that is in the row's text. */
 function finderBy(
   all: Recorded[],
@@ -92,7 +98,7 @@ function take(row: Clues, recorded: Recorded | null, isTelling: boolean): Propos
 export function entryRules(open: OpenEntry[]): EntryRules {
   const all = recordedIn(open.map(entry => ({ ...entry })));
   const ofAmount = nearestFinder(all, ({ amount }) => `${amount}`);
-  const ofKind = nearestFinder(all, ({ entries }) => entries[0].kind);
+  const ofKind = nearestFinder(all, ({ entries, date }) => kindKeyOf(entries[0].kind, date));
   const ofBoth = nearestFinder(all, ({ entries, amount }) => `${entries[0].kind} ${amount}`);
   const withNumber = finderBy(all, entry => paperOf(entry).number);
   const withParty = finderBy(all, entry => paperOf(entry).party);
@@ -115,7 +121,7 @@ export function entryRules(open: OpenEntry[]): EntryRules {
       }
       return take(
         row,
-        ofKind(wanted, row, MOST_DAYS_OFF, covers(row)),
+        ofKind(kindKeyOf(wanted, row.date), row, MOST_DAYS_OFF, covers(row)),
         isPlain && kind !== 'feePaid',
       );
     },
@@ -124,7 +130,7 @@ export function entryRules(open: OpenEntry[]): EntryRules {
 
     hasLookalike(row) {
       const alike = ofKind(
-        row.purpose?.kind ?? '',
+        kindKeyOf(row.purpose?.kind, row.date),
         row,
         SURE_DAYS_OFF,
         ({ entries }) => entries[0].open > 0,
