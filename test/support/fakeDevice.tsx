@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { aStorage } from './storage';
 
 /** A phone in memory. Its native views are plain ones that carry their props, found by test id. */
 export function aFakeDevice(overrides = {}) {
@@ -15,16 +16,7 @@ export function aFakeDevice(overrides = {}) {
 
   return {
     languageCode: 'ro',
-    storage: {
-      getItem: async key => stored.get(key) ?? null,
-      setItem: async (key, value) => {
-        stored.set(key, value);
-      },
-      removeItem: async key => {
-        stored.delete(key);
-      },
-      getAllKeys: async () => [...stored.keys()],
-    },
+    storage: aStorage(stored),
     watchConnection(listener) {
       listeners.add(listener);
       listener(isOnline);

@@ -40,6 +40,11 @@ export function acrossCompanies<T>(name: string): Query<T> {
   return db.collectionGroup(name).withConverter(withId<T>());
 }
 
+/** The company of a record that a query across companies found. */
+export function companyIdOf({ path }: { path: string }): string {
+  return path.split('/')[1];
+}
+
 export const users = collection<Profile>('users');
 export const firms = collection<Firm>('firms');
 export const companies = collection<Company>('companies');

@@ -2,9 +2,16 @@ import type { Query } from 'firebase-admin/firestore';
 import type { Profile } from '../../../src/domain/account/profile';
 import { worksInItsFirm } from '../../../src/domain/companies/access';
 import type { Handler } from '../core/context';
-import { acrossCompanies, companies, found, recordsOf, users } from '../core/firestore';
+import {
+  acrossCompanies,
+  companies,
+  companyIdOf,
+  found,
+  recordsOf,
+  users,
+} from '../core/firestore';
 import { companiesOpenTo, namesIn } from './reach';
-import { companyIdOf, postsOf, type StoredPost } from './records';
+import { postsOf, type StoredPost } from './records';
 
 const MOST_RECENT = 40;
 

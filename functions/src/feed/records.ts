@@ -39,8 +39,3 @@ export function reactionsOf(companyId: string, postId: string): CollectionRefere
 export function feedMarksOf(userId: string): CollectionReference<FeedMark> {
   return collection(`users/${userId}/feedMarks`);
 }
-
-/** The company of a record that a query across companies found. */
-export function companyIdOf({ path }: { path: string }): string {
-  return path.split('/')[1];
-}

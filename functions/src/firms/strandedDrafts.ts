@@ -6,6 +6,7 @@ import {
   acrossCompanies,
   companies,
   companyCollection,
+  companyIdOf,
   firms,
   found,
   users,
@@ -31,8 +32,7 @@ async function keeperOf({ ownerUserId, firmId }: Company): Promise<string | null
 export async function handOverStranded(drafts: Query<Draft>): Promise<void> {
   for await (const page of pagesOf(drafts)) {
     for (const draft of page.docs) {
-      const [, companyId] = draft.ref.path.split('/');
-      const company = found(await companies.doc(companyId).get());
+      const company = found(await companies.doc(companyIdOf(draft.ref)).get());
       const author = (await users.doc(draft.data().ownerId).get()).data();
       const ownerId = author && !canOpen(author, company) && (await keeperOf(company));
       if (ownerId) {

@@ -3,9 +3,8 @@ import { dayInBucharest } from '../../../src/domain/dates/bucharest';
 import { addDays, type Instant } from '../../../src/domain/dates/days';
 import type { NotificationKind } from '../../../src/domain/notifications/kinds';
 import { PROFORMA_REMINDER_DAYS } from '../../../src/domain/notifications/notification';
-import { acrossCompanies } from '../core/firestore';
+import { acrossCompanies, companyIdOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
-import { companyIdOf } from '../feed/records';
 import { everyoneIn, notify } from './notify';
 
 const PAGE_SIZE = 100;

@@ -10,12 +10,10 @@ import type { FirmsError } from '../firms/errors';
 import type { HrError } from '../hr/errors';
 import type { ImportsError } from '../imports/errors';
 import type { InvoicesError } from '../invoices/errors';
-import type { NotificationsError } from '../notifications/errors';
 import type { PayrollError } from '../payroll/errors';
 import type { ReceiptsError } from '../receipts/errors';
 import type { RegisterError } from '../register/errors';
 import type { ReportsError } from '../reports/errors';
-import type { SettingsError } from '../settings/errors';
 import type { StatementsError } from '../statements/errors';
 import type { TemplatesError } from '../templates/errors';
 import type { CommonError } from './common';
@@ -35,11 +33,9 @@ export type ErrorCode =
   | `hr.${HrError}`
   | `imports.${ImportsError}`
   | `invoices.${InvoicesError}`
-  | `notifications.${NotificationsError}`
   | `payroll.${PayrollError}`
   | `receipts.${ReceiptsError}`
   | `register.${RegisterError}`
   | `reports.${ReportsError}`
-  | `settings.${SettingsError}`
   | `statements.${StatementsError}`
   | `templates.${TemplatesError}`;

@@ -1,4 +1,3 @@
-import type { NotificationsError } from '../../domain/notifications/errors';
 import type { notifications as romanian } from '../ro/notifications';
 import type { Translation } from '../Translation';
 
@@ -16,5 +15,3 @@ export const notifications: Translation<typeof romanian> = {
   },
   outdated: { issue_fiscal: 'Resolved', receipt: 'Reversed', overdue: 'Resolved' },
 };
-
-export const notificationsErrors: Record<NotificationsError, string> = {};

@@ -12,12 +12,12 @@ import { firms, firmsErrors } from './firms';
 import { hr, hrErrors } from './hr';
 import { imports, importsErrors } from './imports';
 import { invoices, invoicesErrors } from './invoices';
-import { notifications, notificationsErrors } from './notifications';
+import { notifications } from './notifications';
 import { payroll, payrollErrors } from './payroll';
 import { receipts, receiptsErrors } from './receipts';
 import { register, registerErrors } from './register';
 import { reports, reportsErrors } from './reports';
-import { settings, settingsErrors } from './settings';
+import { settings } from './settings';
 import { shell } from './shell';
 import { statements, statementsErrors } from './statements';
 import { templates, templatesErrors } from './templates';
@@ -59,12 +59,10 @@ export const ro = {
     hr: hrErrors,
     imports: importsErrors,
     invoices: invoicesErrors,
-    notifications: notificationsErrors,
     payroll: payrollErrors,
     receipts: receiptsErrors,
     register: registerErrors,
     reports: reportsErrors,
-    settings: settingsErrors,
     statements: statementsErrors,
     templates: templatesErrors,
   },

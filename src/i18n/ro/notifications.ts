@@ -1,5 +1,3 @@
-import type { NotificationsError } from '../../domain/notifications/errors';
-
 export const notifications = {
   title: 'Notificări',
   markAllRead: 'Marchează-le pe toate ca citite',
@@ -14,5 +12,3 @@ export const notifications = {
   },
   outdated: { issue_fiscal: 'Rezolvată', receipt: 'Anulată', overdue: 'Rezolvată' },
 };
-
-export const notificationsErrors: Record<NotificationsError, string> = {};
