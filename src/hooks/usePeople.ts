@@ -1,26 +1,36 @@
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '../context/CompanyContext';
 import { useProfile } from '../context/ProfileContext';
-import type { Person } from '../domain/companies/calls';
+import { MAX_NAMES_AT_ONCE, type Person } from '../domain/companies/calls';
+import { nameAmong } from '../i18n/nameAmong';
 import { useFetched } from './useFetched';
 
 export interface People {
+  /** Those who can open the company. */
   people: Person[];
-  /** Someone who has left, or whose account is gone, has no name here any more. */
+  /** A deleted account is shown as anonymised. */
   nameOf(userId: string): string;
 }
 
-/** Those who can open the company. It makes a call, so use it in a screen and not in each row. */
-export function usePeople(): People {
+/**
+ * Names the company's people, and those of `shownIds` who have since left. It makes a call, so use
+ * it in a screen and not in each row.
+ */
+export function usePeople(shownIds: string[] = []): People {
   const { t } = useTranslation();
   const { memberUserIds, firmId } = useCompany();
   const { displayName } = useProfile();
   const refreshOn = [memberUserIds, firmId, displayName];
   const { value: people } = useFetched('companies', 'people', {}, { saved: true, refreshOn });
+  const present = new Map(people?.map(person => [person.id, person.displayName]));
+
+  const absentIds = [...new Set(shownIds)].filter(id => !present.has(id));
+  const userIds = absentIds.slice(0, MAX_NAMES_AT_ONCE).sort();
+  const wanted = people && userIds.length > 0 ? { userIds } : null;
+  const { value: absent } = useFetched('companies', 'names', wanted, { saved: true });
+
   return {
     people: people ?? [],
-    nameOf: userId =>
-      people?.find(({ id }) => id === userId)?.displayName ??
-      (people ? t('companies.formerMember') : '…'),
+    nameOf: userId => present.get(userId) ?? (absent ? nameAmong(t, absent)(userId) : '…'),
   };
 }

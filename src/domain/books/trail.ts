@@ -18,3 +18,7 @@ export interface Trail {
   createdAt: Instant;
   reversal: Reversal | null;
 }
+
+export function peopleOn(trails: Pick<Trail, 'createdBy' | 'reversal'>[]): string[] {
+  return trails.flatMap(({ createdBy, reversal }) => [createdBy, reversal?.userId ?? createdBy]);
+}

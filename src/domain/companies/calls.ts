@@ -11,6 +11,8 @@ export interface Person {
   isAccountant: boolean;
 }
 
+export const MAX_NAMES_AT_ONCE = 200;
+
 export const companiesCalls = {
   create: {
     access: 'user',
@@ -18,6 +20,12 @@ export const companiesCalls = {
     output: z.custom<Company>(),
   },
   people: { access: 'member', input: companyQuery, output: z.custom<Person[]>() },
+  /** By user id. It leaves out deleted accounts, and anyone who never had a part in the company. */
+  names: {
+    access: 'member',
+    input: companyQuery.extend({ userIds: z.array(idSchema).max(MAX_NAMES_AT_ONCE) }),
+    output: z.custom<Record<string, string>>(),
+  },
   update: {
     access: 'member',
     input: companyChange.extend(companySettingsSchema.shape),

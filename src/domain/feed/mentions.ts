@@ -9,6 +9,8 @@ const TYPED_MENTION = /(?<![\p{L}\d<])@([^@\n]*)/gu;
 const UNFINISHED_MENTION = /(?<![\p{L}\d])@([^@\n]*)$/u;
 const NAME_GOES_ON = /^[\p{L}\d-]/u;
 
+type Named = Pick<Person, 'id' | 'displayName'>;
+
 export type Passage = { text: string } | { userId: string };
 
 export function passagesOf(stored: string): Passage[] {
@@ -26,7 +28,7 @@ export function withNames(stored: string, nameOf: (userId: string) => string): s
 }
 
 /** Each full name, and each first name that only one person has; the longest first. */
-function spellingsOf(people: Person[]): { name: string; userId: string }[] {
+function spellingsOf(people: Named[]): { name: string; userId: string }[] {
   const fullNames = people.map(({ id, displayName }) => ({ name: fold(displayName), userId: id }));
   const firstNames = fullNames.map(({ name, userId }) => ({ name: name.split(' ')[0], userId }));
   const unique = firstNames.filter(
@@ -36,7 +38,7 @@ function spellingsOf(people: Person[]): { name: string; userId: string }[] {
 }
 
 /** Turns each `@Ana Pop` or `@ana` into a stored mention, whatever its case and diacritics. */
-export function withIds(typed: string, people: Person[]): string {
+export function withIds(typed: string, people: Named[]): string {
   const spellings = spellingsOf(people);
   return typed.normalize().replace(TYPED_MENTION, (whole, rest: string) => {
     const match = spellings.find(

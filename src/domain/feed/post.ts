@@ -1,6 +1,7 @@
 import type { Instant } from '../dates/days';
 import type { RecordRef } from '../records/RecordRef';
 import type { FeedEvent } from './event';
+import { mentionedIn } from './mentions';
 
 export const MAX_POST_LENGTH = 2000;
 export const MAX_COMMENT_LENGTH = 1000;
@@ -65,4 +66,17 @@ export function targetOf(post: Gist & { id: string }): RecordRef {
 
 export function whoReacted({ reactions }: Post, kind: ReactionKind): string[] {
   return Object.keys(reactions).filter(userId => reactions[userId] === kind);
+}
+
+/** The parts of a post or a comment that name users. */
+export type Naming = Pick<Post, 'authorId'> &
+  Partial<Pick<MessagePost, 'text' | 'lastBy' | 'reactions'>>;
+
+export function peopleIn(writings: Naming[]): string[] {
+  return writings.flatMap(({ authorId, text = '', lastBy = authorId, reactions = {} }) => [
+    authorId,
+    lastBy,
+    ...Object.keys(reactions),
+    ...mentionedIn(text),
+  ]);
 }

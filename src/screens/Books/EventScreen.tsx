@@ -4,6 +4,7 @@ import { eventSource } from '../../api/books';
 import { Amount, Badge, Button, Card, DetailRow, Loaded, Row, Screen } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { type BookEvent, EVENT_SHAPES } from '../../domain/books/event';
+import { peopleOn } from '../../domain/books/trail';
 import { formatDay, formatMonth } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { useCall } from '../../hooks/useCall';
@@ -26,7 +27,7 @@ export function EventScreen({ route }: ScreenProps<'BookEvent'>): ReactElement {
 
 function EventDetail({ event }: { event: BookEvent }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = usePeople();
+  const { nameOf } = usePeople(peopleOn([event]));
   const reverse = useCall('books', 'reverseEvent');
   const [isReversing, setReversing] = useState(false);
   return (

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { postsSource } from '../../api/feed';
 import { Card, Section, Strip } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { targetOf } from '../../domain/feed/post';
+import { peopleIn, targetOf } from '../../domain/feed/post';
 import { useLiveList } from '../../hooks/useLiveList';
 import { usePeople } from '../../hooks/usePeople';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -18,8 +18,8 @@ export function ActivityStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
-  const { nameOf } = usePeople();
   const posts = useLiveList(postsSource(useCompany().id)).items.slice(0, MOST_SHOWN);
+  const { nameOf } = usePeople(peopleIn(posts));
   if (posts.length === 0) {
     return null;
   }

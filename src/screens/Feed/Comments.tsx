@@ -1,26 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { commentsSource } from '../../api/feed';
 import { Button, Card, Column, FailedState, Section, Skeleton, Text } from '../../components';
-import { useCompany } from '../../context/CompanyContext';
 import { commentsAfter, type WaitingChange } from '../../domain/feed/changes';
-import type { Post } from '../../domain/feed/post';
-import { useLiveList } from '../../hooks/useLiveList';
+import type { Comment, Post } from '../../domain/feed/post';
+import type { LiveList } from '../../hooks/liveState';
 import type { People } from '../../hooks/usePeople';
 import type { OwnWriting } from './OwnWritingMenu';
 import { Writing } from './Writing';
 
 interface CommentsProps {
   post: Post;
+  latest: LiveList<Comment>;
   changes: WaitingChange[];
   people: People;
   onMenu(writing: OwnWriting): void;
 }
 
 /** The latest comments, in the order that they were written. */
-export function Comments({ post, changes, people, onMenu }: CommentsProps): ReactElement {
+export function Comments({ post, latest, changes, people, onMenu }: CommentsProps): ReactElement {
   const { t } = useTranslation();
-  const latest = useLiveList(commentsSource(useCompany().id, post.id));
   const comments = commentsAfter([...latest.items].reverse(), changes);
   const status = post.commentCount === 0 ? 'ready' : latest.status;
   return (

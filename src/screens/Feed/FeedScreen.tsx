@@ -11,7 +11,7 @@ import {
 } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { postsAfter } from '../../domain/feed/changes';
-import type { Post } from '../../domain/feed/post';
+import { peopleIn, type Post } from '../../domain/feed/post';
 import { useLiveList } from '../../hooks/useLiveList';
 import { usePeople } from '../../hooks/usePeople';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -25,12 +25,12 @@ import { useNewsOfThisVisit } from './useUnread';
 export function FeedScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const people = usePeople();
   const news = useNewsOfThisVisit();
   const [kind, setKind] = useState<Post['kind'] | null>(null);
   const [chosen, setChosen] = useState<OwnWriting | null>(null);
   const [listKey, scrollToTop] = useReducer((key: number) => key + 1, 0);
   const posts = useLiveList(postsSource(useCompany().id, kind));
+  const people = usePeople(peopleIn([...posts.items, ...news]));
   const items = postsAfter(posts.items, useWaitingChanges()).filter(
     post => !kind || post.kind === kind,
   );

@@ -1,9 +1,11 @@
 import { type ReactElement, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
+import { commentsSource } from '../../api/feed';
 import { Column, EmptyState, Loaded, Screen, useLeaveGuard } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { MAX_COMMENT_LENGTH } from '../../domain/feed/post';
+import { MAX_COMMENT_LENGTH, peopleIn } from '../../domain/feed/post';
+import { useLiveList } from '../../hooks/useLiveList';
 import { usePeople } from '../../hooks/usePeople';
 import type { ScreenProps } from '../../navigation/types';
 import { CommentBox } from './CommentBox';
@@ -20,9 +22,10 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
   const { t } = useTranslation();
   const postId = route.params.id;
   const company = useCompany();
-  const people = usePeople();
   const changes = useWaitingChanges().filter(change => change.postId === postId);
   const live = usePost(postId, changes);
+  const comments = useLiveList(commentsSource(company.id, postId));
+  const people = usePeople(peopleIn(live.value ? [live.value, ...comments.items] : []));
   const draft = useDraft(people, MAX_COMMENT_LENGTH);
   const leave = useLeaveGuard(draft.text !== '');
   const [chosen, setChosen] = useState<OwnWriting | null>(null);
@@ -56,7 +59,13 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
               <>
                 <PostCard post={post} people={people} onMenu={setChosen} />
                 <Reactors post={post} people={people} />
-                <Comments post={post} changes={changes} people={people} onMenu={setChosen} />
+                <Comments
+                  post={post}
+                  latest={comments}
+                  changes={changes}
+                  people={people}
+                  onMenu={setChosen}
+                />
               </>
             )}
           </Loaded>

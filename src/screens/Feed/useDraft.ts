@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../context/ProfileContext';
 import type { Person } from '../../domain/companies/calls';
-import { suggestedFor, withIds, withNames } from '../../domain/feed/mentions';
+import { mentionedIn, suggestedFor, withIds, withNames } from '../../domain/feed/mentions';
 import type { People } from '../../hooks/usePeople';
 
 export interface Draft {
@@ -20,7 +20,12 @@ export function useDraft({ people, nameOf }: People, max: number, stored = ''): 
   const { t } = useTranslation();
   const userId = useProfile().id;
   const [typed, setTyped] = useState(() => withNames(stored, nameOf));
-  const text = withIds(typed.trim(), people);
+  // Whoever was mentioned stays an id under the name shown, even if they have left since.
+  const [mentioned] = useState(() =>
+    [...new Set(mentionedIn(stored))].map(id => ({ id, displayName: nameOf(id) })),
+  );
+  const others = people.filter(person => !mentioned.some(({ id }) => id === person.id));
+  const text = withIds(typed.trim(), [...mentioned, ...others]);
   return {
     typed,
     text,

@@ -4,14 +4,14 @@ import { auditSource } from '../../api/settings';
 import { PagedList, Screen } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { useLiveList } from '../../hooks/useLiveList';
+import { usePeople } from '../../hooks/usePeople';
 import { AuditCard } from './AuditCard';
-import { useAuthorNames } from './useAuthorNames';
 
 export function AuditScreen(): ReactElement {
   const { t } = useTranslation();
   const company = useCompany();
   const lines = useLiveList(auditSource(company.id));
-  const nameOf = useAuthorNames(lines.items);
+  const { nameOf } = usePeople(lines.items.map(({ userId }) => userId));
 
   return (
     <Screen title={t('settings.rows.Audit.title')} subtitle={company.name} scroll={false}>

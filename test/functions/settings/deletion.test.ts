@@ -99,13 +99,11 @@ test('a deletion leaves the company’s books and figures unchanged', async () =
   expect(await readBooks()).toEqual(before);
 });
 
-test('a deleted user has no name in the audit trail', async () => {
+test('a deleted user has no name in the company’s records', async () => {
   const owner = await anOwner();
   const { userId } = await aMemberOf(owner);
   await deleteAccountOf({ userId });
-  expect(await owner.call('settings', 'auditNames', { userIds: [userId] })).toEqual({
-    [userId]: null,
-  });
+  expect(await owner.call('companies', 'names', { userIds: [userId] })).toEqual({});
 });
 
 test('a request waits while it can be withdrawn', async () => {

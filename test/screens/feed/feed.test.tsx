@@ -12,7 +12,7 @@ import {
   writePost,
 } from '../../support/feedScreens';
 import { anInvoice } from '../../support/invoices';
-import { anAccountantAndClient, anOwner } from '../../support/people';
+import { aMemberOf, anAccountantAndClient, anOwner } from '../../support/people';
 
 test('acceptance 8: a post written offline is pending, then reaches the accountant', async () => {
   const { accountant, client } = await anAccountantAndClient();
@@ -118,4 +118,22 @@ test('the feed can be narrowed to its messages', async () => {
   await press('Mesaje');
   await see('De reținut');
   expect(screen.queryByText(/^Factură emisă/)).toBeNull();
+});
+
+test('a member who has left is still named, and an edit keeps their mention as an id', async () => {
+  const owner = await anOwner();
+  const member = await aMemberOf(owner);
+  await postAs(owner, `${mention(member)}, vin luni`);
+  await owner.call('firms', 'removeMember', { userId: member.userId });
+  await openAppAs(owner);
+  await openFeed();
+  await screen.findByLabelText('Modifică sau șterge mesajul');
+  await seeNoMore(/@…/);
+  await see('@Vlad Ene, vin luni');
+  await press('Modifică sau șterge mesajul');
+  await press('Modifică');
+  await fill({ Mesaj: '@Vlad Ene, vin marți' });
+  await press('Salvează');
+  const edited = [{ text: `${mention(member)}, vin marți` }];
+  await waitFor(async () => expect(await storedPosts(owner)).toMatchObject(edited));
 });

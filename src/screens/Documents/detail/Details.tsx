@@ -10,7 +10,7 @@ import { usePeople } from '../../../hooks/usePeople';
 
 export function Details({ document }: { document: CompanyDocument }): ReactElement {
   const { t } = useTranslation();
-  const { nameOf } = usePeople();
+  const { nameOf } = usePeople([document.uploadedBy]);
   const { category, type, mime, sizeBytes, pageCount, createdAt } = document;
   const file = dotted(
     mime.split('/')[1].toUpperCase(),
