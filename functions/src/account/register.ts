@@ -1,6 +1,7 @@
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
-import { db, firms, users } from '../core/firestore';
+import { db, users } from '../core/firestore';
+import { addFirm } from '../firms/create';
 import { deletionRequests } from '../settings/deletionRequests';
 
 /** Gives a new user their profile and role. A second call changes nothing. */
@@ -14,21 +15,13 @@ export const register: Handler<'account', 'register'> = (input, { userId, email,
     if ((await tx.get(deletionRequests.doc(userId))).data()?.startedAt) {
       throw new AppError('common.signedOut');
     }
-    const firm = input.role === 'accountant' ? firms.doc() : null;
-    if (firm) {
-      tx.create(firm, {
-        id: firm.id,
-        name: input.firmName,
-        fiscalCode: input.firmFiscalCode,
-        adminUserIds: [userId],
-      });
-    }
+    const firm = { name: input.firmName, fiscalCode: input.firmFiscalCode };
     tx.create(profile.ref, {
       id: userId,
       email,
       displayName: input.displayName,
       role: input.role,
-      firmId: firm?.id ?? null,
+      firmId: input.role === 'accountant' ? addFirm(tx, firm, userId) : null,
       language: input.language,
       mutedKinds: [],
       createdAt: now,

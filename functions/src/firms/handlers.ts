@@ -1,5 +1,6 @@
 import type { Handlers } from '../core/context';
 import { removeAccountant, setAdmin } from './accountants';
+import { create } from './create';
 import { bringCompany, partWays } from './engagement';
 import { inviteMember, inviteToFirm, revoke } from './invite';
 import { join, preview } from './join';
@@ -9,6 +10,7 @@ import { companyTeam, firmTeam } from './teams';
 export const handlers: Handlers<'firms'> = {
   bringCompany,
   companyTeam,
+  create,
   firmTeam,
   inviteMember,
   inviteToFirm,

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { message } from '../errors/validation';
+import { MAX_FIRM_NAME } from '../firms/firm';
 import { emailSchema, fiscalCodeSchema } from '../identifiers/schemas';
 import { blankOr, optionalText } from '../text/schemas';
 import { displayNameSchema, ROLES } from './profile';
@@ -10,7 +11,7 @@ export const registrationSchema = z
   .object({
     displayName: displayNameSchema,
     role: z.enum(ROLES),
-    firmName: optionalText(200),
+    firmName: optionalText(MAX_FIRM_NAME),
     firmFiscalCode: blankOr(fiscalCodeSchema),
   })
   .refine(({ role, firmName }) => role !== 'accountant' || firmName !== '', {

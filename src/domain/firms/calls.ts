@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type CallGroup, companyChange, companyQuery } from '../calls/definition';
 import { idSchema } from '../identifiers/schemas';
 import { codeSchema } from './code';
+import { firmIdentitySchema } from './firm';
 import { FIRM_INVITATION_KINDS, type InvitationPreview, type NewInvitation } from './invitation';
 import type { CompanyTeam, FirmTeam } from './team';
 
@@ -9,6 +10,7 @@ const code = { code: codeSchema };
 const person = { userId: idSchema };
 
 export const firmsCalls = {
+  create: { access: 'user', input: firmIdentitySchema, output: z.void() },
   firmTeam: { access: 'user', input: z.object({}), output: z.custom<FirmTeam>() },
   setAdmin: {
     access: 'user',

@@ -1,8 +1,17 @@
-import type { FiscalCode } from '../identifiers/fiscalCode';
+import { z } from 'zod';
+import { fiscalCodeSchema } from '../identifiers/schemas';
+import { blankOr, requiredText } from '../text/schemas';
 
-export interface Firm {
+export const MAX_FIRM_NAME = 200;
+
+export const firmIdentitySchema = z.object({
+  name: requiredText(MAX_FIRM_NAME),
+  fiscalCode: blankOr(fiscalCodeSchema),
+});
+
+export type FirmIdentity = z.infer<typeof firmIdentitySchema>;
+
+export interface Firm extends FirmIdentity {
   id: string;
-  name: string;
-  fiscalCode: FiscalCode | null;
   adminUserIds: string[];
 }

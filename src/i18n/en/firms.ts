@@ -31,6 +31,13 @@ export const firms: Translation<typeof romanian> = {
     otherClients:
       'For a company that the firm added, open it and invite the client from Settings › Members and access.',
   },
+  create: {
+    title: 'Start a firm',
+    hint: 'If you keep other companies’ books',
+    intro:
+      'You become the firm’s admin. Companies that you add from now on are its clients; those you already have stay as they are.',
+    submit: 'Start the firm',
+  },
   members: {
     title: 'Members and access',
     people: 'The company’s people',

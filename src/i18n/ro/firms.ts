@@ -29,6 +29,13 @@ export const firms = {
     otherClients:
       'Pentru o firmă adăugată de cabinet, deschide-o și invită clientul din Setări › Membri și acces.',
   },
+  create: {
+    title: 'Deschide un cabinet',
+    hint: 'Dacă ții contabilitatea altor firme',
+    intro:
+      'Devii administratorul cabinetului. Firmele pe care le adaugi de acum sunt clienții lui; cele pe care le ai deja rămân cum sunt.',
+    submit: 'Deschide cabinetul',
+  },
   members: {
     title: 'Membri și acces',
     people: 'Membrii firmei',

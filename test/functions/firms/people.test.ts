@@ -132,3 +132,14 @@ test.each([
   await accountant.call('firms', action, { userId });
   expect((await draft.get()).get('ownerId')).toBe(client.userId);
 });
+
+test('an accountant who was removed starts one firm of their own, however often they ask', async () => {
+  const admin = await anAccountant();
+  const leaver = await aColleagueOf(admin);
+  await admin.call('firms', 'removeAccountant', { userId: leaver.userId });
+  await leaver.call('firms', 'create', { name: 'Sas Expert SRL', fiscalCode: null });
+  await leaver.call('firms', 'create', { name: 'Al Doilea SRL', fiscalCode: null });
+  const { firm } = await leaver.call('firms', 'firmTeam', {});
+  expect(firm).toMatchObject({ name: 'Sas Expert SRL', adminUserIds: [leaver.userId] });
+  expect((await profileOf(leaver)).role).toBe('accountant');
+});
