@@ -126,9 +126,14 @@ service cloud.firestore {
         return /databases/$(database)/documents/companies/$(companyId)/$(collection)/$(recordId);
       }
 
+      function startOf(day) {
+        return timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10]));
+      }
+
+      // Other people's screens count with it, so it has to be in the calendar.
       function isDay(value) {
-        return value is string
-          && value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+        return value is string && value.matches('(19|20)[0-9]{2}-(0[1-9]|1[0-2])-[0-3][0-9]')
+          && startOf(value).day() == int(value[8:10]);
       }
 
       match /drafts/{draftId} {
@@ -149,7 +154,9 @@ service cloud.firestore {
             && draft.lines is list && draft.lines.size() <= 200
             && isText(draft.exemptionGround, 0, 100)
             && isText(draft.notes, 0, 300)
-            && draft.grossTotal is int && draft.savedAt is int
+            && draft.grossTotal is int
+            && draft.savedAt is int && draft.savedAt >= 0
+            && draft.savedAt < timestamp.date(2100, 1, 1).toMillis()
             && !exists(companyRecord('issuedDrafts', draftId));
         }
 
@@ -198,8 +205,7 @@ service cloud.firestore {
         function isOpenPastDay(day) {
           let lockedThrough = company().lockedThrough;
           return isDay(day) && (lockedThrough == null || day > lockedThrough)
-            && timestamp.date(int(day[0:4]), int(day[5:7]), int(day[8:10]))
-              <= request.time + duration.value(3, 'h');
+            && startOf(day) <= request.time + duration.value(3, 'h');
         }
 
         allow read: if isInside();

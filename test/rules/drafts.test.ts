@@ -50,6 +50,8 @@ test.each([
   ['an unknown type', { type: 'storno' }],
   ['a path for a customer', { customerId: '../theirs' }],
   ['a date that is none', { issueDate: '12.01.2027' }],
+  ['31 February', { dueDate: '2027-02-31' }],
+  ['a time of saving that no calendar reaches', { savedAt: 9e15 }],
   ['201 lines', { lines: Array(201).fill(aLine()) }],
   ['notes that are too long', { notes: 'x'.repeat(301) }],
 ])('a draft with %s is refused', async (_, changes) => {
