@@ -17,6 +17,7 @@ import { DashboardScreen } from '../screens/Reports/DashboardScreen';
 import { TemplatesScreen } from '../screens/Templates/TemplatesScreen';
 import type { IconName } from '../theme';
 import { CompanyHeader } from './CompanyHeader';
+import { inBoundary } from './ScreenBoundary';
 import type { TabRoutes } from './types';
 import { useOpenRecord } from './useOpenRecord';
 
@@ -51,7 +52,11 @@ export function CompanyTabs(): ReactElement {
   return (
     <KeyboardSafe>
       <CompanyHeader />
-      <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Navigator
+        tabBar={renderTabBar}
+        screenLayout={inBoundary}
+        screenOptions={{ headerShown: false }}
+      >
         <Tabs.Screen
           name="Dashboard"
           getComponent={() => DashboardScreen}
