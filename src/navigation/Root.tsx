@@ -2,9 +2,10 @@ import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../context/ServicesContext';
 import { UserProvider } from '../context/UserContext';
-import { clearAllCaches } from '../services/cache';
+import { clearAfterSession } from '../services/clearAfterSession';
 import { AuthNavigator } from './AuthNavigator';
 import { CompanyGate } from './CompanyGate';
+import { Housekeeping } from './Housekeeping';
 import { ProfileGate } from './ProfileGate';
 import { Splash } from './Splash';
 
@@ -15,7 +16,7 @@ export function Root(): ReactElement {
   // Here, because by now the last user's screens are gone and can save nothing more.
   useEffect(() => {
     if (user === null) {
-      clearAllCaches(device);
+      clearAfterSession(device);
     }
   }, [user, device]);
 
@@ -28,6 +29,7 @@ export function Root(): ReactElement {
   return (
     <UserProvider key={user.id} userId={user.id}>
       <ProfileGate userId={user.id}>
+        <Housekeeping />
         <CompanyGate />
       </ProfileGate>
     </UserProvider>

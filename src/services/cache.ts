@@ -14,17 +14,26 @@ const ROOT = 'cache/';
 /** Starts the key of a list that spans companies. Each of its rows has a `companyId`. */
 export const ACROSS_COMPANIES = 'across/';
 
+/** Starts the key of a list of companies. A change of firm leaves the earlier list behind. */
+const COMPANY_LISTS = 'companies?';
+
 /** Keeps a value under 1 MB, since Android cannot read back much larger ones. */
 const MAX_LENGTH = 500_000;
 
 export function createCache({ storage, files }: Device, userId: string): Cache {
   const prefix = `${ROOT}${userId}/`;
 
-  async function forgetRows(key: string, isGone: (companyId: string) => boolean): Promise<void> {
-    const rows = (await readStored<{ companyId: string }[]>(storage, key)) ?? [];
-    const kept = rows.filter(({ companyId }) => !isGone(companyId));
-    if (kept.length < rows.length) {
-      await storage.setItem(key, serialise(kept));
+  async function forgetRows(
+    lists: string,
+    field: 'id' | 'companyId',
+    isGone: (companyId: string) => boolean,
+  ): Promise<void> {
+    for (const key of await keysUnder(storage, prefix + lists)) {
+      const rows = (await readStored<Record<typeof field, string>[]>(storage, key)) ?? [];
+      const kept = rows.filter(row => !isGone(row[field]));
+      if (kept.length < rows.length) {
+        await storage.setItem(key, serialise(kept));
+      }
     }
   }
 
@@ -42,8 +51,8 @@ export function createCache({ storage, files }: Device, userId: string): Cache {
     },
 
     async forgetCompanies(isGone) {
-      const lists = await keysUnder(storage, prefix + ACROSS_COMPANIES);
-      await Promise.all(lists.map(key => forgetRows(key, isGone)));
+      await forgetRows(COMPANY_LISTS, 'id', isGone);
+      await forgetRows(ACROSS_COMPANIES, 'companyId', isGone);
 
       const keys = (await keysUnder(storage, prefix)).filter(key => {
         const companyId = companyIdIn(key.slice(prefix.length));

@@ -21,9 +21,11 @@ export interface OutboxState {
 
 export type OutboxStore = StoreApi<OutboxState>;
 
+export const OUTBOXES = 'outbox/';
+
 /** One user's waiting work. Each item has its own key, so a damaged one takes no other with it. */
 export function createOutboxStore(storage: KeyValueStorage, userId: string): OutboxStore {
-  const prefix = `outbox/${userId}/`;
+  const prefix = `${OUTBOXES}${userId}/`;
   const save = (item: OutboxItem): Promise<void> =>
     storage.setItem(prefix + item.sequence, serialise(item));
   let lastSequence = 0;

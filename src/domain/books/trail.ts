@@ -19,6 +19,6 @@ export interface Trail {
   reversal: Reversal | null;
 }
 
-export function peopleOn(trails: Pick<Trail, 'createdBy' | 'reversal'>[]): string[] {
+export function peopleOn(trails: Trail[]): string[] {
   return trails.flatMap(({ createdBy, reversal }) => [createdBy, reversal?.userId ?? createdBy]);
 }

@@ -10,6 +10,8 @@ export const account: Translation<typeof romanian> = {
   password: 'Password',
   passwordHint: 'At least 8 characters',
   signIn: 'Sign in',
+  unsentIsDeleted:
+    'You asked to delete your account, so the messages, drafts and documents not yet sent are now deleted from this phone.',
   signOut: 'Sign out',
   forgotPassword: 'I forgot my password',
   newHere: 'New here?',

@@ -8,6 +8,8 @@ export const account = {
   password: 'Parolă',
   passwordHint: 'Cel puțin 8 caractere',
   signIn: 'Intră în cont',
+  unsentIsDeleted:
+    'Ai cerut ștergerea contului, așa că mesajele, ciornele și documentele încă netrimise se șterg acum de pe acest telefon.',
   signOut: 'Ieși din cont',
   forgotPassword: 'Am uitat parola',
   newHere: 'Ești pentru prima dată aici?',

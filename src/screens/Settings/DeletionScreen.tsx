@@ -1,11 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { deletionRequestSource } from '../../api/settings';
 import { ActionRow, Button, Card, Loaded, Notice, Screen, Section, Text } from '../../components';
-import { useProfile } from '../../context/ProfileContext';
 import { DAYS_TO_WITHDRAW } from '../../domain/settings/deletion';
+import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import { useFetched } from '../../hooks/useFetched';
-import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { PasswordSheet } from './PasswordSheet';
 import { PendingDeletion } from './PendingDeletion';
 
@@ -31,7 +29,7 @@ const GROUPS = [
 
 export function DeletionScreen(): ReactElement {
   const { t } = useTranslation();
-  const request = useLiveRecord(deletionRequestSource(useProfile().id)).value;
+  const request = useDeletionRequest();
   const effects = useFetched('settings', 'deletionEffects', {}, { saved: false });
   const [isAsking, setAsking] = useState(false);
 

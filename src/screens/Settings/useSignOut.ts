@@ -3,6 +3,7 @@ import { signOut } from '../../api/account';
 import { useConfirm } from '../../components';
 import { useFirebase } from '../../context/ServicesContext';
 import { useUserScope } from '../../context/UserContext';
+import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 
 /** Asks first, and names what the outbox has not sent yet. */
 export function useSignOut(): () => Promise<void> {
@@ -10,11 +11,12 @@ export function useSignOut(): () => Promise<void> {
   const confirm = useConfirm();
   const firebase = useFirebase();
   const { outbox } = useUserScope();
+  const unsent = useDeletionRequest() ? 'account.unsentIsDeleted' : 'settings.signOut.unsent';
   return async () => {
     const count = outbox.getState().items.length;
     const agreed = await confirm({
       title: t('settings.signOut.question'),
-      message: count > 0 ? t('settings.signOut.unsent', { count }) : t('settings.signOut.means'),
+      message: count > 0 ? t(unsent, { count }) : t('settings.signOut.means'),
       confirmLabel: t('account.signOut'),
     });
     if (agreed) {

@@ -1,14 +1,25 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { inventedFiscalCode } from '../../../dev/demo/invented';
+import { addMember } from '../../../dev/invitations';
+import { postsOf } from '../../../functions/src/feed/records';
 import { closeApp, openAppAs, press, see, startApp } from '../../support/app';
 import { aClientOf } from '../../support/clients';
 import { seeFigure } from '../../support/dashboard';
 import { mention, postAs } from '../../support/feed';
 import { openAppOnCuttableNetwork, openFeed, seeNoMore } from '../../support/feedScreens';
 import { anInvoice } from '../../support/invoices';
-import { aMemberOf, anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
+import {
+  aColleagueOf,
+  aMemberOf,
+  anAccountantAndClient,
+  anAccountantWithCompany,
+  anOwner,
+  companyDetails,
+} from '../../support/people';
 
 const BANNER = 'Fără conexiune. Vezi ultimele date salvate.';
+
+const savedOn = ({ stored }) => [...stored.values()].join();
 
 test('a cold start with no network shows the saved dashboard, and catches up later', async () => {
   const owner = await anOwner();
@@ -64,10 +75,44 @@ test('a removed member is shown out, and their phone keeps nothing of the compan
   const { device } = await openAppAs(member);
   await press('Notificări (1)');
   await see('Dan Ilie te-a menționat');
-  const saved = () => [...device.stored.values()].join();
-  expect(saved()).toContain('confidențial');
+  expect(savedOn(device)).toContain('confidențial');
 
   await accountant.call('firms', 'removeMember', { userId: member.userId });
   await see('Adaugă prima ta firmă');
-  await waitFor(() => expect(saved()).not.toMatch(/confidențial|Gorun/));
+  await waitFor(() => expect(savedOn(device)).not.toMatch(/confidențial|Gorun/));
+});
+
+test('a company that is lost while another is open leaves nothing on the phone', async () => {
+  const [host, user] = await Promise.all([anOwner(), anOwner({ name: 'A Mea SRL' })]);
+  const { firebase, device } = await openAppAs(await addMember(host, user));
+  await press('Gorun Mobilă SRL');
+  await press('A Mea SRL');
+  await screen.findAllByRole('tab', { name: /^Flux/ });
+  closeApp();
+  expect(savedOn(device)).toContain('Gorun');
+
+  await host.call('firms', 'removeMember', { userId: user.userId });
+  startApp({ firebase, device });
+  await waitFor(() => expect(savedOn(device)).not.toContain('Gorun'));
+});
+
+test('a removed accountant’s phone keeps no list of the firm’s clients', async () => {
+  const admin = await anAccountantWithCompany();
+  const colleague = await aColleagueOf(admin);
+  const { device } = await openAppAs(colleague.in(admin.companyId));
+  await admin.call('firms', 'removeAccountant', { userId: colleague.userId });
+  await see('Adaugă prima ta firmă');
+  await waitFor(() => expect(savedOn(device)).not.toContain('Gorun'));
+});
+
+test('a record that cannot be drawn costs its screen, and the other tabs go on', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const owner = await anOwner();
+  await postsOf(owner.companyId)
+    .doc(await postAs(owner, 'Stricat'))
+    .update({ text: 7 });
+  await openAppAs(owner);
+  await see('Reîncearcă');
+  await press('Facturare');
+  expect(await see('Factură nouă')).toBeOnTheScreen();
 });
