@@ -4,7 +4,6 @@ import { Card, Column, DetailRow, Divider, Loaded, Screen, Section, Text } from 
 import { formatDay } from '../../domain/dates/format';
 import { formatIn, type NamedParty, type ReceivedInvoice } from '../../domain/efactura/received';
 import { formatLei } from '../../domain/money/bani';
-import { dotted } from '../../domain/text/dotted';
 import { useFetched } from '../../hooks/useFetched';
 import type { ScreenProps } from '../../navigation/types';
 import { ReceivedLines } from './ReceivedLines';
@@ -46,12 +45,12 @@ interface PartyLinesProps {
 function PartyLines({ role, party, ibans }: PartyLinesProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column>
+    <Column gap="xs">
       <Text variant="caption" muted>
         {t(`efactura.view.${role}`)}
       </Text>
       <Text variant="heading">{party.name}</Text>
-      {[dotted(party.taxId, party.address), ...ibans].map(line => (
+      {[party.taxId, party.address, ...ibans].filter(Boolean).map(line => (
         <Text key={line} variant="detail" muted selectable>
           {line}
         </Text>

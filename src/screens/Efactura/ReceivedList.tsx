@@ -20,6 +20,7 @@ export function ReceivedList(): ReactElement {
   const { t } = useTranslation();
   const documents = useLiveList(receivedSource(useCompany().id));
   const { batch, pick, dismiss } = useReceiveFiles();
+  const add = { label: t('efactura.in.import'), onPress: pick };
   return (
     <>
       <PagedList
@@ -29,9 +30,10 @@ export function ReceivedList(): ReactElement {
           icon: 'file-xml-box',
           title: t('efactura.in.emptyTitle'),
           message: t('efactura.in.empty', { megabytes: MOST_FILE_MEGABYTES }),
+          action: add,
         }}
       />
-      <FloatingButton icon="file-import-outline" label={t('efactura.in.import')} onPress={pick} />
+      <FloatingButton {...add} />
       {batch && <BatchSheet batch={batch} onClose={dismiss} />}
     </>
   );

@@ -32,8 +32,11 @@ test.each([
   expect(read(contents)).toEqual(read(XML));
 });
 
-test('a credit note is negative throughout', () => {
-  const { summary, lines } = read(supplierXml({ root: 'CreditNote' }));
+test.each([
+  ['root', { root: 'CreditNote' }],
+  ['type', { more: '<b:InvoiceTypeCode>381</b:InvoiceTypeCode>' }],
+])('a credit note by its %s is negative throughout', (_, details) => {
+  const { summary, lines } = read(supplierXml(details));
   expect(summary).toMatchObject({ net: -200_00, vat: -32_00, gross: -232_00 });
   expect(summary.rates[0]).toEqual({ percent: 21, net: -100_00, vat: -21_00 });
   expect(lines[0].net).toBe(-200_00);

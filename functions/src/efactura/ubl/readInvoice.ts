@@ -12,20 +12,23 @@ import { namespaceOf } from './namespaces';
 import { readParty } from './readParty';
 import { amountAt, dayAt, decimalAt, optional, shortTextAt, unreadable } from './readValues';
 
+const CREDIT_NOTE_TYPE = '381';
+const GROSS = 'LegalMonetaryTotal/TaxInclusiveAmount';
+
 export function isInvoice({ localName, namespaceURI }: Element): boolean {
   return ['Invoice', 'CreditNote'].some(
     name => localName === name && namespaceURI === namespaceOf(name),
   );
 }
 
-function isInCreditNote(element: Element): boolean {
-  return element.ownerDocument?.documentElement?.localName === 'CreditNote';
-}
+type AmountReader = (parent: Element, path: string) => Bani;
 
-/** A credit note states what it takes back as positive amounts. */
-function signedAt(parent: Element, path: string): Bani {
-  const amount = amountAt(parent, path);
-  return isInCreditNote(parent) ? 0 - amount : amount;
+/** A credit note states what it takes back as positive amounts. Some come as an `Invoice`. */
+function amountReaderFor(root: Element): AmountReader {
+  const isCreditNote =
+    root.localName === 'CreditNote' ||
+    (textAt(root, 'InvoiceTypeCode') === CREDIT_NOTE_TYPE && amountAt(root, GROSS) > 0);
+  return isCreditNote ? (parent, path) => 0 - amountAt(parent, path) : amountAt;
 }
 
 function percentAt(parent: Element, category: string): number {
@@ -46,7 +49,7 @@ function taxTotalIn(root: Element, currency: string): Element | undefined {
   );
 }
 
-function rateOf(subtotal: Element): RateTotal {
+function rateOf(subtotal: Element, signedAt: AmountReader): RateTotal {
   return {
     percent: percentAt(subtotal, 'TaxCategory'),
     net: signedAt(subtotal, 'TaxableAmount'),
@@ -54,12 +57,12 @@ function rateOf(subtotal: Element): RateTotal {
   };
 }
 
-function summaryOf(root: Element): ReceivedSummary {
+function summaryOf(root: Element, signedAt: AmountReader): ReceivedSummary {
   const currency = requiredAt(root, 'DocumentCurrencyCode');
   const isForeign = currency !== LEI;
   const taxTotal = taxTotalIn(root, currency);
   const net = signedAt(root, 'LegalMonetaryTotal/TaxExclusiveAmount');
-  const gross = signedAt(root, 'LegalMonetaryTotal/TaxInclusiveAmount');
+  const gross = signedAt(root, GROSS);
   return {
     supplier: readParty(root, 'AccountingSupplierParty'),
     number: requiredAt(root, 'ID'),
@@ -69,14 +72,14 @@ function summaryOf(root: Element): ReceivedSummary {
     net,
     vat: optional(signedAt, taxTotal, 'TaxAmount') ?? gross - net,
     gross,
-    rates: taxTotal ? elementsAt(taxTotal, 'TaxSubtotal').map(rateOf) : [],
+    rates: taxTotal ? elementsAt(taxTotal, 'TaxSubtotal').map(each => rateOf(each, signedAt)) : [],
     vatInLei: isForeign ? optional(signedAt, taxTotalIn(root, LEI), 'TaxAmount') : null,
     exchangeRate: isForeign ? optional(decimalAt, root, 'TaxExchangeRate/CalculationRate') : null,
   };
 }
 
-function lineOf(line: Element): ReceivedLine {
-  const quantity = isInCreditNote(line) ? 'CreditedQuantity' : 'InvoicedQuantity';
+function lineOf(line: Element, signedAt: AmountReader): ReceivedLine {
+  const quantity = line.localName === 'CreditNoteLine' ? 'CreditedQuantity' : 'InvoicedQuantity';
   return {
     name: shortTextAt(line, 'Item/Name'),
     description: shortTextAt(line, 'Item/Description'),
@@ -88,7 +91,7 @@ function lineOf(line: Element): ReceivedLine {
 }
 
 /** A discount or a charge on the whole invoice, as one more line. */
-function adjustmentOf(adjustment: Element): ReceivedLine {
+function adjustmentOf(adjustment: Element, signedAt: AmountReader): ReceivedLine {
   const isCharge = ['true', '1'].includes(textAt(adjustment, 'ChargeIndicator'));
   const amount = signedAt(adjustment, 'Amount');
   return {
@@ -102,15 +105,16 @@ function adjustmentOf(adjustment: Element): ReceivedLine {
 }
 
 export function readInvoice(root: Element): ReceivedInvoice {
-  const summary = summaryOf(root);
+  const signedAt = amountReaderFor(root);
+  const summary = summaryOf(root, signedAt);
   const distinctAt = (...paths: string[]): string[] =>
     [...new Set(paths.flatMap(path => textsAt(root, path)))].filter(Boolean);
   return {
     summary,
     buyer: readParty(root, 'AccountingCustomerParty'),
     lines: [
-      ...elementsAt(root, `${root.localName}Line`).map(lineOf),
-      ...elementsAt(root, 'AllowanceCharge').map(adjustmentOf),
+      ...elementsAt(root, `${root.localName}Line`).map(each => lineOf(each, signedAt)),
+      ...elementsAt(root, 'AllowanceCharge').map(each => adjustmentOf(each, signedAt)),
     ],
     payable: optional(signedAt, root, 'LegalMonetaryTotal/PayableAmount') ?? summary.gross,
     ibans: distinctAt('PaymentMeans/PayeeFinancialAccount/ID'),
