@@ -1,4 +1,3 @@
-import type { SettingsError } from '../../domain/settings/errors';
 import type { settings as romanian } from '../ro/settings';
 import type { Translation } from '../Translation';
 
@@ -83,5 +82,3 @@ export const settings: Translation<typeof romanian> = {
     withdrawn: 'The request is withdrawn. Your account stays.',
   },
 };
-
-export const settingsErrors: Record<SettingsError, string> = {};

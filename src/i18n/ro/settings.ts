@@ -1,5 +1,3 @@
-import type { SettingsError } from '../../domain/settings/errors';
-
 export const settings = {
   title: 'Setări',
   editName: 'Modifică numele',
@@ -81,5 +79,3 @@ export const settings = {
     withdrawn: 'Cererea a fost retrasă. Contul tău rămâne.',
   },
 };
-
-export const settingsErrors: Record<SettingsError, string> = {};
