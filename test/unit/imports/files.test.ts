@@ -36,6 +36,12 @@ test.each([
   await expect(readTable(bytes, LAYOUT)).rejects.toThrow(reason);
 });
 
+test('a text keeps its symbols, and loses only control characters', async () => {
+  const { rows } = await readTable(textFile('Nume;Suma', 'Casa 24 m² №1\0;1'), LAYOUT);
+
+  expect(rows[0].cells.name).toBe('Casa 24 m² №1');
+});
+
 test('a workbook with a value in its farthest cell is refused, not filled in', async () => {
   const parts = unzipSync(await workbook([['Nume', 'Suma']]));
   const sheet =

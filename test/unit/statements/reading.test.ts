@@ -11,7 +11,7 @@ test('an ING file joins undated lines across pages, and closes on its first row'
       ',Director,,,,Director,,',
       'Titular cont: GORUN,,,,,,,',
       header,
-      ',,,Detalii:GOR 12,,,,',
+      ',verificat,,Detalii:GOR 12,,,,',
       '02 martie 2026,,,Cumparare POS,"10,00",,,"90,00"',
     ),
   );

@@ -27,8 +27,8 @@ function cellOf(value: unknown): Cell {
     return value.toJSON()?.slice(0, 10) ?? '';
   }
   return String(value ?? '')
-    .normalize('NFKC')
-    .replace(/\p{Cf}/gu, '')
+    .normalize()
+    .replace(/[\u200b\u200e\u200f\ufeff]/g, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .replace(/^="(.*)"$/, '$1')
     .trim();

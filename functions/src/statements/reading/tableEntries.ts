@@ -46,8 +46,8 @@ function isPayment({ cells, all, line }: BankLine): boolean {
 export function entriesOf(lines: BankLine[]): Entry[] {
   const entries: Entry[] = [];
   for (const line of lines) {
-    const { details } = line.cells;
-    if (line.all.every(cell => cell === '' || cell === details)) {
+    const { details, date, debit, credit, amount, balance } = line.cells;
+    if (details !== '' && [date, debit, credit, amount, balance].every(isBlank)) {
       entries.at(-1)?.more.push(String(details));
     } else if (isPayment(line)) {
       refuseIfTooWide(line);
