@@ -23,7 +23,7 @@ export interface Due {
 
 /**
  * The 25th of the next month, or the first working day after it. In December it is the 21st, or
- * the last working day before it (Fiscal Procedure Code art. 155).
+ * the last working day before it (Fiscal Procedure Code art. 155(2)).
  */
 export function taxDayOf(month: Month): Day {
   const next = addMonths(month, 1);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { addMonths, firstDayOf, type Month } from '../dates/months';
+import { addMonths, type Month } from '../dates/months';
 import { daySchema, monthSchema } from '../dates/schemas';
+import { workingDaysOf } from '../dates/workingDays';
 import { message } from '../errors/validation';
 import type { Span } from '../hr/employee';
 import { endsAfterStart, wholeNumber } from '../hr/schemas';
@@ -32,6 +33,7 @@ export const priorIncomeSchema = z.object({
 export const MANUAL_FIGURES = [
   'gross',
   'fundSickPay',
+  'untaxed',
   'cas',
   'cass',
   'deduction',
@@ -98,23 +100,25 @@ export const BLANK_ENTRY: Entry = {
 
 /** A month starts from what still holds of the month before. */
 export function carriedInto(month: Month, previous: Entry = BLANK_ENTRY): Entry {
+  const [firstWorkingDay] = workingDaysOf(month);
   return {
     ...BLANK_ENTRY,
     permanentExtras: previous.permanentExtras,
     overtimePercent: previous.overtimePercent,
-    certificates: previous.certificates.filter(({ to }) => to >= firstDayOf(month)),
+    certificates: previous.certificates.filter(({ to }) => to >= firstWorkingDay),
     priorIncome: previous.priorIncome.filter(
       income => income.month >= addMonths(month, -INCOME_MONTHS_KEPT),
     ),
   };
 }
 
-/** A leave that outlasts its certificate lengthens it. Any other is proposed as a new illness. */
+/** A leave that outlasts its last certificate lengthens it. Any other is a new illness. */
 export function proposedCertificates(entered: Certificate[], uncertified: Span[]): Certificate[] {
+  const latestFirst = [...entered].sort((first, second) => (first.from < second.from ? 1 : -1));
   const proposed = uncertified.map(leave => ({
     ...leave,
     isOrdinaryIllness: true,
-    ...entered.find(certificate => overlap(certificate, leave)),
+    ...latestFirst.find(certificate => overlap(certificate, leave)),
     to: leave.to,
   }));
   return [...entered.filter(old => !proposed.some(each => overlap(each, old))), ...proposed];

@@ -3,8 +3,10 @@ import { recordsOf } from '../../../functions/src/core/firestore';
 import { auditOf } from '../../../functions/src/core/once';
 import { postsOf } from '../../../functions/src/feed/records';
 import { incomeOf } from '../../../functions/src/payroll/income';
+import { MANUAL_FIGURES } from '../../../src/domain/payroll/entry';
 import { legalValuesOf } from '../../../src/domain/payroll/law';
 import { leaversOf } from '../../../src/domain/payroll/run';
+import { objectOf } from '../../../src/domain/records/objectOf';
 import { aBookEvent, figuresOf } from '../../support/books';
 import { aClosedMonth, anEmployee, editEmployee, markDays } from '../../support/hr';
 import {
@@ -129,6 +131,20 @@ test('medical leave holds the run until its certificate and the missing income a
   await closeRun(owner, month);
 
   expect((await storedRun(owner, month)).tally.figures.employerSickPay).toBe(660_00);
+});
+
+test('a bonus added under unchanged manual figures holds the run until they are saved again', async () => {
+  const { owner, employee } = await anEmployer();
+  await anOpenRun(owner, month);
+  const [{ figures }] = await storedPayslips(owner, month);
+  const manual = objectOf(MANUAL_FIGURES, figure => figures[figure]);
+  await saveEntry(owner, month, employee, { manual });
+
+  await saveEntry(owner, month, employee, { manual, bonus: 500_00 });
+  expect(await storedPayslips(owner, month)).toMatchObject([{ gaps: ['manualOutdated'] }]);
+
+  await saveEntry(owner, month, employee, { manual, bonus: 500_00 });
+  expect(await storedPayslips(owner, month)).toMatchObject([{ gaps: [] }]);
 });
 
 test('a month past the legal tables is calculated with the values that the accountant confirms', async () => {

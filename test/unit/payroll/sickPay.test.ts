@@ -56,6 +56,12 @@ test('a continuation raises the rate, and last month’s difference is paid in t
   expect(leiOf(november)).toMatchObject({ employerSickPay: 120, fundSickPay: 585 });
 });
 
+test('an illness cut short after last month was paid at a higher rate is named', () => {
+  const october = ill('2026-10-26', '2026-11-13');
+  const november = ill('2026-10-26', '2026-11-04', { month: '2026-11', history: [october] });
+  expect(november.gaps).toEqual(['otherSickLeave']);
+});
+
 test('an illness that began in a month with no closed run is pointed out', () => {
   const { remarks } = ill('2026-10-26', '2026-11-04', { month: '2026-11' });
   expect(remarks).toEqual(['illnessBeganEarlier']);
@@ -86,6 +92,20 @@ test('an illness that goes on is carried into the next month, and one that ended
   const { entry } = ill('2026-10-26', '2026-11-04');
   expect(carriedInto('2026-11', entry).certificates).toHaveLength(1);
   expect(carriedInto('2026-12', entry).certificates).toEqual([]);
+});
+
+test('an illness that ends before the month’s first working day is not carried into it', () => {
+  const { entry } = ill('2026-10-26', '2026-11-01');
+  expect(carriedInto('2026-11', entry).certificates).toEqual([]);
+});
+
+test('of two illnesses in one leave, only the later is lengthened', () => {
+  const second = { ...firstWeek, from: '2026-11-09', to: '2026-11-11' };
+  const leave = { from: '2026-11-02', to: '2026-11-13' };
+  expect(proposedCertificates([firstWeek, second], [leave])).toEqual([
+    firstWeek,
+    { ...second, to: leave.to },
+  ]);
 });
 
 test('a leave that outlasts its certificate is proposed as the same illness', () => {

@@ -1,4 +1,5 @@
 import { inventedCnp } from '../../../dev/demo/inventedCnp';
+import { workingDaysOf } from '../../../src/domain/dates/workingDays';
 import { aPayslip, leiOf } from '../../support/payslips';
 
 // November 2026 has 20 working days, and a minimum wage of 4,325 of which 200 is untaxed.
@@ -64,6 +65,26 @@ test.each([
     { cas: 413, casTopUp: 103, cassTopUp: 41 },
   ],
   [
+    'part time from a day that splits a leu of the minimum base',
+    { month: '2026-08', grossSalary: 2163_00, hoursPerDay: 4, hireDate: '2026-08-13' },
+    { gross: 1339, casTopUp: 304 },
+  ],
+  [
+    'part time with tickets, which count towards the least CASS',
+    { grossSalary: 3300_00, hoursPerDay: 6, mealTicket: 30_00 },
+    { cass: 390, cassTopUp: 23, casTopUp: 206 },
+  ],
+  [
+    'part time with tickets that reach the least CASS',
+    { grossSalary: 3300_00, hoursPerDay: 6, mealTicket: 45_00 },
+    { cass: 420, cassTopUp: 0, casTopUp: 206 },
+  ],
+  [
+    'a minor, whose full time is six hours',
+    { ...minimum, hoursPerDay: 6, ...bornOn('2009-03-02') },
+    { untaxed: 200 },
+  ],
+  [
     'an exempt part-timer',
     { grossSalary: 3300_00, hoursPerDay: 6, minimumBaseExempt: true },
     { casTopUp: 0, cassTopUp: 0 },
@@ -116,6 +137,14 @@ test.each([
   expect(payslip.gaps).toEqual([]);
 });
 
+test('the minimum wage needs no top-up, on whichever day the contract starts', () => {
+  const toppedUp = workingDaysOf('2026-10').filter(hireDate => {
+    const { figures } = aPayslip({ ...minimum, month: '2026-10', hireDate });
+    return figures.casTopUp + figures.cassTopUp > 0;
+  });
+  expect(toppedUp).toEqual([]);
+});
+
 test.each([
   ['extraDays', { marks: [['W', 7]] }],
   ['unusedVacation', { lastDay: '2026-11-30' }],
@@ -137,6 +166,7 @@ describe('with figures entered by hand', () => {
   const manual = {
     gross: 5000_00,
     fundSickPay: 2000_00,
+    untaxed: 100_00,
     cas: 1250_00,
     cass: 300_00,
     deduction: 0,
@@ -152,6 +182,10 @@ describe('with figures entered by hand', () => {
     const payslip = aPayslip(facts);
     expect(leiOf(payslip)).toMatchObject({ salary: 2300, adjustment: 700, net: 3255, cost: 3068 });
     expect(payslip.gaps).toEqual([]);
+  });
+
+  test('the payslip still shows the untaxed part', () => {
+    expect(leiOf(aPayslip(facts)).untaxed).toBe(100);
   });
 
   test('a later change to the attendance asks for them to be checked', () => {

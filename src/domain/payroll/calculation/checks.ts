@@ -1,10 +1,9 @@
-import { addMonths, monthOf } from '../../dates/months';
+import { addMonths, lastDayOf, monthOf } from '../../dates/months';
 import type { DayCounts, Figures, Gap, Remark } from '../payslip';
 import { lastYouthMonthOf } from './deduction';
 import { mealTicketsOf } from './earnings';
-import { closingTermsOf, type PayFacts } from './facts';
+import { closingTermsOf, fullTimeHoursOn, type PayFacts } from './facts';
 import { wholeLei } from './rounding';
-import { FULL_TIME_HOURS } from './taxes';
 
 export function thoseThatHold<Name extends string>(checks: Partial<Record<Name, boolean>>): Name[] {
   return (Object.keys(checks) as Name[]).filter(name => checks[name]);
@@ -30,8 +29,9 @@ function isIllnessStartUnknown({ entry, history, month }: PayFacts): boolean {
 
 export function remarksOf(facts: PayFacts, { net, withheld, deduction }: Figures): Remark[] {
   const { grossSalary, hoursPerDay } = closingTermsOf(facts);
+  const fullTime = fullTimeHoursOn(facts.file, lastDayOf(facts.month));
   return thoseThatHold<Remark>({
-    belowMinimumWage: grossSalary < wholeLei(facts.law.minimumWage, hoursPerDay, FULL_TIME_HOURS),
+    belowMinimumWage: grossSalary < wholeLei(facts.law.minimumWage, hoursPerDay, fullTime),
     illnessBeganEarlier: isIllnessStartUnknown(facts),
     turns26: deduction > 0 && facts.month === lastYouthMonthOf(facts),
     // Labour Code art. 169(4).

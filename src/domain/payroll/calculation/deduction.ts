@@ -1,9 +1,7 @@
 import { type Month, monthOf } from '../../dates/months';
-import { yearOf } from '../../dates/years';
-import { birthDateOf } from '../../identifiers/cnp';
 import type { Bani } from '../../money/bani';
 import type { Rate } from '../law';
-import { closingTermsOf, type PayFacts } from './facts';
+import { birthdayAt, closingTermsOf, type PayFacts } from './facts';
 import { atRate } from './rounding';
 
 // Fiscal Code art. 77. The rates are of the minimum wage.
@@ -17,8 +15,7 @@ const PER_SCHOOL_CHILD: Bani = 100_00;
 
 /** The month of the 26th birthday, which still gets the young person's deduction. */
 export function lastYouthMonthOf({ file }: PayFacts): Month {
-  const born = monthOf(birthDateOf(file.nationalId));
-  return `${yearOf(born) + YOUTH_AGE}${born.slice(4)}`;
+  return monthOf(birthdayAt(YOUTH_AGE, file));
 }
 
 /** `income` is the gross with the meal tickets. */

@@ -1,11 +1,23 @@
 import type { Day } from '../../dates/days';
 import { lastDayOf } from '../../dates/months';
+import { yearOf } from '../../dates/years';
 import { type Attendance, type AttendanceCode, countOf } from '../../hr/attendance';
-import { contractDaysOf, type EmployeeWithFile, type Terms } from '../../hr/employee';
+import {
+  contractDaysOf,
+  type EmployeeWithFile,
+  type PersonnelFile,
+  type Terms,
+} from '../../hr/employee';
 import { termsOn } from '../../hr/terms';
+import { birthDateOf } from '../../identifiers/cnp';
 import type { Entry } from '../entry';
 import type { LegalValues } from '../law';
 import type { DayCounts, Payslip } from '../payslip';
+
+// Labour Code art. 112.
+export const FULL_TIME_HOURS = 8;
+const MINORS_FULL_TIME_HOURS = 6;
+const ADULT_AGE = 18;
 
 /** All that one employee's pay for one month depends on. */
 export interface PayFacts extends Attendance, EmployeeWithFile {
@@ -38,6 +50,15 @@ export function dayCountsOf(attendance: Attendance): DayCounts {
     absent: count('A'),
     extra: countOf(attendance.cells, 'W') - count('W'),
   };
+}
+
+export function birthdayAt(age: number, { nationalId }: PersonnelFile): Day {
+  const born = birthDateOf(nationalId);
+  return `${yearOf(born) + age}${born.slice(4)}`;
+}
+
+export function fullTimeHoursOn(file: PersonnelFile, day: Day): number {
+  return day < birthdayAt(ADULT_AGE, file) ? MINORS_FULL_TIME_HOURS : FULL_TIME_HOURS;
 }
 
 /** The terms on the month's last day under contract. */

@@ -45,7 +45,7 @@ function assess(
 /** Whatever the accountant adds to the gross shows as an adjustment, so the steps still add up. */
 function overruled(assessed: Assessed, manual: NonNullable<Entry['manual']>): Assessed {
   const adjustment = manual.gross - manual.fundSickPay - (assessed.gross - assessed.fundSickPay);
-  return { ...assessed, ...manual, adjustment, untaxed: 0 };
+  return { ...assessed, ...manual, adjustment };
 }
 
 function settle({ entry: { advance, withheld }, law }: PayFacts, assessed: Assessed): Figures {

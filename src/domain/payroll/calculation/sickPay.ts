@@ -81,15 +81,21 @@ function sharesOf(base: Base, { percent, employerDays, fundDays }: SickPay): Sha
   return { employer, fund: payFor(employerDays + fundDays) - employer };
 }
 
-/** Last month's part of the same illness, if it was paid at a lower rate. */
-function underpaidPartOf({ history, month }: PayFacts, illness: Span): SickPay | undefined {
+function lastMonthsPartOf({ history, month }: PayFacts, illness: Span): SickPay | undefined {
   return history
     .find(payslip => payslip.month === addMonths(month, -1))
-    ?.sickPay.find(part => overlap(part, illness) && part.percent < percentOf(illness));
+    ?.sickPay.find(part => overlap(part, illness));
+}
+
+/** Whether last month was paid at another rate, in a way that this month cannot make good. */
+function needsCorrection(facts: PayFacts, illness: Span): boolean {
+  const due = percentOf(illness);
+  const paid = lastMonthsPartOf(facts, illness)?.percent ?? due;
+  return paid > due || (paid < due && facts.month < RISE_PAID_LATER_FROM);
 }
 
 function riseOf(facts: PayFacts, illness: Span, base: Base): Shares {
-  const part = underpaidPartOf(facts, illness);
+  const part = lastMonthsPartOf(facts, illness);
   if (!part) {
     return { employer: 0, fund: 0 };
   }
@@ -103,8 +109,8 @@ function baseIncomeOf(facts: PayFacts, illness: Span): PriorIncome[] {
 }
 
 function gapOf(facts: PayFacts, illness: Certificate): Gap | null {
-  const needsCorrection = facts.month < RISE_PAID_LATER_FROM && underpaidPartOf(facts, illness);
-  if (!illness.isOrdinaryIllness || illness.from < RATES_BY_LENGTH_FROM || needsCorrection) {
+  const isCovered = illness.isOrdinaryIllness && illness.from >= RATES_BY_LENGTH_FROM;
+  if (!isCovered || needsCorrection(facts, illness)) {
     return 'otherSickLeave';
   }
   if (daysMarked(facts, 'W', 'V', 'A', 'CL').some(day => isWithin(illness, day))) {

@@ -7,10 +7,8 @@ import type { Bani } from '../../money/bani';
 import type { Rate } from '../law';
 import type { Figures } from '../payslip';
 import { personalDeductionOf } from './deduction';
-import { activeDaysOf, type PayFacts } from './facts';
+import { activeDaysOf, FULL_TIME_HOURS, fullTimeHoursOn, type PayFacts } from './facts';
 import { atRate, wholeLei, wholeLeiHalvesDown } from './rounding';
-
-export const FULL_TIME_HOURS = 8;
 
 type Income = Pick<Figures, 'gross' | 'mealTickets' | 'employerSickPay' | 'fundSickPay'>;
 type TopUps = Pick<Figures, 'casTopUp' | 'cassTopUp'>;
@@ -32,7 +30,7 @@ function earnsUntaxedPartOn({ file, law }: PayFacts, day: Day): boolean {
   const { mainJob, hoursPerDay, grossSalary } = termsOn(file.terms, day);
   return (
     mainJob &&
-    hoursPerDay === FULL_TIME_HOURS &&
+    hoursPerDay >= fullTimeHoursOn(file, day) &&
     grossSalary === law.minimumWage &&
     !wasLoweredThatYear(file.terms, day)
   );
@@ -53,28 +51,34 @@ function untaxedPartOf(facts: PayFacts, gross: Bani): Bani {
 }
 
 /** Fiscal Code art. 146(5^6) and 168(6^1): below the minimum base, the employer pays the gap. */
-function topUpsOf(facts: PayFacts, wageBase: Bani): TopUps {
+function topUpsOf(facts: PayFacts, income: Income, untaxed: Bani): TopUps {
   const { law, file } = facts;
   const days = activeDaysOf(facts).filter(day => !termsOn(file.terms, day).minimumBaseExempt);
-  const minimumBase =
-    shareFor(facts, days, law.minimumWage) - shareFor(facts, days, law.untaxedPart);
-  const gapAt = (rate: Rate): Bani =>
-    wageBase < minimumBase ? atRate(minimumBase, rate) - atRate(wageBase, rate) : 0;
-  return { casTopUp: gapAt(law.casRate), cassTopUp: gapAt(law.cassRate) };
+  const wages = income.gross - income.employerSickPay - income.fundSickPay;
+  // Rounding alone can leave a part month at the minimum wage one leu under the base.
+  if (wages >= shareFor(facts, days, law.minimumWage)) {
+    return { casTopUp: 0, cassTopUp: 0 };
+  }
+  const minimumBase = shareFor(facts, days, law.minimumWage - law.untaxedPart);
+  const gapFrom = (base: Bani, rate: Rate): Bani =>
+    Math.max(0, atRate(minimumBase, rate) - atRate(base, rate));
+  return {
+    casTopUp: gapFrom(wages - untaxed, law.casRate),
+    cassTopUp: gapFrom(wages - untaxed + income.mealTickets, law.cassRate),
+  };
 }
 
 /** Meal tickets bear CASS and tax, but neither CAS nor CAM. */
 export function taxesOf(facts: PayFacts, income: Income): Taxes {
   const { law } = facts;
-  const { gross, mealTickets, employerSickPay, fundSickPay } = income;
+  const { gross, mealTickets, fundSickPay } = income;
   const untaxed = untaxedPartOf(facts, gross);
   const base = gross - untaxed;
   const cas = atRate(base, law.casRate);
   const cass = atRate(base + mealTickets, law.cassRate);
-  const taxable = base + mealTickets - cas - cass;
-  const allowed = personalDeductionOf(facts, gross + mealTickets);
-  const deduction = Math.min(allowed, wholeLeiHalvesDown(taxable));
-  const taxBase = wholeLeiHalvesDown(taxable) - deduction;
+  const taxable = wholeLeiHalvesDown(base + mealTickets - cas - cass);
+  const deduction = Math.min(personalDeductionOf(facts, gross + mealTickets), taxable);
+  const taxBase = taxable - deduction;
   return {
     untaxed,
     cas,
@@ -83,6 +87,6 @@ export function taxesOf(facts: PayFacts, income: Income): Taxes {
     taxBase,
     tax: atRate(taxBase, law.taxRate),
     camBase: base - fundSickPay,
-    ...topUpsOf(facts, base - employerSickPay - fundSickPay),
+    ...topUpsOf(facts, income, untaxed),
   };
 }
