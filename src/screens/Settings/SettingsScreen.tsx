@@ -1,25 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { firmSource } from '../../api/firms';
-import { deletionRequestSource } from '../../api/settings';
 import { ActionRow, Card, Screen, Section } from '../../components';
 import { useCompanyIfAny } from '../../context/CompanyContext';
-import { useProfile } from '../../context/ProfileContext';
-import { useLiveRecord } from '../../hooks/useLiveRecord';
+import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 import type { ScreenProps } from '../../navigation/types';
 import { ImportSection } from '../Imports/ImportSection';
 import { CompanySection } from './CompanySection';
 import { PendingDeletion } from './PendingDeletion';
 import { Preferences } from './Preferences';
 import { ProfileCard } from './ProfileCard';
+import { TogetherSection } from './TogetherSection';
 import { useSignOut } from './useSignOut';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
   const { t } = useTranslation();
-  const { id, firmId } = useProfile();
   const company = useCompanyIfAny();
-  const firm = useLiveRecord(firmId ? firmSource(firmId) : null).value;
-  const deletion = useLiveRecord(deletionRequestSource(id)).value;
+  const deletion = useDeletionRequest();
   const signOut = useSignOut();
 
   return (
@@ -28,24 +24,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       {deletion && <PendingDeletion request={deletion} />}
       {company && <CompanySection />}
       {company && <ImportSection />}
-      <Section title={t('settings.together')}>
-        <Card divided>
-          {firmId !== null && (
-            <ActionRow
-              icon="briefcase-outline"
-              title={t('firms.firm.title')}
-              subtitle={firm?.name}
-              onPress={() => navigation.navigate('Firm')}
-            />
-          )}
-          <ActionRow
-            icon="ticket-confirmation-outline"
-            title={t('firms.join.title')}
-            subtitle={t('settings.joinHint')}
-            onPress={() => navigation.navigate('Join')}
-          />
-        </Card>
-      </Section>
+      <TogetherSection />
       <Preferences />
       <Section title={t('settings.account')}>
         <Card divided>
