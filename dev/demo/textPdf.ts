@@ -1,33 +1,35 @@
-const FIRST_CODE = 128;
+const ENCODING = '<< /BaseEncoding /WinAnsiEncoding /Differences [128 /breve] >>';
 
-/** The built-in fonts lack these letters, so they are drawn plain and only the text keeps them. */
-const LETTERS = [...'ăĂșȘțȚ'];
-const ENCODING = `<< /BaseEncoding /WinAnsiEncoding /Differences [${FIRST_CODE} /a /A /s /S /t /T] >>`;
+/**
+ * The built-in fonts lack these letters. Each is drawn plain, and then its mark is raised or lowered
+ * (`Ts`, in points) and moved back over it (`TJ`, in thousandths of the font's size).
+ */
+const DRAWINGS: Record<string, string> = {
+  ă: '(a) Tj [445 (\\200) -112] TJ',
+  Ă: '(A) Tj 2.5 Ts [515 (\\200) -182] TJ 0 Ts',
+  ș: '(s) Tj -2.2 Ts [395 (,) -117] TJ 0 Ts',
+  Ș: '(S) Tj -2.2 Ts [470 (,) -192] TJ 0 Ts',
+  ț: '(t) Tj -2.2 Ts [260 (,) 18] TJ 0 Ts',
+  Ț: '(T) Tj -2.2 Ts [445 (,) -167] TJ 0 Ts',
+};
 
 const A4 = { width: 595, height: 842, margin: 64 };
 
 function font(name: string): string {
-  return `<< /Type /Font /Subtype /Type1 /BaseFont /${name} /Encoding ${ENCODING} /ToUnicode 5 0 R >>`;
+  return `<< /Type /Font /Subtype /Type1 /BaseFont /${name} /Encoding ${ENCODING} >>`;
 }
 
 function stream(content: string): string {
   return `<< /Length ${content.length} >>\nstream\n${content}\nendstream`;
 }
 
-function lettersMap(): string {
-  const pairs = LETTERS.map((letter, index) => {
-    const unicode = letter.charCodeAt(0).toString(16).padStart(4, '0');
-    return `<${(FIRST_CODE + index).toString(16)}> <${unicode}>`;
-  });
-  const codes = '1 begincodespacerange <00> <ff> endcodespacerange';
-  return `begincmap ${codes} ${pairs.length} beginbfchar ${pairs.join(' ')} endbfchar endcmap`;
-}
-
+/** `ActualText` is what a search or a copy gets, in place of the separate marks. */
 function showLine(line: string): string {
-  const encoded = Array.from(line.replace(/[\\()]/g, '\\$&'), letter =>
-    LETTERS.includes(letter) ? String.fromCharCode(FIRST_CODE + LETTERS.indexOf(letter)) : letter,
-  );
-  return `(${encoded.join('')}) '`;
+  const text = Buffer.from(`\ufeff${line}`, 'utf16le').swap16().toString('hex');
+  const drawn = line
+    .replace(/[\\()]/g, '\\$&')
+    .replace(/[ăĂșȘțȚ]/g, letter => `) Tj ${DRAWINGS[letter]} (`);
+  return `T* /Span << /ActualText <${text}> >> BDC (${drawn}) Tj EMC`;
 }
 
 /** A one-page PDF whose first line is its title. It takes no browser to make. */
@@ -43,7 +45,6 @@ export function textPdf([title, ...lines]: string[], { width, height, margin } =
     '<< /Type /Pages /Count 1 /Kids [3 0 R] >>',
     `<< /Type /Page /Parent 2 0 R /MediaBox [0 0 ${width} ${height}] /Contents 4 0 R /Resources ${fonts} >>`,
     stream(text),
-    stream(lettersMap()),
   ]);
 }
 
