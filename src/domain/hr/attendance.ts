@@ -1,10 +1,11 @@
 import type { Day, Instant } from '../dates/days';
 import type { Month } from '../dates/months';
-import { isWorkingDay, workingDaysOf } from '../dates/workingDays';
+import { isWorkingDay, workingDaysBetween, workingDaysOf } from '../dates/workingDays';
 import {
   contractDaysOf,
   type Employee,
   isEmployedOn,
+  type Leave,
   LEAVE_STATUSES,
   type LeaveStatus,
   type Span,
@@ -78,19 +79,23 @@ export function attendanceOf(employee: Employee, month: Month, stored: Cells = {
   return { employee, month, cells };
 }
 
+function leavesAfter({ hireDate, employedThrough, leaves }: Employee, mark: Mark): Leave[] {
+  const from = mark.from < hireDate ? hireDate : mark.from;
+  const to = mark.to > employedThrough ? employedThrough : mark.to;
+  const status = leaveStatusOf(mark.code);
+  if (status) {
+    return withLeave(leaves, { status, from, to });
+  }
+  // The grid shows no leave on a day off, so a tap there must not cut one illness in two unseen.
+  return workingDaysBetween(from, to).length > 0 ? withoutSpan(leaves, mark) : leaves;
+}
+
 /** A run of days skips weekends and holidays. Work on one of those is marked on its own. */
 export function withMark({ employee, month, cells }: Attendance, mark: Mark): Attendance {
-  const { to, code } = mark;
-  const from = mark.from < employee.hireDate ? employee.hireDate : mark.from;
-  const status = leaveStatusOf(code);
-  const leaves = status
-    ? withLeave(employee.leaves, { status, from, to })
-    : withoutSpan(employee.leaves, mark);
-
+  const { from, to, code } = mark;
+  const leaves = leavesAfter(employee, mark);
   const days =
-    mark.from === to && code === 'W'
-      ? [to]
-      : workingDaysOf(month).filter(day => isWithin(mark, day));
+    from === to && code === 'W' ? [to] : workingDaysOf(month).filter(day => isWithin(mark, day));
   const kept = Object.entries(cells).filter(([day]) => !isWithin(mark, day));
   const marked = code ? days.map(day => [day, code]) : [];
   return attendanceOf({ ...employee, leaves }, month, Object.fromEntries([...kept, ...marked]));

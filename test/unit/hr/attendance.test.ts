@@ -55,11 +55,12 @@ describe('marking', () => {
   });
 
   test('a range stops at the contract’s dates', () => {
-    const { cells } = withMark(
+    const { cells, employee } = withMark(
       blankMarch({ hireDate: march(17), lastDay: march(18) }),
       mark('V', 1, 31),
     );
     expect(cells).toEqual({ [march(17)]: 'V', [march(18)]: 'V' });
+    expect(employee.leaves).toEqual([leave('vacation', 17, 18)]);
   });
 
   test.each([
@@ -82,6 +83,11 @@ describe('marking', () => {
       'illness interrupts a vacation',
       [mark('V', 1, 5), mark('ML', 4, 7)],
       [leave('vacation', 1, 3), leave('medical_leave', 4, 7)],
+    ],
+    [
+      'a Saturday by mistake, then clearing it, keeps an illness whole',
+      [mark('ML', 1, 12), mark('W', 6), mark(null, 6)],
+      [leave('medical_leave', 1, 12)],
     ],
     ['a leave’s only day as blank removes it', [mark('CL', 2), mark(null, 2)], []],
   ])('%s', (_, marks, leaves) => {
