@@ -30,7 +30,7 @@ export const attendance = {
   goToDate: 'Go to a date',
   range: 'Mark several days',
   rangeHint: 'Weekends and holidays in the range stay free.',
-  monthTotals: 'Days this month',
+  monthTotals: 'Month: {{totals}}',
   reminder: 'Close attendance',
   stillOpen: '{{month}} is still open',
 };

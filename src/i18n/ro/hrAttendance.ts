@@ -34,7 +34,7 @@ export const attendance = {
   goToDate: 'Mergi la o dată',
   range: 'Pontează mai multe zile',
   rangeHint: 'Weekendurile și sărbătorile din interval rămân libere.',
-  monthTotals: 'Zile în această lună',
+  monthTotals: 'Pe lună: {{totals}}',
   reminder: 'Închide pontajul',
   stillOpen: 'Luna {{month}} este încă deschisă',
 };

@@ -1,23 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Card,
-  Chips,
-  Row,
-  Section,
-  Sheet,
-  Stat,
-  Text,
-  useField,
-} from '../../../components';
+import { Button, Card, Chips, Section, Sheet, Text, useField } from '../../../components';
 import type { Day } from '../../../domain/dates/days';
-import {
-  type Attendance,
-  ATTENDANCE_CODES,
-  countOf,
-  type Mark,
-} from '../../../domain/hr/attendance';
+import { type Attendance, ATTENDANCE_CODES, type Mark } from '../../../domain/hr/attendance';
 import { spanOfMonths } from '../../../domain/hr/employee';
 import { markSchema } from '../../../domain/hr/schemas';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
@@ -35,7 +20,7 @@ interface RangeSheetProps extends RangeStart {
 
 export function RangeSheet({ attendance, day, onMark, onClose }: RangeSheetProps): ReactElement {
   const { t } = useTranslation();
-  const { employee, month, cells } = attendance;
+  const { employee, month } = attendance;
   const bounds = spanOfMonths(month);
   const { control, handleSubmit } = useSchemaForm(markSchema, {
     employeeId: employee.id,
@@ -60,19 +45,6 @@ export function RangeSheet({ attendance, day, onMark, onClose }: RangeSheetProps
       footer={<Button label={t('common.apply')} onPress={apply} />}
       onClose={onClose}
     >
-      <Section title={t('hr.attendance.monthTotals')}>
-        <Card>
-          <Row>
-            {ATTENDANCE_CODES.map(code => (
-              <Stat
-                key={code}
-                label={t(`hr.attendance.codes.${code}`)}
-                value={countOf(cells, code)}
-              />
-            ))}
-          </Row>
-        </Card>
-      </Section>
       <Section title={t('hr.attendance.range')}>
         <Card>
           <Chips wrap options={options} value={chosen.value} onChange={chosen.onChange} />
