@@ -41,7 +41,7 @@ function papersOf({ today }: Demo, trade: Trade): DemoPaper[] {
     'period.to': addDays(departure, 1),
   };
   return [
-    { workingDaysAgo: 60, templateId: 'seniority' },
+    { workingDaysAgo: 60, templateId: 'seniority', answers: { 'employee.absences': '0' } },
     { workingDaysAgo: 30, templateId: 'travel', answers: trip },
     { workingDaysAgo: 12, templateId: 'income', answers: { 'document.purpose': 'bancă' } },
     { workingDaysAgo: 0, templateId: 'employment', answers: { 'document.purpose': 'grădiniță' } },
@@ -61,7 +61,11 @@ function linesOf(page: string): string[] {
 
 async function issue(user: Actor, employeeId: string, paper: DemoPaper): Promise<void> {
   const [template] = READY_MADE.filter(({ id }) => id === paper.templateId);
-  const facts = await user.call('templates', 'facts', { employeeId, incomePeriod: 'months6' });
+  const facts = await user.call('templates', 'facts', {
+    employeeId,
+    incomePeriod: 'months6',
+    withAbsences: false,
+  });
   const typed = new Map(Object.entries({ ...facts, ...paper.answers }));
   const values = printedValues(placeholdersIn(template.bodyHtml), typed);
   const { entry } = await user.call('templates', 'nextEntry', { paperId: newId() });

@@ -84,9 +84,9 @@ export interface PersonnelFile {
   contractNumber: string;
   /** In order. The first starts on the hire date. */
   terms: Terms[];
-  /** The year in which the app began to count this person's vacation. */
-  firstYear: number;
-  /** Days still due from before `firstYear`. */
+  /** When the person was entered. The app cannot vouch for their earlier pay, leave or absences. */
+  firstMonth: Month;
+  /** Days still due from the years before that of `firstMonth`. */
   carriedVacationDays: number;
 }
 

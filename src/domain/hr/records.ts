@@ -1,5 +1,5 @@
 import type { Day } from '../dates/days';
-import { yearOf } from '../dates/years';
+import { type Month, monthOf } from '../dates/months';
 import { AppError } from '../errors/AppError';
 import { fold } from '../text/fold';
 import { searchKeysOf } from '../text/searchKeys';
@@ -22,11 +22,11 @@ interface Facts {
   details: EmployeeDetails;
   terms: Terms[];
   leaves: Leave[];
-  firstYear: number;
+  firstMonth: Month;
 }
 
 function recordsFrom(
-  { id, details, terms, leaves, firstYear }: Facts,
+  { id, details, terms, leaves, firstMonth }: Facts,
   today: Day,
 ): EmployeeWithFile {
   const { name, jobTitle, hireDate, lastDay, ...personal } = details;
@@ -41,7 +41,7 @@ function recordsFrom(
     searchKeys: searchKeysOf(name, jobTitle),
     employedThrough: lastDay ?? NO_END,
   };
-  return { employee, file: { id, ...personal, terms, firstYear } };
+  return { employee, file: { id, ...personal, terms, firstMonth } };
 }
 
 function changedLeaves(
@@ -75,7 +75,7 @@ export function newEmployeeRecords(
       details,
       terms: [{ ...terms, from: details.hireDate }],
       leaves: changedLeaves([], { before: null, after: leave }, details),
-      firstYear: yearOf(today),
+      firstMonth: monthOf(today),
     },
     today,
   );
@@ -98,7 +98,7 @@ export function editedRecords(
       details,
       terms: edit.terms ? withChange(history, edit.terms) : history,
       leaves: edit.leave ? changedLeaves(employee.leaves, edit.leave, details) : employee.leaves,
-      firstYear: file.firstYear,
+      firstMonth: file.firstMonth,
     },
     today,
   );

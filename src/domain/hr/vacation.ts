@@ -37,8 +37,8 @@ function balanceOf(
 
 /** This year's vacation. What is left of each year passes into the next. */
 export function vacationBalance(records: EmployeeWithFile, today: Day): VacationBalance {
-  const { firstYear, carriedVacationDays } = records.file;
-  let balance = balanceOf(records, firstYear, carriedVacationDays, today);
+  const { firstMonth, carriedVacationDays } = records.file;
+  let balance = balanceOf(records, yearOf(firstMonth), carriedVacationDays, today);
   while (balance.year < yearOf(today)) {
     balance = balanceOf(records, balance.year + 1, balance.left, today);
   }

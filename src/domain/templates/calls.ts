@@ -19,6 +19,8 @@ export const templatesCalls = {
     input: companyQuery.extend({
       employeeId: idSchema.nullable(),
       incomePeriod: z.enum(INCOME_PERIODS).nullable(),
+      /** Asked for only by a paper that states them, since it reads each month of the contract. */
+      withAbsences: z.boolean(),
     }),
     output: z.custom<Facts>(),
   },

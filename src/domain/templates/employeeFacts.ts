@@ -2,7 +2,8 @@ import { intervalToDuration } from 'date-fns/intervalToDuration';
 import { subMonths } from 'date-fns/subMonths';
 import { addDays, type Day, daysBetween, fromLocalDate, toLocalDate } from '../dates/days';
 import { formatDay } from '../dates/format';
-import { yearOf } from '../dates/years';
+import { firstDayOf } from '../dates/months';
+import { attendanceOf, type AttendanceSheet, countOf } from '../hr/attendance';
 import type { Employee, EmployeeWithFile, Terms } from '../hr/employee';
 import { termsOn } from '../hr/terms';
 import { vacationBalance } from '../hr/vacation';
@@ -17,6 +18,12 @@ const isWoman = (cnp: Cnp): boolean => Number(cnp[0]) % 2 === 0;
 /** Today, or the contract's last day if that came first. */
 function servedThrough({ lastDay }: Employee, today: Day): Day {
   return lastDay !== null && lastDay < today ? lastDay : today;
+}
+
+/** Whether the app has kept all that happened under this contract from that day on. */
+function isRecordedSince({ employee, file }: EmployeeWithFile, day: Day): boolean {
+  const firstRecorded = firstDayOf(file.firstMonth);
+  return day >= firstRecorded || employee.hireDate >= firstRecorded;
 }
 
 function standingOf({ employee, file }: EmployeeWithFile, today: Day): string {
@@ -50,8 +57,9 @@ function payOf({ hoursPerDay, grossSalary }: Terms): string {
   return `${counted(hoursPerDay, 'oră', 'ore')} pe zi, salariu de bază brut ${formatLei(grossSalary)}`;
 }
 
-function historyOf({ employee, file }: EmployeeWithFile, today: Day): string {
-  const { terms, firstYear } = file;
+function historyOf(records: EmployeeWithFile, today: Day): string {
+  const { employee } = records;
+  const { terms } = records.file;
   const through = servedThrough(employee, today);
   const changes = terms.filter(
     (next, index) => index > 0 && next.from <= through && payOf(next) !== payOf(terms[index - 1]),
@@ -59,8 +67,9 @@ function historyOf({ employee, file }: EmployeeWithFile, today: Day): string {
   const hired = `${formatDay(employee.hireDate)} – angajare`;
   const lastInForce = formatDay(changes.length > 0 ? addDays(changes[0].from, -1) : through);
   // Of someone hired before the app kept count, the first known pay may not be the starting pay.
-  const start =
-    yearOf(employee.hireDate) < firstYear ? `${hired}\n${lastInForce} – în vigoare` : hired;
+  const start = isRecordedSince(records, employee.hireDate)
+    ? hired
+    : `${hired}\n${lastInForce} – în vigoare`;
   return [
     `${start}: ${payOf(terms[0])}`,
     ...changes.map(change => `${formatDay(change.from)} – modificare: ${payOf(change)}`),
@@ -69,10 +78,10 @@ function historyOf({ employee, file }: EmployeeWithFile, today: Day): string {
 }
 
 /** In calendar days. Blank when some of those months were worked before the app kept count. */
-function sickDaysOf({ employee, file }: EmployeeWithFile, months: number, today: Day): string {
+function sickDaysOf(records: EmployeeWithFile, months: number, today: Day): string {
+  const { employee } = records;
   const start = addDays(fromLocalDate(subMonths(toLocalDate(today), months)), 1);
-  const countedFrom = `${file.firstYear}-01-01`;
-  if (start < countedFrom && employee.hireDate < countedFrom) {
+  if (!isRecordedSince(records, start)) {
     return '';
   }
   const end = servedThrough(employee, today);
@@ -81,6 +90,18 @@ function sickDaysOf({ employee, file }: EmployeeWithFile, months: number, today:
     Math.max(0, daysBetween(from > start ? from : start, to < end ? to : end) + 1),
   );
   return String(days);
+}
+
+/** They come off seniority (Labour Code art. 16), so a count that may be short is not offered. */
+export function absenceFacts(
+  records: EmployeeWithFile,
+  sheets: Pick<AttendanceSheet, 'month' | 'cells'>[],
+): Facts {
+  const { employee } = records;
+  const days = sumOf(sheets, ({ month, cells }) =>
+    countOf(attendanceOf(employee, month, cells).cells, 'A'),
+  );
+  return isRecordedSince(records, employee.hireDate) ? { 'employee.absences': String(days) } : {};
 }
 
 export function employeeFacts(records: EmployeeWithFile, today: Day): Facts {

@@ -20,6 +20,7 @@ const KINDS = {
   'employee.grossSalary': 'amount',
   'employee.hoursPerDay': 'count',
   'employee.seniority': 'text',
+  'employee.absences': 'count',
   'employee.history': 'multiline',
   'employee.vacationDaysLeft': 'count',
   'employee.sickDays12': 'count',

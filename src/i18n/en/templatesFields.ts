@@ -50,6 +50,7 @@ export const placeholders: Translation<typeof romanian.placeholders> = {
     grossSalary: 'Gross salary',
     hoursPerDay: 'Hours a day',
     seniority: 'Length of service',
+    absences: 'Days absent or on unpaid leave',
     history: 'Contract history',
     vacationDaysLeft: 'Vacation days left',
     sickDays12: 'Sick days in 12 months',

@@ -47,6 +47,7 @@ export const placeholders = {
     grossSalary: 'Salariul brut',
     hoursPerDay: 'Ore pe zi',
     seniority: 'Vechimea în unitate',
+    absences: 'Zile absente sau fără plată',
     history: 'Evoluția contractului',
     vacationDaysLeft: 'Zile de concediu rămase',
     sickDays12: 'Zile de concediu medical în 12 luni',

@@ -9,14 +9,14 @@ import { readList } from '../../../src/api/read';
 import { archiveSource } from '../../../src/api/templates';
 import { WHOLE_ARCHIVE } from '../../../src/domain/templates/archive';
 import { aClientOf } from '../../support/clients';
-import { anEmployee } from '../../support/hr';
+import { anEmployee, markDays } from '../../support/hr';
 import { aClosedRun, anOpenRun } from '../../support/payroll';
 import { anOwner } from '../../support/people';
 import { anArchivedPaper, aPrintedPaper } from '../../support/templates';
 
 const archive = (user, paper) => user.call('templates', 'archive', paper);
 const factsOf = (user, employeeId = null) =>
-  user.call('templates', 'facts', { employeeId, incomePeriod: 'months12' });
+  user.call('templates', 'facts', { employeeId, incomePeriod: 'months12', withAbsences: true });
 
 test('register numbers follow each other, and start again each year', async () => {
   const owner = await anOwner();
@@ -141,5 +141,15 @@ describe('the archive’s filter', () => {
     const filter = { ...WHOLE_ARCHIVE, ...chosen, employee: byEmployee ? employee : null };
     const papers = await readList(firebase, archiveSource(owner.companyId, filter), 10);
     expect(papers.map(({ number }) => number)).toEqual(numbers);
+  });
+});
+
+test('absences are added up over the months of the contract', async () => {
+  const owner = (await anOwner()).on('2026-03-02');
+  const andrei = await anEmployee(owner, { hireDate: '2026-03-02' });
+  await markDays(owner, andrei, 'A', '2026-03-06', '2026-03-09');
+  await markDays(owner, andrei, 'A', '2026-04-01');
+  expect(await factsOf(owner.on('2026-05-04'), andrei.id)).toMatchObject({
+    'employee.absences': '3',
   });
 });

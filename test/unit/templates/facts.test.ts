@@ -1,7 +1,7 @@
 import { printedValues, questionsFor } from '../../../src/domain/templates/answers';
 import { placeholdersIn } from '../../../src/domain/templates/body';
 import { companyFacts } from '../../../src/domain/templates/companyFacts';
-import { employeeFacts } from '../../../src/domain/templates/employeeFacts';
+import { absenceFacts, employeeFacts } from '../../../src/domain/templates/employeeFacts';
 import { incomeFacts, monthsOf } from '../../../src/domain/templates/incomeFacts';
 import { isKnown } from '../../../src/domain/templates/placeholders';
 import { CERTIFICATES, READY_MADE } from '../../../src/domain/templates/readyMade/list';
@@ -106,6 +106,16 @@ test('sick days are asked for when the months reach back before the app kept cou
   });
 });
 
+test('sick days are asked for of someone hired in spring and entered only in December', () => {
+  const { employee, file } = employeeRecords({ hireDate: '2026-03-02' });
+  const records = { employee, file: { ...file, firstMonth: '2026-12' } };
+  expect(employeeFacts(records, '2027-01-08')['employee.sickDays12']).toBe('');
+});
+
+test('absences are asked for of someone hired before the app kept count', () => {
+  expect(absenceFacts(employeeRecords({ hireDate: '2020-01-06' }), [])).toEqual({});
+});
+
 test.each([
   ['months3', ['2026-11', '2027-01']],
   ['months12', ['2026-02', '2027-01']],
@@ -131,6 +141,7 @@ test.each(CERTIFICATES)('$title asks for nothing when the records are complete',
   const facts = {
     ...companyFacts(COMPANY, ''),
     ...employeeFacts(employeeRecords(file), '2027-02-10'),
+    ...absenceFacts(employeeRecords(file), []),
     ...incomeFacts([paidIn('2027-01')]),
   };
   const keys = placeholdersIn(bodyHtml);

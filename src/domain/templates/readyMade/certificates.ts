@@ -53,7 +53,8 @@ export const SENIORITY = [
   title('ADEVERINȚĂ DE VECHIME'),
   paragraph(`${WE_CERTIFY}, ${IDENTIFIED}, ${EMPLOYED}, ${UNDER_CONTRACT}.`),
   paragraph(`Vechimea în muncă, în meserie și în specialitate dobândită în unitate este de
-    <b>{{employee.seniority}}</b>.`),
+    <b>{{employee.seniority}}</b>, din care se scad absențele nemotivate și concediile fără plată.
+    Numărul acestor zile: <b>{{employee.absences}}</b>.`),
   '<h2>Evoluția contractului</h2><p>{{employee.history}}</p>',
   paragraph(`Datele provin din evidențele de personal ale angajatorului și sunt atestate potrivit
     art. 34 alin. (5) din ${LABOUR_CODE}.`),

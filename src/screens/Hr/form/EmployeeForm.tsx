@@ -79,7 +79,7 @@ export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactEl
       <PersonalFields control={control} />
       <ContractFields control={control} />
       <TermsFields control={control} />
-      <StatusFields control={control} firstYear={stored?.file.firstYear ?? yearOf(today)} />
+      <StatusFields control={control} firstYear={yearOf(stored?.file.firstMonth ?? today)} />
     </Screen>
   );
 }

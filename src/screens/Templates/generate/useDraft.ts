@@ -29,7 +29,8 @@ export function useDraft(bodyHtml: string, employeeId: string | null): Draft {
   const [incomePeriod, setIncomePeriod] = useState<IncomePeriod | null>(
     keys.some(isIncome) ? 'months12' : null,
   );
-  const facts = useFetched('templates', 'facts', { employeeId, incomePeriod }, { saved: false });
+  const wanted = { employeeId, incomePeriod, withAbsences: keys.includes('employee.absences') };
+  const facts = useFetched('templates', 'facts', wanted, { saved: false });
 
   const known = new Map(Object.entries(facts.value ?? {}));
   const typed = new Map([...known, ...answers]);
