@@ -128,6 +128,7 @@ test("a file's own text that never names VAT charges none", () => {
 
 test.each([
   ['SCULE BUNE SRL', ['VANZATOR', 'Nume SCULE BUNE SRL']],
+  ['SCULE BUNE SRL', ['SCULE BUNE SRU']],
   ['CABINET DE AVOCAT RUS ANA', ['CABINET DE AVOCAT RUS ANA']],
   ['RUS ANA PERSOANĂ FIZICĂ AUTORIZATĂ', ['Furnizor: RUS ANA PERSOANĂ FIZICĂ AUTORIZATĂ']],
 ])("the supplier's name is %s in %j", (supplierName, supplier) => {

@@ -22,8 +22,9 @@ const BUYER_HEADING = new RegExp(`^(${BUYER.source}) ?(:|$)`);
 const LINES_UNDER_A_HEADING = 3;
 
 const FIRM =
-  /[\p{Lu}\d][^\t:|,]*?(?:[S5]\.?\s?R\.?\s?L|\s(?:PERSOAN[AĂ] FIZIC[AĂ] AUTORIZAT[AĂ]|[IÎ]NTREPRINDERE INDIVIDUAL[AĂ]|R\.A|S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})|(?:CABINET|Cabinet) [^\t:|,\d]+/gu;
+  /[\p{Lu}\d][^\t:|,]*?(?:S\.?\s?R\.?\s?L|\s(?:PERSOAN[AĂ] FIZIC[AĂ] AUTORIZAT[AĂ]|[IÎ]NTREPRINDERE INDIVIDUAL[AĂ]|R\.A|S\.?A|P\.?F\.?A|S\.?C\.?S|S\.?N\.?C|[IÎ]\.I))\.?(?!\p{L})|(?:CABINET|Cabinet) [^\t:|,\d]+/gu;
 
+const MISREAD_SRL = /\b(5RL|SR[UI1])\b/g;
 const BEFORE_A_NAME = /^((Nume|Denumire) )?(S\.C\.\s?|SC\s)?/;
 
 const CODE_IN_THOUSANDS = /(?<![\d.,])\d\d?([ .])\d{3}\1\d{3}(?![\d.,]?\d)/g;
@@ -84,9 +85,9 @@ function partiesOf(lines: string[]): Party[] {
         waiting = waiting.filter(heading => lines.slice(heading.line, line).every(isOnlyHeadings));
         waiting.push({ role: BUYER.test(fold(part)) ? 'buyer' : 'supplier', line });
       }
-      for (const name of part.match(FIRM) ?? []) {
+      for (const name of part.replace(MISREAD_SRL, 'SRL').match(FIRM) ?? []) {
         parties.push({
-          name: name.replace(BEFORE_A_NAME, '').replace(/5(?=\.?R)/, 'S'),
+          name: name.replace(BEFORE_A_NAME, ''),
           role: waiting.shift()?.role,
         });
       }

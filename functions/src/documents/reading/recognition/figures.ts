@@ -1,4 +1,4 @@
-import { type Picture, resize, scaleToArea } from '../picture';
+import { type Picture, resize, scaleToArea, type Size } from '../picture';
 import { type Box, boxAround, cornersOf, cutOut, holds, putBack } from './boxes';
 import { findLines } from './findLines';
 import { LINE_HEIGHT, readLine } from './paddle';
@@ -15,6 +15,8 @@ const FIGURE = /\d.+\d/;
 const CONFIDENCE_TO_TRUST_A_WORD = 0.9;
 const CONFIDENCE_TO_KEEP = 0.6;
 const CONFIDENCE_TO_READ_ONCE = 0.93;
+const LETTER_WIDTH = 16;
+const MAX_NARROWING = 0.65;
 const SECOND_READING_STRETCH = 1.6;
 
 /** Longer lines are small print, which is slow to read for figures and holds none. */
@@ -26,9 +28,7 @@ export async function readFigures(scan: Scan, words: Word[]): Promise<string> {
   const short = lines.filter(line => line.width <= MAX_CELL_WIDTH_IN_HEIGHTS * line.height);
   const rows: string[] = [];
   for (const row of groupInRows(short, scan.block)) {
-    const cells = await Promise.all(
-      row.map(cell => plainWordsIn(cell, words) ?? readCell(scan.picture, cell)),
-    );
+    const cells = await Promise.all(row.map(cell => readCell(scan.picture, cell, words)));
     rows.push(cells.filter(Boolean).join('\t'));
   }
   return rows.filter(Boolean).join('\n');
@@ -40,26 +40,35 @@ async function lookCloser({ block, level }: Scan): Promise<Box[]> {
   return (await findLines(level, scale)).map(line => putBack(line, level, block));
 }
 
-/** A cell that Tesseract read surely from end to end, and with no figure, needs no second reading. */
-function plainWordsIn(cell: Box, words: Word[]): string | null {
-  const inside = words.filter(word => holds(cell, word));
-  const isFilled =
-    boxAround(inside.flatMap(cornersOf), cell.angle).width > cell.width - cell.height;
-  const arePlain = inside.every(
-    ({ text, confidence }) => confidence >= CONFIDENCE_TO_TRUST_A_WORD && !FIGURE.test(text),
-  );
-  return isFilled && arePlain ? textOf(inside) : null;
+async function readCell(picture: Picture, cell: Box, pageWords: Word[]): Promise<string> {
+  const words = pageWords.filter(word => holds(cell, word));
+  const isFilled = boxAround(words.flatMap(cornersOf), cell.angle).width > cell.width - cell.height;
+  if (isFilled && words.every(needsNoSecondReading)) {
+    return textOf(words);
+  }
+  const line = cutOut(picture, cell, LINE_HEIGHT);
+  const isLengthKnown = isFilled && words.every(word => word.confidence >= CONFIDENCE_TO_KEEP);
+  return readTwiceIfInDoubt(line, isLengthKnown ? widthFor(words, line) : line.width);
 }
 
-async function readCell(picture: Picture, cell: Box): Promise<string> {
-  const line = cutOut(picture, cell, LINE_HEIGHT);
-  const first = await readLine(line);
+function needsNoSecondReading({ text, confidence }: Word): boolean {
+  return confidence >= CONFIDENCE_TO_TRUST_A_WORD && !FIGURE.test(text);
+}
+
+/** The model's time grows with a line's width, and wide print has more than its letters need. */
+function widthFor(words: Word[], { width, height }: Size): number {
+  const needed = textOf(words).length * LETTER_WIDTH + height;
+  return Math.min(width, Math.ceil(Math.max(needed, width * MAX_NARROWING)));
+}
+
+async function readTwiceIfInDoubt(line: Picture, width: number): Promise<string> {
+  const first = await readLine(await resize(line, { ...line, width }));
   if (first.confidence >= CONFIDENCE_TO_READ_ONCE) {
     return first.text;
   }
   // The model drops letters from narrow print, and finds them once the line is stretched.
-  const width = Math.ceil(line.width * SECOND_READING_STRETCH);
-  const second = await readLine(await resize(line, { width, height: LINE_HEIGHT }));
+  const stretched = { ...line, width: Math.ceil(width * SECOND_READING_STRETCH) };
+  const second = await readLine(await resize(line, stretched));
   const best = second.confidence > first.confidence ? second : first;
   return best.confidence >= CONFIDENCE_TO_KEEP ? best.text : '';
 }

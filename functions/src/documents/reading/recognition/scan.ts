@@ -2,7 +2,7 @@ import { sumOf } from '../../../../../src/domain/money/bani';
 import { type Picture, READING_PIXELS, scaleToArea } from '../picture';
 import { type Box, boxAround, cornersOf, cutOut, turnOver, widen } from './boxes';
 import { findLines } from './findLines';
-import { LINE_HEIGHT, readLine } from './paddle';
+import { LINE_HEIGHT, type LineReading, readLine } from './paddle';
 
 /** A picture whose text has been found but not yet read. */
 export interface Scan {
@@ -24,6 +24,7 @@ const SMALL_PRINT_HEIGHT = 19;
 
 const SAMPLE_LINES = 6;
 const SAMPLE_WIDTH_IN_HEIGHTS = 6;
+const CLEAR_CONFIDENCE = 0.9;
 const CLEAR_LEAD = 0.6;
 
 /** Null for a picture with no text. */
@@ -60,6 +61,9 @@ async function isUpsideDown(picture: Picture, lines: Box[]): Promise<boolean> {
   let lead = 0;
   for (const sample of samples) {
     const asFound = await readLine(cutOut(picture, sample, LINE_HEIGHT));
+    if (isPlainlyAWord(asFound)) {
+      return false;
+    }
     const turned = await readLine(cutOut(picture, turnOver(sample), LINE_HEIGHT));
     lead += turned.confidence - asFound.confidence;
     if (Math.abs(lead) >= CLEAR_LEAD) {
@@ -67,6 +71,11 @@ async function isUpsideDown(picture: Picture, lines: Box[]): Promise<boolean> {
     }
   }
   return lead > 0;
+}
+
+/** Digits, unlike words, can be legible either way round. */
+function isPlainlyAWord({ text, confidence }: LineReading): boolean {
+  return confidence >= CLEAR_CONFIDENCE && /[a-z]{5}/i.test(text);
 }
 
 /** The median, with each line counted by its length. */
