@@ -1,9 +1,12 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
+import { SetupError } from './preflight';
 
 const BUILD = ['run', '-s', 'build', '--workspace', 'functions'];
 
 export function buildFunctions(): void {
-  execFileSync('npm', BUILD, { stdio: 'inherit' });
+  if (spawnSync('npm', BUILD, { stdio: 'inherit' }).status !== 0) {
+    throw new SetupError('The functions were not built.');
+  }
 }
 
 /** Rebuilds on each edit; the emulator reloads the bundle by itself. */

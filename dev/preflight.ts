@@ -6,18 +6,20 @@ import { LOOPBACK, type Ports } from './ports';
 export class SetupError extends Error {}
 
 const PREREQUISITES = [
-  { command: 'java', name: 'Java 17 or later, which the Firestore emulator runs on' },
-  { command: 'firebase', name: 'the Firebase CLI (npm install --global firebase-tools@14)' },
+  // A Mac has a `java` command even without Java.
+  { check: 'java -version', name: 'Java 17 or later, which the Firestore emulator runs on' },
+  {
+    check: 'command -v firebase',
+    name: 'the Firebase CLI (npm install --global firebase-tools@14)',
+  },
 ];
 
 export function requirePrerequisites(): void {
-  const missing = PREREQUISITES.filter(({ command }) => spawnSync('which', [command]).status !== 0);
+  const missing = PREREQUISITES.filter(
+    ({ check }) => spawnSync(check, { shell: true }).status !== 0,
+  );
   if (missing.length > 0) {
-    throw new SetupError(
-      missing
-        .map(({ command, name }) => `\`${command}\` is not on the PATH. Install ${name}.`)
-        .join('\n'),
-    );
+    throw new SetupError(missing.map(({ name }) => `Missing from the PATH: ${name}.`).join('\n'));
   }
 }
 

@@ -1,53 +1,49 @@
+import { once } from 'node:events';
 import { existsSync, rmSync } from 'node:fs';
-import { DEMO_LOGINS, DEMO_PASSWORD, FISCAL_CODE_TO_TRY } from './demo/logins';
 import { type Emulators, pointAdminSdkAt, startEmulators, withoutTriggers } from './emulators';
 import { watchFunctions } from './functionsBundle';
 import { startMetro } from './phone/metro';
-import { LOOPBACK, portsFor } from './ports';
+import { portsFor } from './ports';
 import { requireFreePorts, SetupError } from './preflight';
 import { startPreview } from './preview/server';
+import { printWelcome } from './welcome';
 
 const DATA_FOLDER = '.local/data';
 
 const ports = portsFor('dev');
 
-const interrupted = new Promise<void>(resolve => {
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
-    process.on(signal, () => resolve());
-  }
-});
+const interruption = new AbortController();
+const interrupted = once(interruption.signal, 'abort').then(() => console.log('Stopping…'));
+for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+  process.on(signal, () => interruption.abort());
+}
 
-async function loadDemo(): Promise<true> {
-  console.log('Loading a year of demo data…');
-  pointAdminSdkAt(ports);
+/** Says whether the work got to its end. */
+async function unlessInterrupted(work: () => Promise<unknown>): Promise<boolean> {
+  if (!interruption.signal.aborted) {
+    await Promise.race([work(), interrupted]);
+  }
+  return !interruption.signal.aborted;
+}
+
+async function loadDemo(): Promise<void> {
+  console.log('Loading a year of demo data, this first time only…');
   const demo = await import('./demo/load');
   await withoutTriggers(ports, demo.loadDemo);
-  return true;
 }
 
-function printWelcome({ logFile }: Emulators): void {
-  const logins = Object.values(DEMO_LOGINS).map(
-    ({ email, about }) => `  ${email.padEnd(20)}${about}`,
-  );
-  console.log(`
-Răboj is at http://${LOOPBACK}:${ports.preview}
-
-Sign up, or sign in with the password ${DEMO_PASSWORD} as:
-${logins.join('\n')}
-
-A fiscal code to try: ${FISCAL_CODE_TO_TRY}
-Metro is on port ${ports.metro}; docs/phone.md tells how to connect a phone.
-The emulators' log, with any password-reset links, is ${logFile}.
-Data is kept in ${DATA_FOLDER}; delete that folder to start afresh. Ctrl-C stops everything.`);
+async function catchUp(): Promise<void> {
+  const { runMissedJobs } = await import('./missedJobs');
+  await runMissedJobs(Date.now());
 }
 
-async function serveApp(emulators: Emulators): Promise<void> {
+async function serveApp({ stopped, logFile }: Emulators): Promise<void> {
   const servers = [await startPreview(ports), startMetro(ports.metro), watchFunctions()];
-  printWelcome(emulators);
-  const hasCrashed = await Promise.race([interrupted, emulators.stopped.then(() => true)]);
-  await Promise.all(servers.map(server => server.stop()));
+  printWelcome(ports, logFile, DATA_FOLDER);
+  const hasCrashed = await unlessInterrupted(() => stopped);
+  await Promise.allSettled(servers.map(server => server.stop()));
   if (hasCrashed) {
-    throw new SetupError(`The emulators stopped. See ${emulators.logFile}.`);
+    throw new SetupError(`The emulators stopped. See ${logFile}.`);
   }
 }
 
@@ -55,14 +51,15 @@ async function main(): Promise<void> {
   await requireFreePorts(ports);
   let hasData = existsSync(DATA_FOLDER);
   console.log('Starting the emulators…');
+  // Never cut short: stopped halfway through reading the data, they could save that half over it.
   const emulators = await startEmulators(ports, DATA_FOLDER);
   try {
-    hasData ||= await Promise.race([loadDemo(), interrupted.then(() => false)]);
-    if (hasData) {
+    pointAdminSdkAt(ports);
+    hasData ||= await unlessInterrupted(loadDemo);
+    if (await unlessInterrupted(catchUp)) {
       await serveApp(emulators);
     }
   } finally {
-    console.log('Stopping…');
     await emulators.stop();
     if (!hasData) {
       // Half a demo must not pass for a whole one next time.
