@@ -15,6 +15,7 @@ const firebase = connectToEmulators({
   persistence: browserLocalPersistence,
 });
 const device = createBrowserDevice(mediaEndpoint(firebase));
+navigator.serviceWorker.register('/keptFiles.js');
 
 AppRegistry.registerComponent('raboj', () => () => <App firebase={firebase} device={device} />);
 AppRegistry.runApplication('raboj', { rootTag: document.getElementById('root') });

@@ -1,11 +1,11 @@
 import type { Files, LocalFile } from '../../../src/device/Device';
+import { newId } from '../../../src/domain/identifiers/ids';
 
 /** The address of each stored file's local copy, by its key. */
 export const downloads = new Map<string, string>();
 
-// A blob's address dies with the page, so a kept file's bytes wait in the Cache API under it.
+// A blob's address dies with the page, so kept files go in a cache that keptFiles.js serves.
 const openKept = (): Promise<Cache> => caches.open('kept-files');
-const keptKey = (uri: string): string => `/kept/${encodeURIComponent(uri)}`;
 
 export function localFileOf(blob: Blob, name: string): LocalFile {
   const mime = blob.type || 'application/octet-stream';
@@ -13,7 +13,7 @@ export function localFileOf(blob: Blob, name: string): LocalFile {
 }
 
 export async function readBlob(uri: string): Promise<Blob> {
-  const response = (await caches.match(keptKey(uri))) ?? (await fetch(uri));
+  const response = (await caches.match(uri)) ?? (await fetch(uri));
   return response.blob();
 }
 
@@ -29,12 +29,12 @@ function toDataUrl(blob: Blob): Promise<string> {
 export const files: Files = {
   async keep(file) {
     const blob = await readBlob(file.uri);
-    const uri = URL.createObjectURL(blob);
-    await (await openKept()).put(keptKey(uri), new Response(blob));
+    const uri = `/kept/${newId()}`;
+    await (await openKept()).put(uri, new Response(blob));
     return { ...file, uri };
   },
   async discard(file) {
-    await (await openKept()).delete(keptKey(file.uri));
+    await (await openKept()).delete(file.uri);
   },
   async readBase64(file) {
     const dataUrl = await toDataUrl(await readBlob(file.uri));
