@@ -50,6 +50,7 @@ export function formatAmount(amount: Bani): string {
   return formatDecimal(baniToLei(amount));
 }
 
+/** With a no-break space, so that a line never ends between the figure and its unit. */
 export function formatLei(amount: Bani): string {
-  return `${formatAmount(amount)} lei`;
+  return `${formatAmount(amount)}\u00a0lei`;
 }

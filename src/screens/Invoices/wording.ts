@@ -50,7 +50,7 @@ export function badgeOf(t: TFunction, invoice: Invoice, today: Day): BadgeProps 
 export function describeLine(t: TFunction, line: Line): string {
   const { qty, unit, unitPrice, discountPercent, vatRate, zeroVatReason } = line;
   return dotted(
-    `${formatDecimal(qty)} ${t(`invoices.units.${unit}`)} × ${formatDecimal(unitPrice, 2)} lei`,
+    `${formatDecimal(qty)} ${t(`invoices.units.${unit}`)} × ${formatDecimal(unitPrice, 2)}\u00a0lei`,
     Number(discountPercent) > 0 &&
       t('invoices.discountOf', { percent: formatDecimal(discountPercent) }),
     vatRate > 0 && t('invoices.vatAt', { rate: vatRate }),

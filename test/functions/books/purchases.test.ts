@@ -33,7 +33,7 @@ test('a purchase can be paid in parts, but not beyond its total', async () => {
   const owner = await inMarch();
   const purchase = await aPurchase(owner);
   await payPurchase(owner, purchase, 20_00);
-  await expect(payPurchase(owner, purchase, 39_51)).rejects.toThrow(/books.overpaid.*39,50 lei/);
+  await expect(payPurchase(owner, purchase, 39_51)).rejects.toThrow(/books.overpaid.*39,50\slei/);
   await payPurchase(owner, purchase, 39_50);
   expect(await storedPurchase(owner, purchase)).toMatchObject({ status: 'paid' });
 });

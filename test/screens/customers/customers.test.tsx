@@ -50,7 +50,7 @@ test('a customer’s page shows the running balance and shares a reminder of wha
 
   const shared = new Promise(resolve => device.shareText.mockImplementation(resolve));
   await press('Amintește de plată');
-  expect(await shared).toMatch(/Pop & Fiii <Vest> SRL.*GOR 0001.*Total de plată: 138,00 lei/s);
+  expect(await shared).toMatch(/Pop & Fiii <Vest> SRL.*GOR 0001.*Total de plată: 138,00\slei/s);
 });
 
 test('an archived customer moves to the archive', async () => {

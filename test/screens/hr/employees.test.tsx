@@ -83,7 +83,7 @@ test('the report shows the salary cost, and prints it', async () => {
   await press('Exportă PDF');
 
   await screen.findByTestId('pdf-view');
-  expect(device.printToPdf.mock.calls[0][0].html).toContain('4.600,00 lei');
+  expect(device.printToPdf.mock.calls[0][0].html).toContain('4.600,00\u00a0lei');
 });
 
 test('the list and the grid show offline, from a cache that holds no CNP and no pay', async () => {

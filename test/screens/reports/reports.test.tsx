@@ -50,6 +50,6 @@ test('the layout that the accountant saves is the client’s too, and shapes the
   const [{ html, fileName }] = device.printToPdf.mock.calls[0];
   expect(fileName).toMatch(/^Raport financiar T\d/);
   expect(html.match(/<svg/g)).toHaveLength(8);
-  expect(html).toContain('1.234,56 lei');
+  expect(html).toContain('1.234,56\u00a0lei');
   expect(html).not.toMatch(/Stoc de mărfuri|<Vest>/);
 });

@@ -29,10 +29,10 @@ function reminderOf(invoices) {
 
 test('a reminder lists the oldest invoice first, marks the overdue, and says where to pay', () => {
   expect(reminderOf([DUE_TODAY, LATE])).toContain(
-    `• factura GOR 0001 din 04.01.2027: 138,00 lei, restantă (scadența: 19.01.2027)
-• factura GOR 0002 din 05.01.2027: 1.000,00 lei, scadentă la 20.01.2027
+    `• factura GOR 0001 din 04.01.2027: 138,00\u00a0lei, restantă (scadența: 19.01.2027)
+• factura GOR 0002 din 05.01.2027: 1.000,00\u00a0lei, scadentă la 20.01.2027
 
-Total de plată: 1.138,00 lei
+Total de plată: 1.138,00\u00a0lei
 
 Plata se poate face în contul:
 RO49 AAAA 1B31 0075 9384 0000 · Banca`,

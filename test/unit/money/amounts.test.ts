@@ -59,10 +59,10 @@ test.each([
 });
 
 test.each([
-  [1258400, '12.584,00 lei'],
-  [-12345678, '-123.456,78 lei'],
-  [5, '0,05 lei'],
-  [-0, '0,00 lei'],
+  [1258400, '12.584,00\u00a0lei'],
+  [-12345678, '-123.456,78\u00a0lei'],
+  [5, '0,05\u00a0lei'],
+  [-0, '0,00\u00a0lei'],
 ])('%d bani are shown as %s', (bani, shown) => {
   expect(formatLei(bani)).toBe(shown);
 });

@@ -68,10 +68,10 @@ test('income of 0.30 less expenses of 0.10 and 0.20 is a profit with no sign and
 });
 
 test.each([
-  ['income', '2026-02', '+100,00 lei (25%)'],
-  ['income', '2026-01', '-500,00 lei (56%)'],
-  ['income', '2025-12', '+900,00 lei'],
-  ['profit', '2026-01', '+400,00 lei'],
+  ['income', '2026-02', '+100,00\u00a0lei (25%)'],
+  ['income', '2026-01', '-500,00\u00a0lei (56%)'],
+  ['income', '2025-12', '+900,00\u00a0lei'],
+  ['profit', '2026-01', '+400,00\u00a0lei'],
 ])('%s in %s changed by %s', (metric, name, change) => {
   expect(formatChange(reportOn(metric, TOTALS, month(name)))).toBe(change);
 });
