@@ -20,6 +20,7 @@ export function UserButtons(): ReactElement {
         onPress={() => navigation.navigate('Notifications')}
       />
       <Avatar
+        onBand
         name={displayName}
         label={t('settings.title')}
         onPress={() => navigation.navigate('Settings')}

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Text as Span, StyleSheet } from 'react-native';
 import { type Bani, formatAmount } from '../../domain/money/bani';
 import type { Tone } from '../../theme';
 import { Text } from './Text';
 
 const SIZES = {
-  small: { figure: 14, unit: 14, line: { lineHeight: 19, fontWeight: '500' } },
-  medium: { figure: 16, unit: 12, line: { lineHeight: 21, fontWeight: '700' } },
-  large: { figure: 24, unit: 17, line: { lineHeight: 30, fontWeight: '800' } },
-  hero: { figure: 36, unit: 18, line: { lineHeight: 44, fontWeight: '800' } },
+  small: { figure: 14, unit: 14, fontWeight: '500' },
+  medium: { figure: 16, unit: 12, fontWeight: '700' },
+  large: { figure: 24, unit: 17, fontWeight: '800' },
+  hero: { figure: 36, unit: 18, fontWeight: '800' },
 } as const;
 
 /** The small `lei` is about as wide as this many digits. */
@@ -33,7 +33,7 @@ export function Amount({
   signed,
   fitTo,
 }: AmountProps): ReactElement {
-  const { figure, unit, line } = SIZES[size];
+  const { figure, unit, fontWeight } = SIZES[size];
   const text = (signed && value > 0 ? '+' : '') + formatAmount(value);
   const scale = fitTo ? Math.min(1, (fitTo + UNIT_WIDTH) / (text.length + UNIT_WIDTH)) : 1;
   return (
@@ -42,17 +42,15 @@ export function Amount({
       muted={muted}
       numberOfLines={1}
       adjustsFontSizeToFit
-      style={[styles.figure, line, { fontSize: figure * scale }]}
+      style={[styles.figure, { fontWeight, fontSize: figure * scale }]}
     >
       {text}
-      <Text tone={tone} muted={muted} style={[line, styles.unit, { fontSize: unit * scale }]}>
-        {' lei'}
-      </Text>
+      <Span style={[styles.unit, { fontSize: unit * scale }]}> lei</Span>
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { fontVariant: ['tabular-nums'] },
+  figure: { fontVariant: ['tabular-nums'], paddingVertical: 1 },
   unit: { fontWeight: '500' },
 });

@@ -24,10 +24,13 @@ export function Text({
   const { palette } = useAppTheme();
   const plainColor = muted ? palette.muted : palette.text;
   const color = tone ? palette.tones[tone].text : plainColor;
+  const { lineHeight, ...font } = typography[variant];
+  // Fitting leaves a set line height as it is, so iOS can go on shrinking until nothing is legible.
+  const line = !rest.adjustsFontSizeToFit && { lineHeight };
   return (
     <PaperText
       {...rest}
-      style={[typography[variant], { color, textAlign: align }, bold && styles.bold, style]}
+      style={[font, line, { color, textAlign: align }, bold && styles.bold, style]}
     />
   );
 }

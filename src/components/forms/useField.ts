@@ -8,6 +8,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { readMessage } from '../../domain/errors/validation';
 import { describeProblem } from '../../i18n/describeProblem';
+import { useFeedbackStore } from '../feedback/feedbackStore';
 
 /** Ties an input to a form that holds `Values` and whose schema turns them into `Output`. */
 export interface FieldProps<Values extends FieldValues, Output> {
@@ -20,7 +21,17 @@ export function useField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ControllerRenderProps<Values> & { error?: string } {
   const { t } = useTranslation();
+  const feedback = useFeedbackStore();
   const { field, fieldState } = useController(props);
   const message = fieldState.error?.message;
-  return { ...field, error: message && describeProblem(t, readMessage(message)) };
+
+  function onChange(value: unknown): void {
+    // A failed save's retry would send what the form held before this edit.
+    if (feedback.getState().toast?.retry) {
+      feedback.setState({ toast: null });
+    }
+    field.onChange(value);
+  }
+
+  return { ...field, onChange, error: message && describeProblem(t, readMessage(message)) };
 }

@@ -14,6 +14,8 @@ interface AvatarProps {
   name: string;
   size?: keyof typeof SIZES;
   tone?: Tone;
+  /** In the header, where the band's colours take the tone's place. */
+  onBand?: boolean;
   /** The accessible name, when it can be pressed. */
   label?: string;
   onPress?(): void;
@@ -28,17 +30,21 @@ export function Avatar({
   name,
   size = 'medium',
   tone = 'primary',
+  onBand,
   label = name,
   onPress,
 }: AvatarProps): ReactElement {
-  const backgroundColor = useAppTheme().palette.tones[tone].tint;
+  const { palette } = useAppTheme();
+  const { text: color, tint: backgroundColor } = onBand
+    ? { text: palette.band, tint: palette.onBandMuted }
+    : palette.tones[tone];
   const { side, borderRadius, variant } = SIZES[size];
   const tile = (
     <View
       aria-hidden
       style={[styles.centered, { width: side, height: side, borderRadius, backgroundColor }]}
     >
-      <Text variant={variant} bold tone={tone} maxFontSizeMultiplier={TIGHT_FONT_SCALE}>
+      <Text variant={variant} bold maxFontSizeMultiplier={TIGHT_FONT_SCALE} style={{ color }}>
         {initialsOf(name)}
       </Text>
     </View>

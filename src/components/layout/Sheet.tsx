@@ -11,6 +11,7 @@ import { useConfirmDiscard } from '../feedback/useConfirmDiscard';
 import { Footer } from './Footer';
 import { KeyboardSafe } from './KeyboardSafe';
 import { Page } from './Page';
+import { usePresentation } from './usePresentation';
 
 interface SheetProps {
   visible: boolean;
@@ -41,6 +42,7 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const feedback = useFeedbackStore();
   const confirmDiscard = useConfirmDiscard();
+  const { key, onShow } = usePresentation(visible);
 
   async function requestClose(): Promise<void> {
     // A modal takes Android's back button, even from a question that shows above it.
@@ -54,11 +56,13 @@ export function Sheet({
 
   return (
     <Modal
+      key={key}
       visible={visible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       animationType="fade"
+      onShow={onShow}
       onRequestClose={requestClose}
       onDismiss={onDismiss}
     >

@@ -1,7 +1,9 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardShown } from '../../hooks/useKeyboardShown';
 import { useAppTheme } from '../../theme';
+import { Footer } from './Footer';
 import { Tab } from './Tab';
 
 /** It uses hooks, so give the navigator a function that renders it, not the component itself. */
@@ -12,6 +14,7 @@ export function TabBar({
   insets,
 }: BottomTabBarProps): ReactElement {
   const { palette } = useAppTheme();
+  const isTyping = useKeyboardShown();
   const colors = { backgroundColor: palette.card, borderColor: palette.divider };
 
   function open(index: number): void {
@@ -22,6 +25,10 @@ export function TabBar({
     }
   }
 
+  // Above the keyboard, the tabs would take the room that a search's results need.
+  if (isTyping) {
+    return <Footer />;
+  }
   return (
     <View role="tablist" style={[styles.bar, colors, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Card, Icon, IconTile } from '../../components';
-import { ToggleRow } from '../../components/forms/ToggleRow';
+import { Card, Icon, IconTile, ToggleRow } from '../../components';
 import { type Role, ROLES } from '../../domain/account/profile';
 
 const ICONS = { entrepreneur: 'storefront-outline', accountant: 'briefcase-outline' } as const;

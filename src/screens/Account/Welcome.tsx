@@ -2,9 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { KeyboardSafe, Logo, Page, Text } from '../../components';
-import { OfflineBanner } from '../../components/feedback/OfflineBanner';
-import { Footer } from '../../components/layout/Footer';
+import { Footer, KeyboardSafe, Logo, OfflineBanner, Page, Text } from '../../components';
 import { PAGE_MARGIN, radii, shadows, spacing, useAppTheme } from '../../theme';
 
 /** How far the first card reaches into the band. */

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { purchaseSource } from '../../api/books';
-import { Button, Loaded, Screen, type SheetAction } from '../../components';
-import { HeaderMenu } from '../../components/layout/HeaderMenu';
+import { Button, HeaderMenu, Loaded, Screen, type SheetAction } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { isCreditNote, type Purchase, standingPayments } from '../../domain/books/purchase';
 import { useCall } from '../../hooks/useCall';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HeaderMenu } from '../../components/layout/HeaderMenu';
+import { HeaderMenu } from '../../components';
 import type { Customer } from '../../domain/customers/customer';
 import { useCall } from '../../hooks/useCall';
 import { useAppNavigation } from '../../navigation/useAppNavigation';

@@ -1,9 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { IconButton, Row, Text } from '../../components';
-import { BareInput } from '../../components/forms/BareInput';
-import { FieldOutline } from '../../components/forms/FieldOutline';
+import { BareInput, FieldOutline, IconButton, Row, Text } from '../../components';
 import { newId } from '../../domain/identifiers/ids';
 import { Suggestions } from './Suggestions';
 import type { Draft } from './useDraft';

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Text, Touchable } from '../../components';
-import { labelWithCount } from '../../components/display/Counter';
+import { Icon, labelWithCount, Row, Text, Touchable } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import { type Post, REACTION_KINDS, type ReactionKind, whoReacted } from '../../domain/feed/post';
 import { type IconName, radii, spacing, TOUCH_TARGET } from '../../theme';

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Row, Text } from '../../components';
-import { useConfirmDiscard } from '../../components/feedback/useConfirmDiscard';
+import { Button, Card, Notice, Row, Text, useConfirmDiscard } from '../../components';
 import { withNames } from '../../domain/feed/mentions';
 import { useOutbox } from '../../hooks/useOutbox';
 import type { People } from '../../hooks/usePeople';

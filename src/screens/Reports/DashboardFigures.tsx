@@ -9,11 +9,11 @@ import {
   Icon,
   Row,
   Stat,
+  type StatProps,
   StatTile,
   Text,
   Touchable,
 } from '../../components';
-import type { StatProps } from '../../components/display/Stat';
 import type { MonthlyTotals } from '../../domain/ledger/totals';
 import { figureFor, type Metric, valueOf } from '../../domain/reports/metrics';
 import { formatPeriod, type Period } from '../../domain/reports/periods';

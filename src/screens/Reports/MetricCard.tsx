@@ -1,7 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Badge, Card, Column, Icon, IconTile, Row, Text } from '../../components';
-import { LineChart } from '../../components/display/LineChart';
+import {
+  Amount,
+  Badge,
+  Card,
+  Column,
+  Icon,
+  IconTile,
+  LineChart,
+  Row,
+  Text,
+} from '../../components';
 import { formatDay } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { isFlow } from '../../domain/reports/metrics';

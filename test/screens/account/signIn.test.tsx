@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { getAuth } from 'firebase-admin/auth';
 import { PROJECT_ID } from '../../../dev/ports';
 import { field, fill, press, see, startApp } from '../../support/app';
@@ -25,6 +26,15 @@ test('a wrong password is named, with a retry, and the form stays filled', async
   await see('E-mailul sau parola nu sunt corecte.');
   expect(await see('Reîncearcă')).toBeOnTheScreen();
   expect(await field('E-mail')).toHaveDisplayValue(email);
+});
+
+test('correcting a field takes away the retry, which would send the old value', async () => {
+  const { email, password } = await anEntrepreneur();
+  startApp();
+  await signIn({ email, password: 'not-the-one' });
+  await see('Reîncearcă');
+  await fill({ Parolă: password });
+  expect(screen.queryByText('Reîncearcă')).toBeNull();
 });
 
 test('a sign-in that could not reach the server goes through on retry', async () => {

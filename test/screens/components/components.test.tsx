@@ -1,11 +1,12 @@
-import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { Modal, Platform } from 'react-native';
+import { Modal, Platform, StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { z } from 'zod';
 import {
   ActionSheet,
+  Amount,
   Button,
   SelectInput,
   Sheet,
@@ -55,7 +56,7 @@ function AmountForm() {
   );
 }
 
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.restoreAllMocks().useRealTimers());
 
 test('a failure shown over a sheet can still be retried after the sheet closes', async () => {
   const retry = jest.fn();
@@ -118,6 +119,28 @@ test("on iOS a menu's action waits until the menu has left the screen", async ()
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'dismiss');
   expect(onPress).toHaveBeenCalledTimes(1);
+});
+
+test.each([
+  ['asks again when it was refused', () => {}, true],
+  ['is left alone once it has shown', modal => fireEvent(modal, 'show'), false],
+])('on iOS a sheet %s', (_, answer, isAskedAgain) => {
+  jest.useFakeTimers().replaceProperty(Platform, 'OS', 'ios');
+  show(<Sheet visible title="Receipt" onClose={jest.fn()} />);
+  const first = screen.UNSAFE_getByType(Modal);
+
+  answer(first);
+  act(() => jest.advanceTimersByTime(1000));
+
+  expect(screen.UNSAFE_getByType(Modal) !== first).toBe(isAskedAgain);
+});
+
+test('an amount that shrinks to fit has no line height, which iOS could never fit', () => {
+  show(<Amount value={238_00} />);
+
+  const { style } = screen.getByText('238,00 lei').props;
+
+  expect(StyleSheet.flatten(style).lineHeight).toBeUndefined();
 });
 
 test("a select gives back the option's own value, even zero", () => {

@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../../../components';
-import { HeaderMenu } from '../../../components/layout/HeaderMenu';
+import { HeaderMenu, useConfirm } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
 import { canBeCredited, obstacleToCancelling } from '../../../domain/invoices/state';
 import type { Verification } from '../../../domain/invoices/verification';

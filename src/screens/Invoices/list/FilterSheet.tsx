@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import {
   Card,
   DateField,
+  FilterFrame,
   Row,
   SegmentsField,
   SelectField,
   TextField,
   useField,
 } from '../../../components';
-import { FilterFrame } from '../../../components/lists/FilterFrame';
 import {
   filterSchema,
   type InvoiceFilter,

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Amount, Divider, Text } from '../../../components';
-import { FLOATING_BUTTON_CLEARANCE } from '../../../components/lists/FloatingButton';
+import { Amount, Divider, FLOATING_BUTTON_CLEARANCE, Text } from '../../../components';
 import { allOpen } from '../../../domain/receipts/collection';
 import { PAGE_MARGIN, spacing } from '../../../theme';
 import { useCollectionTotals } from '../../Receipts/useCollectionTotals';
