@@ -33,8 +33,10 @@ describe.each(['android', 'ios'])('the release bundle for %s', platform => {
     sources = map.sources.map(source => relative(root, resolve(root, source)));
   }, BUNDLING_TIMEOUT_MS);
 
-  test('holds the app and the phone’s adapters', () => {
-    expect(sources).toEqual(expect.arrayContaining(['App.tsx', 'src/device/createPhoneDevice.ts']));
+  test('holds the app, the template editor and the phone’s adapters', () => {
+    expect(sources).toEqual(
+      expect.arrayContaining(['App.tsx', 'editor/bundle.js', 'src/device/createPhoneDevice.ts']),
+    );
   });
 
   test('holds nothing from dev/, test/ or functions/', () => {

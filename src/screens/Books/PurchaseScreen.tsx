@@ -4,6 +4,7 @@ import { purchaseSource } from '../../api/books';
 import { Button, HeaderMenu, Loaded, Screen, type SheetAction } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { isCreditNote, type Purchase, standingPayments } from '../../domain/books/purchase';
+import { peopleOn } from '../../domain/books/trail';
 import { useCall } from '../../hooks/useCall';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { usePeople } from '../../hooks/usePeople';
@@ -31,7 +32,7 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const today = useToday();
-  const { nameOf } = usePeople();
+  const { nameOf } = usePeople(peopleOn([purchase, ...purchase.payments]));
   const reverse = useCall('books', 'reversePurchase');
   const [sheet, setSheet] = useState<'payment' | 'reversal' | null>(null);
   const close = (): void => setSheet(null);

@@ -1,3 +1,4 @@
+import { setTimeout as wait } from 'node:timers/promises';
 import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
@@ -56,7 +57,7 @@ function AmountForm() {
   );
 }
 
-afterEach(() => jest.restoreAllMocks().useRealTimers());
+afterEach(() => jest.restoreAllMocks());
 
 test('a failure shown over a sheet can still be retried after the sheet closes', async () => {
   const retry = jest.fn();
@@ -124,13 +125,13 @@ test("on iOS a menu's action waits until the menu has left the screen", async ()
 test.each([
   ['asks again when it was refused', () => {}, true],
   ['is left alone once it has shown', modal => fireEvent(modal, 'show'), false],
-])('on iOS a sheet %s', (_, answer, isAskedAgain) => {
-  jest.useFakeTimers().replaceProperty(Platform, 'OS', 'ios');
+])('on iOS a sheet %s', async (_, answer, isAskedAgain) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
   show(<Sheet visible title="Receipt" onClose={jest.fn()} />);
   const first = screen.UNSAFE_getByType(Modal);
 
   answer(first);
-  act(() => jest.advanceTimersByTime(1000));
+  await act(() => wait(1500));
 
   expect(screen.UNSAFE_getByType(Modal) !== first).toBe(isAskedAgain);
 });
