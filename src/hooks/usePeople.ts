@@ -19,10 +19,12 @@ export interface People {
 export function usePeople(shownIds: string[] = []): People {
   const { t } = useTranslation();
   const { memberUserIds, firmId } = useCompany();
-  const { displayName } = useProfile();
-  const refreshOn = [memberUserIds, firmId, displayName];
+  const profile = useProfile();
+  const refreshOn = [memberUserIds, firmId, profile.displayName];
   const { value: people } = useFetched('companies', 'people', {}, { saved: true, refreshOn });
-  const present = new Map(people?.map(person => [person.id, person.displayName]));
+  const present = new Map(
+    [...(people ?? []), profile].map(({ id, displayName }) => [id, displayName]),
+  );
 
   const absentIds = [...new Set(shownIds)].filter(id => !present.has(id));
   const userIds = absentIds.slice(0, MAX_NAMES_AT_ONCE).sort();

@@ -1,6 +1,7 @@
 import { act, waitFor } from '@testing-library/react-native';
 import { field, fill, openAppAs, press, see } from '../../support/app';
-import { deletionRequestOf, profileOf } from '../../support/firms';
+import { openFeed, writePost } from '../../support/feedScreens';
+import { askedForDeletion, deletionRequestOf, profileOf } from '../../support/firms';
 import { anInvoice } from '../../support/invoices';
 import { aMemberOf, anEntrepreneur, anOwner } from '../../support/people';
 import { openSettingsAs } from '../../support/settings';
@@ -83,4 +84,21 @@ test('a deletion is requested with the password, and can be withdrawn', async ()
   await press('Retrage cererea');
   await see(/Cererea a fost retrasă/);
   expect(await deletionRequestOf(owner)).toBeUndefined();
+});
+
+test('signing out after a deletion request takes the unsent message too, and says so', async () => {
+  const owner = await anOwner();
+  await askedForDeletion(owner, 0);
+  const { device } = await openAppAs(owner);
+  const saved = () => [...device.stored.values()].join();
+  await waitFor(() => expect(saved()).toContain('startedAt'));
+  await openFeed();
+  act(() => device.setOnline(false));
+  await writePost('Rămas bun');
+  await press('Setări');
+  await see('Contul urmează să fie șters');
+  await press('Ieși din cont');
+  await see(/încă netrimise se șterg acum/);
+  await press('Ieși din cont');
+  await waitFor(() => expect(saved()).not.toContain('Rămas bun'));
 });
