@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { companies, db } from '../../../functions/src/core/firestore';
 import { createCache } from '../../../src/services/cache';
 import { fill, press, see, startApp } from '../../support/app';

@@ -78,3 +78,12 @@ test.each([
   await isGone('Vlad Ene');
   expect(await hasAccess(person)).toBe(false);
 });
+
+test('someone with no firm starts one from Settings, and can then invite to it', async () => {
+  await openSettingsAs(await anEntrepreneur());
+  await press('Deschide un cabinet');
+  await fill({ 'Numele cabinetului': 'Pop Expert SRL' });
+  await press('Deschide cabinetul');
+  await see('Pop Expert SRL');
+  expect(await see('Invită un contabil')).toBeOnTheScreen();
+});
