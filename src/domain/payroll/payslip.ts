@@ -66,8 +66,11 @@ export type DayCounts = Record<(typeof DAY_KINDS)[number], number>;
 export interface SickPay extends Span {
   percent: number;
   dailyBase: Bani;
+  hasUnpaidDay: boolean;
   employerDays: number;
   fundDays: number;
+  /** Added for last month's days, when a continuation has raised the rate. */
+  arrears: Bani;
 }
 
 /** It holds all that its papers show, so that nothing outside it can alter a closed run. */

@@ -91,6 +91,8 @@ export const payroll: Translation<typeof romanian> = {
     baseSalary: 'Base salary',
     sickPayDetail:
       '{{percent}}% of {{base}} a day. Days paid by the employer: {{employerDays}}; by the health fund: {{fundDays}}.',
+    unpaidDay: 'The first working day is unpaid.',
+    arrears: 'The higher rate adds {{amount}} for last month’s days.',
     manual: 'The accountant entered these figures.',
     edit: 'Extras, withholdings, leave',
     resolve: 'Fill in what is missing',

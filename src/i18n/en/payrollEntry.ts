@@ -16,7 +16,8 @@ export const entry: Translation<typeof romanian.entry> = {
   ordinaryIllness: 'Ordinary illness (code 01)',
   ordinaryIllnessHint: 'With no hospital stay, and outside the national health programmes.',
   priorIncome: 'Gross income of earlier months',
-  priorIncomeHint: 'Months with no closed payroll in Răboj, including those at other employers.',
+  priorIncomeHint:
+    'Months with no closed payroll in Răboj, including those at other employers. Count the days worked, on vacation or on medical leave.',
   priorDays: 'Days {{month}}',
   manualTitle: 'A case that is not calculated',
   manual: 'Enter the figures by hand',

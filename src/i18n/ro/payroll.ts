@@ -57,6 +57,8 @@ export const payroll = {
     baseSalary: 'Salariu de bază',
     sickPayDetail:
       '{{percent}}% din {{base}} pe zi. Zile plătite de firmă: {{employerDays}}; din FNUASS: {{fundDays}}.',
+    unpaidDay: 'Prima zi lucrătoare nu se plătește.',
+    arrears: 'Se adaugă {{amount}}, diferența de procent pentru luna trecută.',
     manual: 'Sumele au fost introduse de contabil.',
     edit: 'Sporuri, rețineri, concedii',
     resolve: 'Completează datele',

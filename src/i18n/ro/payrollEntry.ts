@@ -14,7 +14,7 @@ export const entry = {
   ordinaryIllnessHint: 'Fără spitalizare și în afara programelor naționale de sănătate.',
   priorIncome: 'Venitul brut din lunile anterioare',
   priorIncomeHint:
-    'Lunile fără stat de plată închis în Răboj, inclusiv cele de la alți angajatori.',
+    'Lunile fără stat de plată închis în Răboj, inclusiv cele de la alți angajatori. Se numără zilele lucrate și cele de concediu de odihnă sau medical.',
   priorDays: 'Zile {{month}}',
   manualTitle: 'Caz neacoperit de calcul',
   manual: 'Introdu sumele manual',

@@ -54,6 +54,12 @@ test('a continuation raises the rate, and last month’s difference is paid in t
   const october = ill('2026-10-26', '2026-10-31');
   const november = ill('2026-10-26', '2026-11-04', { month: '2026-11', history: [october] });
   expect(leiOf(november)).toMatchObject({ employerSickPay: 120, fundSickPay: 585 });
+  expect(november.sickPay).toMatchObject([{ arrears: 120_00 }]);
+});
+
+test('only the month in which an illness begins has its unpaid day', () => {
+  const inMonth = month => ill('2026-10-26', '2026-11-04', { month }).sickPay[0].hasUnpaidDay;
+  expect(['2026-10', '2026-11'].map(inMonth)).toEqual([true, false]);
 });
 
 test('an illness cut short after last month was paid at a higher rate is named', () => {

@@ -53,6 +53,11 @@ test.each([
     { grossSalary: 6600_00, lastDay: '2026-11-13', entry: { unusedVacationDays: 3 } },
     { salary: 3300, vacationCompensation: 990 },
   ],
+  [
+    'someone who stays after all',
+    { entry: { unusedVacationDays: 3 } },
+    { vacationCompensation: 0 },
+  ],
   ['a month of childcare leave', { marks: [['CL', 1, 30]] }, { gross: 0, net: 0, cost: 0 }],
   [
     'part time',

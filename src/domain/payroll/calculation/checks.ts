@@ -2,7 +2,7 @@ import { addMonths, lastDayOf, monthOf } from '../../dates/months';
 import type { DayCounts, Figures, Gap, Remark } from '../payslip';
 import { lastYouthMonthOf } from './deduction';
 import { mealTicketsOf } from './earnings';
-import { closingTermsOf, fullTimeHoursOn, type PayFacts } from './facts';
+import { closingTermsOf, fullTimeHoursOn, isLeaving, type PayFacts } from './facts';
 import { wholeLei } from './rounding';
 
 export function thoseThatHold<Name extends string>(checks: Partial<Record<Name, boolean>>): Name[] {
@@ -10,11 +10,10 @@ export function thoseThatHold<Name extends string>(checks: Partial<Record<Name, 
 }
 
 export function wageGapsOf(facts: PayFacts, days: DayCounts): Gap[] {
-  const { employee, entry, law, month } = facts;
+  const { entry, law } = facts;
   return thoseThatHold<Gap>({
     extraDays: days.extra > 0 && entry.overtimeHours === null,
-    unusedVacation:
-      monthOf(employee.employedThrough) === month && entry.unusedVacationDays === null,
+    unusedVacation: isLeaving(facts) && entry.unusedVacationDays === null,
     ticketOverCeiling: mealTicketsOf(facts).some(ticket => ticket > law.mealTicketCeiling),
   });
 }

@@ -5,7 +5,7 @@ import { contractDaysOf } from '../../hr/employee';
 import { termsOn } from '../../hr/terms';
 import { type Bani, shareOf, sumOf } from '../../money/bani';
 import type { Figures } from '../payslip';
-import { activeDaysOf, closingTermsOf, daysMarked, type PayFacts } from './facts';
+import { activeDaysOf, closingTermsOf, daysMarked, isLeaving, type PayFacts } from './facts';
 import { wholeLei } from './rounding';
 
 type RegularPay = Pick<Figures, 'salary' | 'permanentExtras'>;
@@ -61,10 +61,10 @@ function vacationPayOf(facts: PayFacts, forDaysWorked: RegularPay): Bani {
   return Math.max(averagePayFor(facts, dayCount), atWork);
 }
 
-/** Labour Code art. 146(3): vacation not taken is paid when the contract ends. */
+/** Labour Code art. 146(3): vacation not taken is paid only when the contract ends. */
 function vacationCompensationOf(facts: PayFacts): Bani {
   const { unusedVacationDays, permanentExtras } = facts.entry;
-  if (!unusedVacationDays) {
+  if (!unusedVacationDays || !isLeaving(facts)) {
     return 0;
   }
   const monthlyPay = closingTermsOf(facts).grossSalary + permanentExtras;

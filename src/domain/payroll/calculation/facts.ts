@@ -1,5 +1,5 @@
 import type { Day } from '../../dates/days';
-import { lastDayOf } from '../../dates/months';
+import { lastDayOf, monthOf } from '../../dates/months';
 import { yearOf } from '../../dates/years';
 import { type Attendance, type AttendanceCode, countOf } from '../../hr/attendance';
 import {
@@ -50,6 +50,10 @@ export function dayCountsOf(attendance: Attendance): DayCounts {
     absent: count('A'),
     extra: countOf(attendance.cells, 'W') - count('W'),
   };
+}
+
+export function isLeaving({ employee, month }: Attendance): boolean {
+  return monthOf(employee.employedThrough) === month;
 }
 
 export function birthdayAt(age: number, { nationalId }: PersonnelFile): Day {

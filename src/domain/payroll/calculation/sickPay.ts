@@ -32,6 +32,7 @@ interface Shares {
   fund: Bani;
 }
 
+type DaySplit = Pick<SickPay, 'hasUnpaidDay' | 'employerDays' | 'fundDays'>;
 type PaidIllness = Shares & { pay: SickPay };
 
 interface SickLeave extends Shares {
@@ -66,16 +67,21 @@ function cappedIncome({ law }: PayFacts, { month, gross }: PriorIncome): Bani {
 }
 
 /** The employer pays the working days among five calendar days, and the health fund the rest. */
-function paidDaysIn(facts: PayFacts, illness: Span): Pick<SickPay, 'employerDays' | 'fundDays'> {
-  const hasUnpaidDay = isWithin(FIRST_DAY_UNPAID, illness.from);
-  const unpaidDay = hasUnpaidDay ? addWorkingDays(addDays(illness.from, -1), 1) : null;
-  const firstFundDay = addDays(illness.from, EMPLOYER_DAYS + (hasUnpaidDay ? 1 : 0));
-  const paid = daysMarked(facts, 'ML').filter(day => isWithin(illness, day) && day !== unpaidDay);
+function daySplitOf(facts: PayFacts, illness: Span): DaySplit {
+  const losesFirstDay = isWithin(FIRST_DAY_UNPAID, illness.from);
+  const unpaidDay = losesFirstDay ? addWorkingDays(addDays(illness.from, -1), 1) : null;
+  const firstFundDay = addDays(illness.from, EMPLOYER_DAYS + (losesFirstDay ? 1 : 0));
+  const days = daysMarked(facts, 'ML').filter(day => isWithin(illness, day));
+  const paid = days.filter(day => day !== unpaidDay);
   const fundDays = paid.filter(day => day >= firstFundDay).length;
-  return { employerDays: paid.length - fundDays, fundDays };
+  return {
+    hasUnpaidDay: paid.length < days.length,
+    employerDays: paid.length - fundDays,
+    fundDays,
+  };
 }
 
-function sharesOf(base: Base, { percent, employerDays, fundDays }: SickPay): Shares {
+function sharesOf(base: Base, percent: number, { employerDays, fundDays }: DaySplit): Shares {
   const payFor = (days: number): Bani => wholeLei(base.gross, percent * days, base.days * 100);
   const employer = payFor(employerDays);
   return { employer, fund: payFor(employerDays + fundDays) - employer };
@@ -99,8 +105,8 @@ function riseOf(facts: PayFacts, illness: Span, base: Base): Shares {
   if (!part) {
     return { employer: 0, fund: 0 };
   }
-  const paid = sharesOf(base, part);
-  const due = sharesOf(base, { ...part, percent: percentOf(illness) });
+  const paid = sharesOf(base, part.percent, part);
+  const due = sharesOf(base, percentOf(illness), part);
   return { employer: due.employer - paid.employer, fund: due.fund - paid.fund };
 }
 
@@ -130,13 +136,17 @@ function paidIllnessOf(facts: PayFacts, { from, to }: Span): PaidIllness {
     gross: sumOf(income, month => cappedIncome(facts, month)),
     days: sumOf(income, ({ days }) => days),
   };
+  const days = daySplitOf(facts, illness);
+  const percent = percentOf(illness);
+  const rise = riseOf(facts, illness, base);
   const pay = {
     ...illness,
-    ...paidDaysIn(facts, illness),
-    percent: percentOf(illness),
+    ...days,
+    percent,
     dailyBase: shareOf(base.gross, 1, base.days),
+    arrears: rise.employer + rise.fund,
   };
-  return { pay, ...totalOf([sharesOf(base, pay), riseOf(facts, illness, base)]) };
+  return { pay, ...totalOf([sharesOf(base, percent, days), rise]) };
 }
 
 function totalOf(shares: Shares[]): Shares {

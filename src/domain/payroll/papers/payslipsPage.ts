@@ -51,10 +51,11 @@ function columnOf(stages: Stage[], figures: Figures): Html {
   return html`<div>${shown.map(stage => tableOf(stage, figures))}</div>`;
 }
 
-function sickPayLineOf({ from, to, percent, dailyBase }: SickPay): Html {
+function sickPayLineOf({ from, to, percent, dailyBase, hasUnpaidDay, arrears }: SickPay): Html {
   return html`<p class="muted">
     Concediu medical ${formatDay(from)} – ${formatDay(to)}: ${percent}% din ${formatLei(dailyBase)}
-    pe zi.
+    pe zi. ${hasUnpaidDay && 'Prima zi lucrătoare nu se plătește.'}
+    ${arrears > 0 && `Diferență pentru luna trecută: ${formatLei(arrears)}.`}
   </p>`;
 }
 

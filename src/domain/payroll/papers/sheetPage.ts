@@ -31,6 +31,7 @@ const COLUMNS: [title: string, amountOf: (figures: Figures) => Bani][] = [
   ['Sporuri, altele', each => each.permanentExtras + each.overtime + each.bonus + each.adjustment],
   ['Venit brut', ({ gross }) => gross],
   ['Tichete', ({ mealTickets }) => mealTickets],
+  ['Sumă netaxabilă', ({ untaxed }) => untaxed],
   ['CAS', ({ cas }) => cas],
   ['CASS', ({ cass }) => cass],
   ['Deducere', ({ deduction }) => deduction],
@@ -48,19 +49,24 @@ export interface RunPart {
   offset: number;
 }
 
-function amountCellsOf(figures: Figures): Html[] {
-  // Nearly all are whole lei, and so many columns have no room for their zeros.
-  const amounts = COLUMNS.map(([, amountOf]) => formatAmount(amountOf(figures)).replace(',00', ''));
-  return amounts.map(amount => html`<td class="figure">${amount}</td>`);
+/** Nearly all amounts are whole lei, and so many columns have no room for their zeros. */
+function amountCellOf(amount: Bani): Html {
+  return html`<td class="figure">${formatAmount(amount).replace(',00', '')}</td>`;
 }
 
-function rowOf({ name, jobTitle, nationalId, days, figures }: Payslip, position: number): Html {
+function amountCellsOf(figures: Figures): Html[] {
+  return COLUMNS.map(([, amountOf]) => amountCellOf(amountOf(figures)));
+}
+
+function rowOf(payslip: Payslip, position: number): Html {
+  const { name, jobTitle, nationalId, baseSalary, days, figures } = payslip;
   return html`<tr>
     <td>${position}</td>
     <td>
       <b>${name}</b>
       <p class="muted">${dotted(nationalId, jobTitle)}</p>
     </td>
+    ${amountCellOf(baseSalary)}
     <td class="figure">${days.worked} / ${days.vacation} / ${days.sick}</td>
     ${amountCellsOf(figures)}
     <td></td>
@@ -114,7 +120,7 @@ function closingOf(run: PayrollRun): Html {
 export function sheetPage(issuer: string, { run, payslips, offset }: RunPart): string {
   const isLast = offset + payslips.length >= run.tally.headcount;
   const total = html`<tr class="total">
-    <td colspan="3">Total general</td>
+    <td colspan="4">Total general</td>
     ${amountCellsOf(totalsOf(run))}
     <td></td>
   </tr>`;
@@ -127,6 +133,7 @@ export function sheetPage(issuer: string, { run, payslips, offset }: RunPart): s
         <tr>
           <th>Nr.</th>
           <th class="person">Nume și prenume</th>
+          <th class="figure">Salariu de bază</th>
           <th class="figure">Zile lucrate / CO / CM</th>
           ${COLUMNS.map(([title]) => html`<th class="figure">${title}</th>`)}
           <th>Semnătura</th>

@@ -3,9 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { employeeSource, personnelFileSource } from '../../../api/hr';
 import { Card, DetailRow, TextField } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
+import { yearOf } from '../../../domain/dates/years';
+import type { EmployeeWithFile } from '../../../domain/hr/employee';
 import { vacationBalance } from '../../../domain/hr/vacation';
 import { useLiveRecord } from '../../../hooks/useLiveRecord';
 import type { FieldsProps } from './formValues';
+
+/** Null for someone who left before the app began to count their vacation. */
+function daysLeftOf(person: EmployeeWithFile): number | null {
+  const { lastDay } = person.employee;
+  const isCounted = lastDay && yearOf(lastDay) >= person.file.firstYear;
+  return isCounted ? vacationBalance(person, lastDay).left : null;
+}
 
 export function UnusedVacationField({
   control,
@@ -15,14 +24,13 @@ export function UnusedVacationField({
   const { id } = useCompany();
   const employee = useLiveRecord(employeeSource(id, employeeId)).value;
   const file = useLiveRecord(personnelFileSource(id, employeeId)).value;
-  const balance =
-    employee?.lastDay && file && vacationBalance({ employee, file }, employee.lastDay);
+  const daysLeft = employee && file && daysLeftOf({ employee, file });
   return (
     <Card>
-      {!!balance && (
+      {daysLeft !== null && (
         <DetailRow
           label={t('payroll.entry.vacationLeft')}
-          value={t('hr.days', { count: balance.left })}
+          value={t('hr.days', { count: daysLeft })}
         />
       )}
       <TextField
