@@ -13,3 +13,13 @@ configure({ asyncUtilTimeout: 40_000 });
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// After a request that got no answer, Firebase Auth leaves a timer that would keep Jest waiting.
+const timers = [];
+const startTimer = setTimeout;
+globalThis.setTimeout = (...settings) => {
+  const timer = startTimer(...settings);
+  timers.push(timer);
+  return timer;
+};
+afterAll(() => timers.forEach(timer => timer.unref()));
