@@ -8,7 +8,7 @@ import {
   type Receipt,
 } from '../../../src/domain/receipts/receipt';
 import { seriesOf, takeNumber } from '../companies/series';
-import { acrossCompanies, companies, db, found, recordsOf } from '../core/firestore';
+import { acrossCompanies, companies, companyIdOf, db, found, recordsOf } from '../core/firestore';
 import { auditOf, type Change } from '../core/once';
 import { pagesOf } from '../core/pages';
 import { announceAbout, readInvoice } from '../invoices/records';
@@ -77,7 +77,7 @@ export async function sweepPayments(now: Instant): Promise<void> {
     acrossCompanies<Receipt>('receipts').where('bookedAt', '==', null),
   )) {
     for (const { ref } of page.docs) {
-      const [, companyId] = ref.path.split('/');
+      const companyId = companyIdOf(ref);
       await bookSlot(companyId, ref.id, now).catch(error => failures.push(error));
     }
   }
