@@ -34,7 +34,7 @@ export { SelectInput } from './forms/SelectInput';
 export { SwitchField } from './forms/SwitchField';
 export { SwitchRow } from './forms/SwitchRow';
 export { TextField } from './forms/TextField';
-export { TextInput } from './forms/TextInput';
+export { TextInput, type TextInputProps } from './forms/TextInput';
 export { ToggleRow } from './forms/ToggleRow';
 export { useField, type FieldProps } from './forms/useField';
 export { useLeaveGuard } from './forms/useLeaveGuard';

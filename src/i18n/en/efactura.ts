@@ -38,7 +38,7 @@ export const efactura: Translation<typeof romanian> = {
     import: 'Import XML or ZIP',
     emptyTitle: 'No e-Factura received',
     empty:
-      'Download your suppliers’ invoices from SPV, then pick the XML or ZIP files here: any number at once, up to {{megabytes}} MB each.',
+      'Download your suppliers’ invoices from SPV, then pick the XML or ZIP files here, as many as you like, up to {{megabytes}} MB each.',
     results: 'e-Factura import',
     progress: 'Reading the files: {{done}} of {{total}}',
     outcomes: {
