@@ -1,4 +1,5 @@
 import { collection, deleteDoc, doc, getDoc, getDocs, setDoc, updateDoc } from 'firebase/firestore';
+import { EXPORTED_RECORDS } from '../../functions/src/exports/allRecords';
 import { given, INSIDERS, whoMay } from '../support/rules';
 
 const READ_BY_INSIDERS = [
@@ -56,4 +57,10 @@ describe.each([
     expect(await whoMay(db => updateDoc(doc(db, path, 'one'), { amount: 2 }))).toEqual([]);
     expect(await whoMay(db => deleteDoc(doc(db, path, 'one')))).toEqual([]);
   });
+});
+
+test('the export of all records holds those that the company’s people can read, and no others', () => {
+  const writtenByPhones = ['drafts', 'posts', 'receipts'];
+
+  expect(EXPORTED_RECORDS).toEqual([...READ_BY_INSIDERS, ...writtenByPhones].sort());
 });

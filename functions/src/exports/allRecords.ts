@@ -5,15 +5,40 @@ import {
   Timestamp,
 } from 'firebase-admin/firestore';
 import type { Bookmark } from '../../../src/domain/exports/calls';
-import { companies } from '../core/firestore';
+import { companyCollection } from '../core/firestore';
 import { pagesOf } from '../core/pages';
 import { looseCopies } from '../documents/media/files';
 import { readFile } from '../documents/media/readFile';
 import { documentsOf } from '../documents/records';
 import { nameInArchive } from './archive';
 
-/** What these hold is in the stored files, or can be made from them again. */
-const DERIVED_COLLECTIONS = ['fileChunks', 'documentTexts', 'documentIndex'];
+/** The records that the rules let a company's people read. Any other kind stays on the server. */
+export const EXPORTED_RECORDS = [
+  'attendance',
+  'attendanceMonths',
+  'audit',
+  'bankPages',
+  'bankStatements',
+  'bookEvents',
+  'customers',
+  'documents',
+  'drafts',
+  'employees',
+  'generatedDocuments',
+  'invoices',
+  'issuedDrafts',
+  'items',
+  'ledger',
+  'payrollRuns',
+  'payslips',
+  'personnelFiles',
+  'posts',
+  'purchases',
+  'receipts',
+  'reports',
+  'series',
+  'statementLines',
+];
 
 /** Fields that serve only searches, lists and retries. */
 const INNER_FIELDS = ['searchKeys', 'reaches', 'paperKeys', 'thumbnail', 'inputHash', 'reply'];
@@ -66,12 +91,11 @@ async function fileContents(companyId: string, file: DocumentSnapshot): Promise<
   return { path: `fisiere/${nameInArchive({ fileId: file.id, name, mime })}`, bytes };
 }
 
-/** Whatever collections the company has, so that a new kind of record is never forgotten. */
-async function collectionsFrom(companyId: string, first: string): Promise<CollectionReference[]> {
-  const collections = await companies.doc(companyId).listCollections();
-  return collections
-    .filter(({ id }) => id >= first && !DERIVED_COLLECTIONS.includes(id))
-    .sort((a, b) => (a.id < b.id ? -1 : 1));
+function collectionsFrom(companyId: string, first: string): CollectionReference[] {
+  return [...EXPORTED_RECORDS, 'files']
+    .filter(name => name >= first)
+    .sort()
+    .map(name => companyCollection(companyId, name));
 }
 
 /** All that a company has stored past a bookmark, always in the same order. */
@@ -79,7 +103,7 @@ export async function* piecesAfter(
   companyId: string,
   after: Bookmark | null,
 ): AsyncGenerator<Piece> {
-  for (const collection of await collectionsFrom(companyId, after?.collection ?? '')) {
+  for (const collection of collectionsFrom(companyId, after?.collection ?? '')) {
     const all = collection.orderBy(FieldPath.documentId());
     const rest = collection.id === after?.collection ? all.startAfter(after.id) : all;
     for await (const page of pagesOf(rest)) {

@@ -1,3 +1,4 @@
+import { companyCollection } from '../../../functions/src/core/firestore';
 import { addReadyDocument } from '../../../functions/src/documents/addReadyDocument';
 import { sweepLooseFiles } from '../../../functions/src/documents/media/removeFile';
 import { MEGABYTE } from '../../../src/domain/imports/sentFile';
@@ -45,6 +46,14 @@ test('a small company’s records, people and files come in one part', async () 
     { id: owner.userId, displayName: expect.any(String) },
   ]);
   expect(storedIn(part).map(name => part[name].toString())).toEqual([supplierXml()]);
+});
+
+test('what only the server may read is left out', async () => {
+  const owner = await anOwner();
+  await companyCollection(owner.companyId, 'generatedData').add({ values: [] });
+  const [part] = await allParts(owner);
+
+  expect(Object.keys(part)).not.toContain('date/generatedData-1.jsonl');
 });
 
 test('what one part cannot hold goes in the next, with nothing twice and no export inside another', async () => {
