@@ -6,8 +6,10 @@ export function textFile(...lines) {
   return Buffer.from(lines.join('\n'));
 }
 
-export async function workbook(rows) {
-  const blob = await writeWorkbook(rows, { dateFormat: 'dd/mm/yyyy' }).toBlob();
+export async function workbook(...sheets) {
+  const blob = await writeWorkbook(
+    sheets.map(data => ({ data, dateFormat: 'dd/mm/yyyy' })),
+  ).toBlob();
   return Buffer.from(await blob.arrayBuffer());
 }
 

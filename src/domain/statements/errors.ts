@@ -10,5 +10,7 @@ export type StatementsError =
   | 'noRows'
   | 'notAStatement'
   | 'proposalsChanged'
+  | 'secondAccount'
+  | 'sheetsOverlap'
   | 'tooManyRows'
   | 'unknownCurrency';

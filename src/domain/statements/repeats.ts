@@ -21,6 +21,11 @@ function mayShareAccount(one: Movement, other: Movement): boolean {
   return one.account === null || other.account === null || one.account === other.account;
 }
 
+export function haveRowInCommon(some: Movement[], others: Movement[]): boolean {
+  const find = nearestFinder(some, byWords);
+  return others.some(row => find(byWords(row), row, 0, twin => mayShareAccount(row, twin)));
+}
+
 /** Each stored row stands for one row of the file, so two identical payments stay two. */
 export function withoutRepeats({ format, movements }: BankFile, pages: BankPage[]): Sifted {
   const unpaired = new Set<Known>(

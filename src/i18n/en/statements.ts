@@ -116,6 +116,9 @@ export const statementsErrors: Record<StatementsError, string> = {
   notAStatement: 'This XML file is not a CAMT.053 statement.',
   proposalsChanged:
     'The books changed meanwhile, and the proposals were redone. Check them and confirm again.',
+  secondAccount:
+    'Another account’s statement begins on line {{line}}. Download a file for each account.',
+  sheetsOverlap: 'The same row is on two of the file’s sheets. Delete the sheet that is a copy.',
   tooManyRows: 'The statement has over {{max}} rows. Download it in shorter periods.',
   unknownCurrency: 'The value “{{value}}” on line {{line}} is not a currency code such as RON.',
 };

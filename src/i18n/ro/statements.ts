@@ -122,6 +122,10 @@ export const statementsErrors: Record<StatementsError, string> = {
   notAStatement: 'Fișierul XML nu este un extras CAMT.053.',
   proposalsChanged:
     'Evidența s-a schimbat între timp, iar propunerile au fost refăcute. Verifică-le și confirmă din nou.',
+  secondAccount:
+    'Pe rândul {{line}} începe extrasul altui cont. Descarcă un fișier pentru fiecare cont.',
+  sheetsOverlap:
+    'Aceeași operațiune apare pe două foi ale fișierului. Șterge foaia care este o copie.',
   tooManyRows: 'Extrasul are peste {{max}} de operațiuni. Descarcă-l pe perioade mai scurte.',
   unknownCurrency:
     'Valoarea „{{value}}” de pe rândul {{line}} nu este un cod de monedă, cum este RON.',

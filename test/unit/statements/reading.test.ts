@@ -1,6 +1,8 @@
 import { readBankFile } from '../../../functions/src/statements/reading/readBankFile';
 import { csvStatement, mt940Of, OWN_IBAN, textFile, workbook } from '../../support/bankFiles';
 
+const amountsIn = async bytes => (await readBankFile(bytes)).movements.map(({ amount }) => amount);
+
 test('an ING file joins undated lines across pages, and closes on its first row', async () => {
   const header = 'Data,,,Detalii tranzactie,Debit,,Credit,Balanta';
   const file = await readBankFile(
@@ -27,6 +29,89 @@ test('an ING file joins undated lines across pages, and closes on its first row'
     ],
     closings: [{ date: '2026-03-14', amount: 1290_00 }],
   });
+});
+
+test.each([
+  ['whole header', ',Data,,,Detalii tranzactie,,Debit,Credit,Balanta'],
+  ['first title', ',Data,,Detalii tranzactie,,Debit,Credit,Balanta'],
+])('an ING file whose %s is indented keeps its debits and credits apart', async (_, header) => {
+  const bytes = textFile(
+    header,
+    '14 martie 2026,,,Incasare,,,"30,00","120,00"',
+    '02 martie 2026,,,Cumparare POS,,"10,00",,"90,00"',
+  );
+
+  expect(await amountsIn(bytes)).toEqual([30_00, -10_00]);
+});
+
+test('a page with other columns than the first loses no rows', async () => {
+  const bytes = textFile(
+    'Data,Detalii tranzactie,Debit,Credit,Balanta',
+    '14 martie 2026,Incasare,,"30,00","120,00"',
+    'Data,,,,Detalii tranzactie,Debit,Credit',
+    '02 martie 2026,,,,Cumparare POS,"10,00",',
+  );
+
+  expect(await amountsIn(bytes)).toEqual([30_00, -10_00]);
+});
+
+test.each(['RULAJ ZI', 'Total rulaje', 'Rulaj debitor', 'Sold final la 02.03.2026'])(
+  'a dated line that says "%s" is no payment',
+  async text => {
+    const bytes = csvStatement([
+      ['2026-03-02', -5, 'Total Petrol'],
+      ['2026-03-02', -5, text],
+    ]);
+
+    expect(await amountsIn(bytes)).toEqual([-5_00]);
+  },
+);
+
+test.each([
+  ['D', 'C'],
+  ['Plată', 'Încasare'],
+  ['IESIRE', 'INTRARE'],
+])('amounts without a sign take it from %s and %s', async (out, into) => {
+  const bytes = textFile('Data,Tip,Suma', `2026-03-02,${out},10`, `2026-03-02,${into},30`);
+
+  expect(await amountsIn(bytes)).toEqual([-10_00, 30_00]);
+});
+
+test.each(['luni, 2 martie 2026', '02MAR2026'])('"%s" is 2 March', async date => {
+  const { movements } = await readBankFile(textFile('Data;Suma', `${date};10`));
+
+  expect(movements).toMatchObject([{ date: '2026-03-02' }]);
+});
+
+test('each sheet of a workbook is read, in its own currency', async () => {
+  const sheet = currency => [
+    ['Moneda:', currency],
+    ['Data', 'Suma'],
+    ['2026-03-02', 10],
+  ];
+
+  const { movements } = await readBankFile(await workbook(sheet('RON'), [['Note']], sheet('EUR')));
+
+  expect(movements).toMatchObject([{ currency: 'RON' }, { currency: 'EUR' }]);
+});
+
+test('a workbook with a copy of a sheet is refused, rather than read twice', async () => {
+  const sheet = [
+    ['Data', 'Suma'],
+    ['2026-03-02', 10],
+  ];
+
+  await expect(readBankFile(await workbook(sheet, sheet))).rejects.toThrow('sheetsOverlap');
+});
+
+test('a second account under the first is refused, rather than taken for it', async () => {
+  const rows = [['2026-03-02', 10, 'Incasare']];
+  const bytes = textFile(
+    csvStatement(rows),
+    csvStatement(rows, { account: 'RO22CCCC0000000000005678' }),
+  );
+
+  await expect(readBankFile(bytes)).rejects.toThrow('secondAccount');
 });
 
 test('a BCR file closes at its opening balance plus its rows, without the summary', async () => {
@@ -91,6 +176,8 @@ test('a Revolut file counts completed rows, with their fees of either sign', asy
       '2026-03-02,COMPLETED,B,RON,-10.00,-0.50,',
       '2026-03-02,COMPLETED,C,RON,-10.00,-0.50,-10.50',
       '2026-03-03,REVERTED,D,RON,-99.00,0,-99.00',
+      '2026-03-03,EXPIRED,E,RON,-99.00,0,-99.00',
+      ',CREATED,F,RON,-99.00,0,-99.00',
     ),
   );
 
@@ -132,6 +219,14 @@ test.each([
   const { movements } = await readBankFile(mt940Of(':61:260302C1,NTRF', `:86:${text}`));
 
   expect(movements).toMatchObject([{ partyName: 'ALFA SRL', text: `GOR 12 ALFA SRL ${OWN_IBAN}` }]);
+});
+
+test('an MT940 text that wraps inside a time is kept whole', async () => {
+  const { movements } = await readBankFile(
+    mt940Of(':61:260302C1,NTRF', ':86:ora 10', ':25:11 GOR 12'),
+  );
+
+  expect(movements).toMatchObject([{ text: 'ora 10:25:11 GOR 12' }]);
 });
 
 test('an MT940 file that stops before its closing balance is refused', async () => {

@@ -10,8 +10,11 @@ const SPELLINGS = [
   /^(?<year>\d{4})[-./ ](?<month>\d\d?)[-./ ](?<day>\d\d?)(?!\d)/,
   /^(?<year>\d{4})(?<month>\d\d)(?<day>\d\d)$/,
   /^(?<day>\d\d?)[-./ ]+(?<month>\d\d?|[a-z]+)[-./, ]+(?<year>\d{4}|\d\d)(?![\d:])/,
+  /^(?<day>\d\d?)(?<month>[a-z]+)(?<year>\d{4}|\d\d)$/,
   /^(?<month>[a-z]+)[. ]+(?<day>\d\d?)[, ]+(?<year>\d{4})(?!\d)/,
 ];
+/** A spreadsheet's mark of a text, or the weekday of its long date. */
+const PREFIX = /^('|\p{L}+, )/u;
 const EITHER_ORDER = /^\d\d?[-./ ]+\d/;
 
 /** A date that has lost its format in a spreadsheet is the number of days since this one. */
@@ -27,7 +30,7 @@ function validDay(year: string, month: string, day: string): Day | null {
 
 /** The same day twice, unless the cell starts with two numbers that could swap. */
 function readingsOf(cell: Cell): { dayFirst: Day | null; monthFirst: Day | null } {
-  const text = String(cell).toLowerCase().replace(/^'/, '');
+  const text = String(cell).toLowerCase().replace(PREFIX, '');
   const parts = SPELLINGS.find(spelling => spelling.test(text))?.exec(text)?.groups;
   if (!parts) {
     const count = DAY_COUNT.exec(text);

@@ -1,8 +1,12 @@
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { wordsOf } from '../../../../src/domain/text/fold';
+import { isZip } from '../zip';
 import { type Cell, type Grid, gridsOf } from './grids';
 
 const MOST_LINES_ABOVE_HEADER = 100;
+
+/** A page can begin with the lines that continue the last row of the page before. */
+const LINES_TO_FIRST_ROW = 30;
 
 export interface Layout<Column extends string> {
   /** The headings that each column goes by. Where a file has several, the earliest here wins. */
@@ -65,19 +69,18 @@ function isFilled(cell: Cell): boolean {
   return /[\p{L}\d]/u.test(String(cell));
 }
 
-function cellUnder<Column extends string>(
-  { positions, line }: Header<Column>,
-  column: Column,
-  row: Cell[],
-): Cell {
-  const at = positions.get(column);
-  if (at === undefined) {
-    return '';
+/** Some of ING's files indent the header, or only its first title, and not the rows. */
+function alignedHeader(lines: Cell[][], index: number): Cell[] {
+  const [indent, first, ...rest] = lines[index];
+  const row = lines.slice(index + 1, index + LINES_TO_FIRST_ROW).find(line => line[0]);
+  if (indent !== '' || rest[0] !== '' || !row || row[1]) {
+    return lines[index];
   }
-  const own = row[at] ?? '';
-  // Some of ING's files indent the header by one empty column, and not the rows.
-  const mayHaveSlipped = own === '' && line[0] === '' && line[2] === '' && line[at - 1] === '';
-  return mayHaveSlipped ? (row[at - 1] ?? '') : own;
+  const second = rest.findIndex(isFilled) + 2;
+  if (row[second]) {
+    return [first, indent, ...rest];
+  }
+  return row[second - 1] ? [first, ...rest, indent] : lines[index];
 }
 
 function tableFrom<Column extends string>(
@@ -91,17 +94,17 @@ function tableFrom<Column extends string>(
   const readHeader = headerReader(layout);
   const columns = Object.keys(layout.headings) as Column[];
   const titles = lines[start].filter(isFilled);
-  let header = readHeader(lines[start]);
-  const headings = [...header.positions].map(([column, at]) => [column, lines[start][at]]);
+  let header = readHeader(alignedHeader(lines, start));
+  const headings = [...header.positions].map(([column, at]) => [column, header.line[at]]);
 
   const rows: TableRow<Column>[] = [];
   for (let index = start + 1; index < lines.length; index++) {
     const all = lines[index];
-    if (titles.every(title => all.includes(title))) {
-      // A header that is repeated on each page can have its columns elsewhere.
-      header = readHeader(all);
+    if (titles.some(title => all.includes(title)) && readHeader(all).missing.length === 0) {
+      // A header that is repeated on each page can have other columns, in other places.
+      header = readHeader(alignedHeader(lines, index));
     } else if (all.some(isFilled)) {
-      const cells = columns.map(column => [column, cellUnder(header, column, all)]);
+      const cells = columns.map(column => [column, all[header.positions.get(column) ?? -1] ?? '']);
       const isTooWide = all.slice(header.line.length).some(isFilled);
       rows.push({ line: index + 1, cells: Object.fromEntries(cells), all, isTooWide });
     }
@@ -109,24 +112,39 @@ function tableFrom<Column extends string>(
   return { above: lines.slice(0, start), headings: Object.fromEntries(headings), rows };
 }
 
-/** Reads a CSV or XLSX file, and finds its columns by name, under any title. */
+/** Reads a CSV file, or each sheet of an XLSX file that has the columns, under any title. */
+export async function* tablesIn<Column extends string>(
+  bytes: Buffer,
+  layout: Layout<Column>,
+): AsyncGenerator<Table<Column>> {
+  const readHeader = headerReader(layout);
+  let fewestMissing: Column[][] = layout.needs;
+  for await (const grid of gridsOf(bytes)) {
+    const start = grid.lines.slice(0, MOST_LINES_ABOVE_HEADER + 1).findIndex(line => {
+      const { missing } = readHeader(line);
+      fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
+      return missing.length === 0;
+    });
+    if (start >= 0) {
+      yield tableFrom(grid, start, layout);
+      // A text's other grids are the same text, split at other separators.
+      if (!isZip(bytes)) {
+        return;
+      }
+    }
+  }
+  if (fewestMissing.length > 0) {
+    const columns = fewestMissing.map(([column]) => layout.headings[column][0]).join(', ');
+    throw new AppError('imports.missingColumns', { columns });
+  }
+}
+
+/** Reads only the first sheet that has the columns. */
 export async function readTable<Column extends string>(
   bytes: Buffer,
   layout: Layout<Column>,
 ): Promise<Table<Column>> {
-  const readHeader = headerReader(layout);
-  let fewestMissing: Column[][] = layout.needs;
-  for await (const grid of gridsOf(bytes)) {
-    for (const [index, line] of grid.lines.slice(0, MOST_LINES_ABOVE_HEADER + 1).entries()) {
-      const { missing } = readHeader(line);
-      if (missing.length === 0) {
-        return tableFrom(grid, index, layout);
-      }
-      fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
-    }
-  }
-  const columns = fewestMissing.map(([column]) => layout.headings[column][0]).join(', ');
-  throw new AppError('imports.missingColumns', { columns });
+  return (await tablesIn(bytes, layout).next()).value;
 }
 
 export function refuseIfTooWide({ isTooWide, line }: TableRow<string>): void {

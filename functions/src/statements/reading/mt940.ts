@@ -7,6 +7,8 @@ import { badEntry, strictAmount, strictDay } from './values';
 
 /** Only the format's own tags, since a wrapped line of text can begin with the `:30:` of a time. */
 const TAG = /^\s*:(20|21|25|28C?|13D|34F|6[02][FM]|61|64|65|86|90[CD]|NS):(.*)/i;
+/** Between a statement's balances, `:25:11` is such a time too. */
+const WRAPPED_TIME = /^:2\d:\d\d\b/;
 const ENVELOPE = /^\W?(-\s*$|-?\}|\{\d:)/;
 const BALANCE = /^([CD])\s*(\d{6})\s*([A-Z]{3})\s*([\d,.]+)/;
 const ROW = /^(\d{6})(\d{4})?\s*(R?[CD])[A-Z]?\s*([\d,.]+)([A-Z].{3}|$)(.*)/;
@@ -25,10 +27,14 @@ function linesOf(text: string): string[] {
 
 function fieldsOf(text: string): Field[] {
   const fields: Field[] = [];
+  let isAmongRows = false;
   for (const line of linesOf(text)) {
     const [, tag, rest] = TAG.exec(line) ?? [];
+    isAmongRows = tag === '61' || (isAmongRows && !tag?.startsWith('62'));
     const last = fields.at(-1);
-    if (tag === '86' && last?.tag === '86') {
+    if (isAmongRows && WRAPPED_TIME.test(line)) {
+      last?.lines.push(line);
+    } else if (tag === '86' && last?.tag === '86') {
       last.lines.push(` ${rest}`);
     } else if (tag || ENVELOPE.test(line)) {
       fields.push({ tag: tag?.toUpperCase() ?? '', lines: [rest ?? ''] });
@@ -51,7 +57,7 @@ function bookingDay(valueDate: string, mmdd = valueDate.slice(2)): Day {
 }
 
 function partsOf({ lines: [line] }: Field, pattern: RegExp): string[] {
-  const parts = pattern.exec(line.trim());
+  const parts = pattern.exec(line.trim().toUpperCase());
   if (!parts) {
     throw badEntry(line);
   }

@@ -7,11 +7,12 @@ import { refuseIfTooWide } from '../../files/table/readTable';
 import type { BankLine } from './tableLayout';
 
 const NOT_BOOKED =
-  /^(pending|declined|failed|reverted|cancel|in asteptare|in curs|respins|refuzat|anulat|blocat)/;
+  /^(pending|declined|rejected|failed|reverted|cancel|in asteptare|in curs|respins|refuzat|anulat|blocat)/;
+const COMPLETED = /^completed$/;
 const SUMMARY = /^(sold|total|subtotal|grand total|rulaj|(opening|closing) balance)/;
 /** Stricter, since a dated line can be a payment to a firm called Total. */
 const DATED_SUMMARY =
-  /^((sold (contabil )?(initial|final|anterior|precedent)|(opening|closing) balance|rulaj|total)( (zi|cont|total|\d+))*)$/;
+  /^(sold|rulaje?|(sub)?total|(opening|closing) balance)( (contabil|initial|final|anterior|precedent|disponibil|rulaje?|total|general|zi|zilnic|luna|perioada|cont|(debit|credit)(or)?|la|data|de|\d+))*$/;
 
 /** A payment's own line, with the text of the undated lines that continue it. */
 export interface Entry extends BankLine {
@@ -42,10 +43,18 @@ function isPayment({ cells, all, line }: BankLine): boolean {
   return !sums.every(isBlank);
 }
 
+/** Revolut has many states, and books a row in only one of them. */
+function withoutUncompleted(lines: BankLine[]): BankLine[] {
+  const isCompleted = ({ cells }: BankLine): boolean => says(COMPLETED, cells.state);
+  return lines.some(isCompleted)
+    ? lines.filter(line => line.cells.state === '' || isCompleted(line))
+    : lines;
+}
+
 /** Leaves out totals, page footers and what the bank has not booked. */
 export function entriesOf(lines: BankLine[]): Entry[] {
   const entries: Entry[] = [];
-  for (const line of lines) {
+  for (const line of withoutUncompleted(lines)) {
     const { details, date, debit, credit, amount, balance } = line.cells;
     if (details !== '' && [date, debit, credit, amount, balance].every(isBlank)) {
       entries.at(-1)?.more.push(String(details));

@@ -33,7 +33,7 @@ const headings = {
   balance: ['Sold contabil', 'Sold', 'Balanță', 'Sold după tranzacție', 'Balance'],
   opening: ['Sold contabil inițial'],
   state: ['State', 'Status', 'Stare'],
-  account: ['Contul pentru care s-a generat extrasul'],
+  account: ['Contul pentru care s-a generat extrasul', 'International account number'],
   details: [
     'Descriere',
     'Descrierea tranzacției',
@@ -59,7 +59,7 @@ const headings = {
     'Nume partener',
     'Counterparty',
   ],
-  payer: ['Ordonator', 'Plătitor', 'Ordonator final', 'Payer'],
+  payer: ['Ordonator', 'Plătitor', 'Ordonator final', 'Sender name', 'Payer'],
   payee: ['Beneficiar', 'Beneficiar final', 'Beneficiary name'],
   partyIban: [
     'Nr. cont în/din care se efectuează tranzacțiile',
@@ -69,6 +69,7 @@ const headings = {
     'Cont beneficiar',
     'Beneficiary IBAN',
   ],
+  payerIban: ['Sender account', 'Cont ordonator'],
   payeeCode: ['Cod fiscal beneficiar'],
 };
 
