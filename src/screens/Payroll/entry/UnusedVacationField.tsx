@@ -12,7 +12,7 @@ import type { FieldsProps } from './formValues';
 /** Null for someone who left before the app began to count their vacation. */
 function daysLeftOf(person: EmployeeWithFile): number | null {
   const { lastDay } = person.employee;
-  const isCounted = lastDay && yearOf(lastDay) >= person.file.firstYear;
+  const isCounted = lastDay && yearOf(lastDay) >= yearOf(person.file.firstMonth);
   return isCounted ? vacationBalance(person, lastDay).left : null;
 }
 
