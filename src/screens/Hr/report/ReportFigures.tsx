@@ -20,8 +20,10 @@ export function ReportFigures({ report }: { report: HrReport }): ReactElement {
   const company = useCompany();
   const print = usePrint();
   const totals = periodFiguresOf(report);
+  // Someone who starts later this month has a cost, but no status yet.
+  const hasStatuses = Object.values(report.breakdown).some(count => count > 0);
 
-  if (Object.values(report.breakdown).every(count => count === 0)) {
+  if (!hasStatuses && totals.days === 0) {
     return <EmptyState icon="chart-line" message={t('hr.report.empty')} />;
   }
   return (
@@ -52,7 +54,7 @@ export function ReportFigures({ report }: { report: HrReport }): ReactElement {
           {figure === 'salaryCost' && !report.status && <FullCost report={report} />}
         </Card>
       ))}
-      <StatusBreakdown report={report} />
+      {hasStatuses && <StatusBreakdown report={report} />}
       <Button
         variant="tonal"
         icon="file-pdf-box"
