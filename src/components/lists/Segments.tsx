@@ -63,6 +63,7 @@ const styles = StyleSheet.create({
   segment: {
     flexGrow: 1,
     flexShrink: 1,
+    minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,
     padding: spacing.xs,
     borderRadius: radii.md,
