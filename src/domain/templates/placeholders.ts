@@ -71,7 +71,7 @@ export type Facts = Partial<Record<Placeholder, string>>;
 
 /** Answers that fit the sentences of the ready-made papers. */
 const EXAMPLES: Facts = {
-  'employee.sickNotes': 'CCMAA 1234567, cod 01, 5 zile',
+  'employee.sickNotes': 'CCMAA 1234567, cod 01, 5 zile / Nu este cazul.',
   'document.purpose': 'bancă',
   'income.period': 'ianuarie 2026 – iunie 2026',
   'details.reason': 'cererea nr. 12 din 04.01.2027',

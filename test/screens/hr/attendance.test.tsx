@@ -47,6 +47,7 @@ test('a month is filled with one tap, corrected for a range of days, closed and 
   await pickDate('Până la', '2026-03-09');
   await press('Aplică');
   await see('3 din 5 zile lucrate');
+  await see('Pe lună: 19 P · 3 CO');
   await see(/^Luna a fost completată/);
   await press('Închide luna');
   await see('Închizi pontajul pe martie 2026?');
