@@ -1,6 +1,7 @@
 import type { Day } from '../dates/days';
 import { type Month, monthOf } from '../dates/months';
 import { AppError } from '../errors/AppError';
+import { parseOrRefuse } from '../errors/validation';
 import { fold } from '../text/fold';
 import { searchKeysOf } from '../text/searchKeys';
 import {
@@ -11,7 +12,13 @@ import {
   type Terms,
 } from './employee';
 import { withLeave, withoutSpan } from './leaves';
-import type { EmployeeDetails, EmployeeEdit, LeaveChange, NewEmployee } from './schemas';
+import {
+  detailsSchema,
+  type EmployeeDetails,
+  type EmployeeEdit,
+  type LeaveChange,
+  type NewEmployee,
+} from './schemas';
 import { standingOn } from './status';
 import { startingOn, withChange } from './terms';
 
@@ -87,7 +94,7 @@ export function editedRecords(
   today: Day,
 ): EmployeeWithFile {
   const { employee, file } = stored;
-  const details = edit.details ?? detailsOf(stored);
+  const details = parseOrRefuse(detailsSchema, { ...detailsOf(stored), ...edit.details });
   if (edit.terms && edit.terms.from < details.hireDate) {
     throw new AppError('hr.beforeHire');
   }

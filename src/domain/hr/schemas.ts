@@ -31,20 +31,20 @@ const lastDayFollowsHire = z.refine<ContractDates>(
 );
 
 /** What is true of an employee whatever the date. */
-export const detailsSchema = z
-  .object({
-    name: requiredText(100),
-    nationalId: cnpSchema,
-    idCard: optionalText(30),
-    address: optionalText(200),
-    iban: blankOr(ibanSchema),
-    jobTitle: requiredText(100),
-    contractNumber: optionalText(30),
-    hireDate: daySchema,
-    lastDay: daySchema.nullable(),
-    carriedVacationDays: wholeNumber(0, 99),
-  })
-  .check(lastDayFollowsHire);
+const detailFields = z.object({
+  name: requiredText(100),
+  nationalId: cnpSchema,
+  idCard: optionalText(30),
+  address: optionalText(200),
+  iban: blankOr(ibanSchema),
+  jobTitle: requiredText(100),
+  contractNumber: optionalText(30),
+  hireDate: daySchema,
+  lastDay: daySchema.nullable(),
+  carriedVacationDays: wholeNumber(0, 99),
+});
+
+export const detailsSchema = detailFields.check(lastDayFollowsHire);
 
 export const termsSchema = z.object({
   grossSalary: positiveAmountSchema,
@@ -93,7 +93,7 @@ export const newEmployeeSchema = z.object({
 
 /** What is null or left out stays, so that an open form does not undo a colleague's change. */
 export const employeeEditSchema = z.object({
-  details: detailsSchema.nullable(),
+  details: detailFields.partial().nullable(),
   terms: termsSchema.partial().extend({ from: daySchema }).nullable(),
   leave: leaveChangeSchema.nullable(),
 });

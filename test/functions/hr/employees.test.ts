@@ -28,9 +28,16 @@ test('the same CNP cannot have two contracts at once', async () => {
 });
 
 test('someone who has left can be hired again', async () => {
-  await editEmployee(owner, andrei, { details: { ...andrei, lastDay: '2025-12-31' } });
+  await editEmployee(owner, andrei, { details: { lastDay: '2025-12-31' } });
   const again = await anEmployee(owner, { nationalId: andrei.nationalId, hireDate: '2026-03-02' });
   expect(again.status).toBe('active');
+});
+
+test('a new address does not undo the details that a colleague has just changed', async () => {
+  const theirs = { lastDay: '2026-04-30', idCard: 'BV 123456', iban: 'RO49AAAA1B31007593840000' };
+  await editEmployee(owner, andrei, { details: theirs });
+  await editEmployee(owner, andrei, { details: { address: 'Sibiu' } });
+  expect(await storedEmployee(owner, andrei)).toMatchObject({ ...theirs, address: 'Sibiu' });
 });
 
 test('another company’s employee cannot be changed', async () => {

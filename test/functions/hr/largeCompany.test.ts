@@ -2,13 +2,7 @@ import { monthStaffSource, sheetsSource } from '../../../src/api/hr';
 import { readList } from '../../../src/api/read';
 import { countOf } from '../../../src/domain/hr/attendance';
 import { aClientOf } from '../../support/clients';
-import {
-  aClosedMonth,
-  attendanceIn,
-  editEmployee,
-  manyEmployees,
-  storedEmployee,
-} from '../../support/hr';
+import { aClosedMonth, attendanceIn, editEmployee, manyEmployees } from '../../support/hr';
 import { anOwner } from '../../support/people';
 
 // More than the server takes in one page.
@@ -54,7 +48,6 @@ test('a part of the printed sheet starts after the employee given', async () => 
 
 test('someone whose new name is on another page takes their attendance along', async () => {
   const { employee } = (await attendanceIn(owner, month)).at(-1);
-  const details = { ...(await storedEmployee(owner, employee)), name: 'Albu Ana' };
-  await editEmployee(owner, employee, { details });
+  await editEmployee(owner, employee, { details: { name: 'Albu Ana' } });
   expect((await gridPageAfter('')).sheets[0].employeeId).toBe(employee.id);
 });

@@ -1,6 +1,5 @@
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { altersMonth } from '../../../src/domain/hr/closedMonths';
-import { detailsOf } from '../../../src/domain/hr/records';
 import { newEmployeeSchema } from '../../../src/domain/hr/schemas';
 import { standingOn } from '../../../src/domain/hr/status';
 import { vacationBalance } from '../../../src/domain/hr/vacation';
@@ -36,6 +35,12 @@ test('choosing Active in the middle of a leave keeps the days already taken', ()
   expect(edited(records, { leave }).employee.leaves).toEqual([{ ...VACATION, to: '2027-03-10' }]);
 });
 
+test('a last day before the stored hire date is refused', () => {
+  expect(() => edited(employeeRecords(), { details: { lastDay: '2023-12-31' } })).toThrow(
+    'hr.beforeHire',
+  );
+});
+
 describe('dated terms', () => {
   const raised = edited(employeeRecords(), { terms: { from: '2027-06-01', grossSalary: 5000_00 } });
   const summaryOf = ({ file }) =>
@@ -59,14 +64,13 @@ describe('dated terms', () => {
   });
 
   test('the first terms follow a corrected hire date', () => {
-    const details = { ...detailsOf(raised), hireDate: '2023-05-02' };
+    const details = { hireDate: '2023-05-02' };
     expect(edited(raised, { details }).file.terms[0].from).toBe('2023-05-02');
   });
 });
 
 describe('February', () => {
   const records = employeeRecords();
-  const withDetails = changes => ({ details: { ...detailsOf(records), ...changes } });
 
   test.each([
     ['a raise from its last working day', { terms: { from: '2027-02-26', grossSalary: 5000_00 } }],
@@ -75,15 +79,15 @@ describe('February', () => {
       'a leave that starts in it',
       { leave: { before: null, after: { ...VACATION, from: '2027-02-25' } } },
     ],
-    ['a last day within it', withDetails({ lastDay: '2027-02-10' })],
+    ['a last day within it', { details: { lastDay: '2027-02-10' } }],
   ])('is altered by %s', (_, edit) => {
     expect(altersMonth(records, edited(records, edit), '2027-02')).toBe(true);
   });
 
   test.each([
     ['a raise from March', { terms: { from: '2027-03-01', grossSalary: 5000_00 } }],
-    ['leaving at its end', withDetails({ lastDay: '2027-02-28' })],
-    ['a new name', withDetails({ name: 'Pop Andrei' })],
+    ['leaving at its end', { details: { lastDay: '2027-02-28' } }],
+    ['a new name', { details: { name: 'Pop Andrei' } }],
   ])('is not altered by %s', (_, edit) => {
     expect(altersMonth(records, edited(records, edit), '2027-02')).toBe(false);
   });

@@ -50,7 +50,7 @@ export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactEl
       return add.run({ details, terms, leave: leave.status === 'active' ? null : leave }, finish);
     }
     const changes = {
-      details: hasEdits(dirtyFields.details) ? details : null,
+      details: hasEdits(dirtyFields.details) ? editedPartOf(details, dirtyFields.details) : null,
       terms: hasEdits(dirtyFields.terms)
         ? { ...editedPartOf(terms, dirtyFields.terms), from: termsFrom }
         : null,
