@@ -59,8 +59,8 @@ test('a certificate states the raises that have happened, and none still to come
   expect(employeeFacts(records, '2027-03-01')).toMatchObject({
     'employee.grossSalary': '5000,00',
     'employee.history':
-      '04.01.2027 – angajare: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
-      '01.02.2027 – modificare: 8 ore pe zi, salariu de bază brut 5.000,00 lei',
+      '04.01.2027 – angajare: 8 ore pe zi, salariu de bază brut 4.600,00\u00a0lei\n' +
+      '01.02.2027 – modificare: 8 ore pe zi, salariu de bază brut 5.000,00\u00a0lei',
   });
 });
 
@@ -71,7 +71,7 @@ test('no starting pay is claimed for someone hired before the app kept count', (
     'employee.period': 'în perioada 06.01.2020 – 26.02.2027',
     'employee.history':
       '06.01.2020 – angajare\n' +
-      '26.02.2027 – în vigoare: 8 ore pe zi, salariu de bază brut 4.600,00 lei\n' +
+      '26.02.2027 – în vigoare: 8 ore pe zi, salariu de bază brut 4.600,00\u00a0lei\n' +
       '26.02.2027 – ultima zi de contract',
   });
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Button, Card, Column, EmptyState, Text } from '../../../components';
-import { LineChart } from '../../../components/display/LineChart';
+import { Amount, Button, Card, Column, EmptyState, LineChart, Text } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
 import { formatMonth } from '../../../domain/dates/format';
 import { type HrReport, periodFiguresOf } from '../../../domain/hr/report';

@@ -1,7 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateField, Section, Sheet, TextField } from '../../../components';
-import type { TextInputProps } from '../../../components/forms/TextInput';
+import {
+  Button,
+  Card,
+  DateField,
+  Section,
+  Sheet,
+  TextField,
+  type TextInputProps,
+} from '../../../components';
 import { answersSchema } from '../../../domain/templates/answers';
 import { exampleOf, kindOf, type PlaceholderKind } from '../../../domain/templates/placeholders';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';
