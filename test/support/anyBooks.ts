@@ -24,6 +24,7 @@ export function anyEventOf(kind) {
       amount,
       account,
       vat: extras.includes('vat') ? vatWithin(amount, rate) : 0,
+      rates: [],
       byCard: extras.includes('byCard') ? shareOf(amount, cardPercent, 100) : 0,
       wageMonth: extras.includes('wageMonth') ? addMonths(monthOf(date), -monthsBack) : null,
       note: '',

@@ -1,4 +1,4 @@
-import { eventSchema } from '../../../src/domain/books/event';
+import { type EventDetails, type EventKind, eventSchema } from '../../../src/domain/books/event';
 import { eventPostings } from '../../../src/domain/books/eventPostings';
 import { paymentPosting, type Purchase } from '../../../src/domain/books/purchase';
 import type { WageMonth } from '../../../src/domain/books/wages';
@@ -7,7 +7,7 @@ import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { newId } from '../../../src/domain/identifiers/ids';
 import { receiptPosting } from '../../../src/domain/receipts/postings';
 import type { Settlement } from '../../../src/domain/receipts/slots';
-import { type Match, type Part, partsOf } from '../../../src/domain/statements/match';
+import { type Match, type Part, partsOf, surplusOf } from '../../../src/domain/statements/match';
 import type { OpenEntry } from '../../../src/domain/statements/matching/openEntries';
 import { goesWith, paperOfPurchase } from '../../../src/domain/statements/matching/openPaper';
 import type { BankRow, Claim } from '../../../src/domain/statements/statement';
@@ -90,34 +90,46 @@ function tieToEntry({ entries }: Booking, row: BankRow, { id, amount }: Part): C
   return [claimOn(entry, amount)];
 }
 
-function recordEvent(
-  booking: Booking,
-  row: BankRow,
-  { event: kind, wageMonth }: Match & { kind: 'event' },
-): Claim[] {
-  // Other rows' texts can name a person, and the books name nobody.
-  const note = kind === 'feePaid' && row.partyName === '' ? row.text.slice(0, LONGEST_NOTE) : '';
-  const details = {
-    kind,
-    wageMonth,
-    note,
-    date: row.date,
-    amount: Math.abs(row.amount),
-    account: 'bank',
-  };
-  const wages = wageMonth === null ? null : booking.wageMonths[wageMonth];
-  const event = bookEvent(booking, parseOrRefuse(eventSchema, details), wages);
+type BankEvent = Pick<EventDetails, 'kind' | 'date' | 'amount' | 'wageMonth' | 'note'>;
+
+function recordEvent(booking: Booking, bankEvent: BankEvent): Claim[] {
+  const details = parseOrRefuse(eventSchema, { ...bankEvent, account: 'bank' });
+  const wages = details.wageMonth === null ? null : booking.wageMonths[details.wageMonth];
+  const event = bookEvent(booking, details, wages);
   return eventPostings(event, wages).flatMap(posting => claimsOnPosting(booking, posting));
+}
+
+/** Other rows' texts can name an employee or an owner, and the books name neither. */
+function noteOf(kind: EventKind, { text, partyName }: BankRow): string {
+  if (kind === 'overpaymentReceived' || kind === 'overpaymentReturned') {
+    return partyName;
+  }
+  return kind === 'feePaid' && partyName === '' ? text.slice(0, LONGEST_NOTE) : '';
+}
+
+/** The money of a row that goes to no paper or entry. */
+function eventOf(row: MatchedRow): BankEvent | null {
+  const { match, date } = row;
+  if (match.kind === 'event') {
+    const { event: kind, wageMonth } = match;
+    return { kind, date, wageMonth, amount: Math.abs(row.amount), note: noteOf(kind, row) };
+  }
+  const amount = surplusOf(match, row);
+  if (amount === 0) {
+    return null;
+  }
+  const note = partsOf(match)[0].label.slice(0, LONGEST_NOTE);
+  return { kind: 'overpaymentReceived', date, wageMonth: null, amount, note };
 }
 
 const BOOK_PART = { invoices: collectInvoice, purchases: payPurchase, recorded: tieToEntry };
 
 function bookMatch(booking: Booking, row: MatchedRow): Claim[] {
   const { match } = row;
-  if ('parts' in match) {
-    return match.parts.flatMap(part => BOOK_PART[match.kind](booking, row, part));
-  }
-  return match.kind === 'event' ? recordEvent(booking, row, match) : [];
+  const claims =
+    'parts' in match ? match.parts.flatMap(part => BOOK_PART[match.kind](booking, row, part)) : [];
+  const event = eventOf(row);
+  return event ? [...claims, ...recordEvent(booking, event)] : claims;
 }
 
 /** Reads, then writes. Returns the rows as done, for the caller to store in the same change. */

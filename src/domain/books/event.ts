@@ -7,6 +7,7 @@ import { message } from '../errors/validation';
 import { amountSchema, typedAmount, unsignedAmountSchema } from '../money/schemas';
 import { optionalText } from '../text/schemas';
 import { isPartOf, MONEY_ACCOUNTS } from './amounts';
+import { checkRatesAddUp, ratePartsSchema, typedRatePartsSchema } from './rates';
 import type { Trail } from './trail';
 
 export const EVENT_KINDS = [
@@ -24,6 +25,8 @@ export const EVENT_KINDS = [
   'cashWithdrawn',
   'fundingIn',
   'fundingOut',
+  'overpaymentReceived',
+  'overpaymentReturned',
   'openingBalance',
   'oldDebtPaid',
 ] as const;
@@ -57,6 +60,8 @@ export const EVENT_SHAPES: Record<EventKind, EventShape> = {
   cashWithdrawn: { accounts: ['bank'], extras: [] },
   fundingIn: { accounts: MONEY_ACCOUNTS, extras: [] },
   fundingOut: { accounts: MONEY_ACCOUNTS, extras: [] },
+  overpaymentReceived: { accounts: MONEY_ACCOUNTS, extras: [] },
+  overpaymentReturned: { accounts: MONEY_ACCOUNTS, extras: [] },
   openingBalance: { accounts: OPENING_ACCOUNTS, extras: [] },
   oldDebtPaid: { accounts: MONEY_ACCOUNTS, extras: [] },
 };
@@ -76,6 +81,7 @@ const fields = z.object({
   amount: amountSchema,
   account: z.enum(OPENING_ACCOUNTS),
   vat: unsignedAmountSchema.default(0),
+  rates: ratePartsSchema,
   /** The part of a day's till sales that goes to the bank. */
   byCard: unsignedAmountSchema.default(0),
   /** The month in which the wages were earned. */
@@ -102,6 +108,8 @@ function checkAcross(event: EventDetails, context: z.RefinementCtx): void {
     demand(extras.includes(extra) || !event[extra], extra, 'common.invalidValue'),
   );
   demand(isPartOf(vat, amount), 'vat', 'books.vatOutsideTotal');
+  demand(extras.includes('vat') || event.rates.length === 0, 'rates', 'common.invalidValue');
+  checkRatesAddUp({ ...event, gross: amount }, 'amount', context);
   demand(isPartOf(byCard, amount), 'byCard', 'books.cardOverTotal');
   demand(wageMonth !== null || !extras.includes('wageMonth'), 'wageMonth', 'common.required');
   demand(wageMonth === null || wageMonth <= monthOf(date), 'wageMonth', 'books.futureMonth');
@@ -115,6 +123,7 @@ export const typedEventSchema = fields
   .extend({
     amount: typedAmount(amountSchema),
     vat: typedAmount(unsignedAmountSchema),
+    rates: typedRatePartsSchema,
     byCard: typedAmount(unsignedAmountSchema),
   })
   .superRefine(checkAcross);

@@ -15,9 +15,11 @@ function movementsOf({ kind, amount, account, vat, byCard }: EventDetails): Move
     case 'wagesPaid':
     case 'wageTaxesPaid':
     case 'oldDebtPaid':
+    case 'overpaymentReturned':
       return { payable: -amount, [account]: -amount };
     case 'sickPayRefunded':
-      return { payable: amount, bank: amount };
+    case 'overpaymentReceived':
+      return { payable: amount, [account]: amount };
     case 'vatPaid':
       return { vat_out: -amount, [account]: -amount };
     case 'vatRefunded':

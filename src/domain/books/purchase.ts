@@ -10,6 +10,7 @@ import { dotted } from '../text/dotted';
 import { blankOr, optionalText, requiredText } from '../text/schemas';
 import type { SearchKeys } from '../text/searchKeys';
 import { isPartOf, MONEY_ACCOUNTS } from './amounts';
+import { checkRatesAddUp, ratePartsSchema, typedRatePartsSchema } from './rates';
 import type { Trail } from './trail';
 
 export const PURCHASE_KINDS = ['expense', 'merchandise'] as const;
@@ -29,6 +30,7 @@ const fields = z.object({
   /** Negative on a supplier's credit note, as its VAT is. */
   gross: amountSchema.refine(gross => gross !== 0, message('books.zeroTotal')),
   vat: amountSchema,
+  rates: ratePartsSchema,
   deductiblePercent: z.literal(DEDUCTIBLE_PERCENTS),
   /** Set when it was paid in full on its date. */
   paidFrom: z.enum(MONEY_ACCOUNTS).nullable(),
@@ -36,10 +38,9 @@ const fields = z.object({
 
 export type PurchaseDetails = z.infer<typeof fields>;
 
-function checkAcross(
-  { gross, vat, date, dueDate }: PurchaseDetails,
-  context: z.RefinementCtx,
-): void {
+function checkAcross(purchase: PurchaseDetails, context: z.RefinementCtx): void {
+  const { gross, vat, date, dueDate } = purchase;
+  checkRatesAddUp(purchase, 'gross', context);
   if (!isPartOf(vat, gross)) {
     context.addIssue({ code: 'custom', path: ['vat'], message: message('books.vatOutsideTotal') });
   }
@@ -55,7 +56,11 @@ function checkAcross(
 export const purchaseSchema = fields.superRefine(checkAcross);
 
 export const typedPurchaseSchema = fields
-  .extend({ gross: typedAmount(fields.shape.gross), vat: typedAmount(fields.shape.vat) })
+  .extend({
+    gross: typedAmount(fields.shape.gross),
+    vat: typedAmount(fields.shape.vat),
+    rates: typedRatePartsSchema,
+  })
   .superRefine(checkAcross);
 
 export type TypedPurchase = z.input<typeof typedPurchaseSchema>;

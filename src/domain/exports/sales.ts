@@ -55,7 +55,7 @@ function eventPaper({ id, kind, date }: BookEvent): MoneyRow['paper'] {
 }
 
 function incomeRows(month: Month, event: BookEvent): JournalRow[] {
-  const { kind, date, amount, vat, note } = event;
+  const { kind, amount, note } = event;
   if (kind !== 'tillSales' && kind !== 'otherIncome') {
     return [];
   }
@@ -65,7 +65,7 @@ function incomeRows(month: Month, event: BookEvent): JournalRow[] {
     kind,
     date: seen.date,
     dueDate: null,
-    lines: linesOf(vatSharesOf({ date, gross: amount, vat }), note || 'Vânzări', seen),
+    lines: linesOf(vatSharesOf({ ...event, gross: amount }), note || 'Vânzări', seen),
     remark: seen.remark || note,
   }));
 }

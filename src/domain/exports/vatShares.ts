@@ -1,5 +1,4 @@
-import { vatRatesOn, vatWithin } from '../books/amounts';
-import type { Day } from '../dates/days';
+import { type PaperWithRates, soleRateOf } from '../books/rates';
 import { LEI, type ReceivedSummary } from '../efactura/received';
 import { totalOf } from '../invoices/totals';
 import type { ZeroVatReason } from '../invoices/vat';
@@ -14,34 +13,24 @@ export interface VatShare {
   vat: Bani;
 }
 
-/** How far a paper that rounds each line's VAT is taken to stray from its rate. */
-const ROUNDING: Bani = 5;
-
-interface Paper {
-  date: Day;
-  gross: Bani;
-  vat: Bani;
-}
-
-function headingOf({ date, gross, vat }: Paper): VatHeading {
-  if (vat === 0) {
-    return 'none';
-  }
-  const missBy = (rate: number): Bani => Math.abs(vatWithin(gross, rate) - vat);
-  const [nearest] = vatRatesOn(date)
-    .filter(rate => rate > 0)
-    .sort((a, b) => missBy(a) - missBy(b));
-  return missBy(nearest) <= ROUNDING ? nearest : 'mixed';
-}
-
 /**
- * The books keep only a paper's total and VAT. Its e-Factura gives the rates, if it was booked as
- * stated. Otherwise they show one rate, or none does; a split between rates is never guessed.
+ * By the rates that were recorded with the paper, or else those of its e-Factura if it was booked
+ * as stated. Otherwise its VAT shows one rate, or none does: a split is never guessed.
  */
-export function vatSharesOf(paper: Paper, efactura?: ReceivedSummary): VatShare[] {
+export function vatSharesOf(paper: PaperWithRates, efactura?: ReceivedSummary): VatShare[] {
+  const recorded = paper.rates.map(({ rate, gross, vat }) => ({
+    percent: rate,
+    net: gross - vat,
+    vat,
+  }));
   const stated = efactura?.currency === LEI ? efactura.rates : [];
-  const { grossTotal, vatTotal } = totalOf(stated);
-  return grossTotal === paper.gross && vatTotal === paper.vat
-    ? stated.map(({ percent, net, vat }) => ({ heading: percent || 'none', net, vat }))
-    : [{ heading: headingOf(paper), net: paper.gross - paper.vat, vat: paper.vat }];
+  const split = [recorded, stated].find(parts => {
+    const { grossTotal, vatTotal } = totalOf(parts);
+    return grossTotal === paper.gross && vatTotal === paper.vat;
+  });
+  if (split) {
+    return split.map(({ percent, net, vat }) => ({ heading: percent || 'none', net, vat }));
+  }
+  const rate = soleRateOf(paper) ?? 'mixed';
+  return [{ heading: rate || 'none', net: paper.gross - paper.vat, vat: paper.vat }];
 }

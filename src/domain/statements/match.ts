@@ -23,6 +23,8 @@ export const matchSchema = z.discriminatedUnion('kind', [
     /** What is `recorded` is in the books already, and its parts are ledger entries. */
     kind: z.enum(['invoices', 'purchases', 'recorded']),
     parts: z.array(partSchema).max(MOST_PARTS),
+    /** What the invoices leave of the row is owed back to the customer. */
+    isOverpaid: z.boolean().optional(),
   }),
   z.object({
     kind: z.literal('event'),
@@ -45,6 +47,7 @@ const EVENTS_IN: EventKind[] = [
   'cashDeposited',
   'fundingIn',
   'otherIncome',
+  'overpaymentReceived',
   'vatRefunded',
   'sickPayRefunded',
 ];
@@ -56,6 +59,7 @@ const EVENTS_OUT: EventKind[] = [
   'taxPaid',
   'cashWithdrawn',
   'fundingOut',
+  'overpaymentReturned',
   'oldDebtPaid',
 ];
 
@@ -75,6 +79,12 @@ export function leftToShare({ amount }: Movement, parts: Part[]): Bani {
   return Math.abs(amount) - sumOf(parts, part => part.amount);
 }
 
+/** What a customer's payment has left over once the chosen invoices are paid. */
+export function surplusOf(match: Match, row: Movement): Bani {
+  const hasInvoices = match.kind === 'invoices' && match.parts.length > 0;
+  return hasInvoices ? Math.max(leftToShare(row, match.parts), 0) : 0;
+}
+
 /** Whether it accounts for the whole of the row's money, in the row's direction. */
 export function fits(match: Match, row: Movement): boolean {
   if (match.kind === 'event') {
@@ -83,5 +93,8 @@ export function fits(match: Match, row: Movement): boolean {
   if (match.kind === 'invoices' && row.amount < 0) {
     return false;
   }
-  return !('parts' in match) || leftToShare(row, match.parts) === 0;
+  return (
+    !('parts' in match) ||
+    leftToShare(row, match.parts) === (match.isOverpaid ? surplusOf(match, row) : 0)
+  );
 }

@@ -46,6 +46,14 @@ export const eventKinds = {
     name: 'Dividends or loan repaid',
     hint: 'Money to an owner, or a loan instalment less its interest. It is not an expense.',
   },
+  overpaymentReceived: {
+    name: 'Overpayment received',
+    hint: 'What a customer paid beyond their invoices. It is not income: you owe it back.',
+  },
+  overpaymentReturned: {
+    name: 'Overpayment returned',
+    hint: 'Giving a customer back what they paid beyond their invoices. Profit does not change.',
+  },
   openingBalance: {
     name: 'Opening balance',
     hint: 'What the company had or owed when its books began in Răboj. Enter each account on its own.',

@@ -10,6 +10,12 @@ export const books: Translation<typeof romanian> = {
   gross: 'Total with VAT',
   vat: 'Of which VAT',
   noVat: 'No VAT',
+  rates: {
+    several: 'Several VAT rates',
+    needed: 'No single rate gives this VAT. Split the total by rate, for the journals and SAGA.',
+    gross: 'Total at {{rate}}%',
+    vat: 'VAT {{rate}}%',
+  },
   record: 'Record',
   accounts: {
     bank: 'Bank',
@@ -146,6 +152,7 @@ export const booksErrors: Record<BooksError, string> = {
   futureMonth: 'The month cannot be after the date of payment.',
   lockNotPast: 'Only days that have passed can be locked.',
   overpaid: 'The amount is more than the {{left}} left.',
+  ratesOffTotal: 'The rates add up to {{sum}}.',
   tooManyPayments: 'A purchase can have at most {{max}} payments.',
   vatNotCharged: 'The company is not a VAT payer, so it charges no VAT.',
   vatOutsideTotal: 'VAT must have the total’s sign, and cannot exceed it.',

@@ -82,6 +82,8 @@ export const statements: Translation<typeof romanian> = {
       'Another statement has this amount at about this date. If it is the same payment, choose “Left out”.',
     locked: 'The books are locked on this date. The accountant can unlock them in Settings.',
     leftToShare: 'Left to assign: {{amount}}',
+    surplus: 'The other {{amount}} is overpaid',
+    withSurplus: 'overpaid',
     search: 'Search by number or name',
     noPapers: 'No other unpaid invoices were found.',
     reopen: 'Reopen this row',

@@ -46,6 +46,14 @@ export const eventKinds = {
     name: 'Dividende sau împrumut restituit',
     hint: 'Bani dați asociatului sau rata unui credit, fără dobândă. Nu sunt cheltuială.',
   },
+  overpaymentReceived: {
+    name: 'Sumă încasată în plus',
+    hint: 'Ce a plătit un client peste facturile lui. Nu este venit: i-o datorezi.',
+  },
+  overpaymentReturned: {
+    name: 'Sumă în plus restituită',
+    hint: 'Dai înapoi unui client ce a plătit peste facturi. Nu schimbă profitul.',
+  },
   openingBalance: {
     name: 'Sold inițial',
     hint: 'Ce avea sau datora firma când a început evidența în Răboj. Fiecare cont se trece separat.',

@@ -8,6 +8,12 @@ export const books = {
   gross: 'Total cu TVA',
   vat: 'Din care TVA',
   noVat: 'Fără TVA',
+  rates: {
+    several: 'Mai multe cote de TVA',
+    needed: 'TVA nu corespunde unei singure cote. Împarte totalul pe cote, pentru jurnale și SAGA.',
+    gross: 'Total la {{rate}}%',
+    vat: 'TVA {{rate}}%',
+  },
   record: 'Înregistrează',
   accounts: {
     bank: 'Bancă',
@@ -144,6 +150,7 @@ export const booksErrors: Record<BooksError, string> = {
   futureMonth: 'Luna nu poate fi după data plății.',
   lockNotPast: 'Poți bloca doar zile care au trecut.',
   overpaid: 'Suma depășește restul de {{left}}.',
+  ratesOffTotal: 'Sumele pe cote dau {{sum}}.',
   tooManyPayments: 'O achiziție poate avea cel mult {{max}} de plăți.',
   vatNotCharged: 'Firma nu este plătitoare de TVA, deci nu colectează TVA.',
   vatOutsideTotal: 'TVA trebuie să aibă semnul totalului și să nu îl depășească.',

@@ -87,6 +87,8 @@ export const statements = {
       'Un alt extras are aceeași sumă în aceleași zile. Dacă este aceeași operațiune, alege „Lăsată deoparte”.',
     locked: 'Evidența este blocată la această dată. Contabilul o poate debloca din Setări.',
     leftToShare: 'De repartizat: {{amount}}',
+    surplus: 'Restul de {{amount}} este plătit în plus',
+    withSurplus: 'cu o sumă în plus',
     search: 'Caută după număr sau nume',
     noPapers: 'Nu am găsit alte facturi neachitate.',
     reopen: 'Redeschide operațiunea',

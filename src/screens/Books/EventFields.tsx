@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Card,
@@ -19,7 +19,7 @@ import type { Language } from '../../domain/text/language';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenDays } from '../../hooks/useOpenDays';
 import { accountOptions } from './accountOptions';
-import { VatShortcuts } from './VatShortcuts';
+import { VatRates } from './VatRates';
 
 export function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {
   const lastYear = Array.from({ length: 12 }, (_, back) => addMonths(monthOf(paidOn), -back));
@@ -30,13 +30,12 @@ interface EventFieldsProps {
   form: UseFormReturn<TypedEvent, unknown, EventDetails>;
 }
 
-export function EventFields({
-  form: { control, watch, setValue },
-}: EventFieldsProps): ReactElement {
+export function EventFields({ form }: EventFieldsProps): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const openDays = useOpenDays();
-  const { kind, date, amount, vat } = watch();
+  const { control, watch } = form;
+  const { kind, date, amount } = watch();
   const { accounts, extras } = EVENT_SHAPES[kind];
   const withVat = hasVat(kind, useCompany().vatPayer);
   const AccountField = accounts.length > 2 ? SelectField : SegmentsField;
@@ -61,12 +60,9 @@ export function EventFields({
         {withVat && <TextField {...money} name="vat" label={t('books.vat')} />}
       </Row>
       {withVat && (
-        <VatShortcuts
-          date={date}
-          typedGross={amount}
-          typedVat={vat}
-          onPick={picked => setValue('vat', picked, { shouldValidate: true })}
-        />
+        <FormProvider {...form}>
+          <VatRates date={date} typedGross={amount} kind={money.kind} />
+        </FormProvider>
       )}
       {extras.includes('byCard') && (
         <TextField

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
+import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, Row, SelectField, SwitchField, Text, TextField } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
@@ -11,10 +11,9 @@ import {
 } from '../../domain/books/purchase';
 import { useOpenDays } from '../../hooks/useOpenDays';
 import { useToday } from '../../hooks/useToday';
+import { AS_IF_TYPED } from './asIfTyped';
 import { SupplierSuggestions } from './SupplierSuggestions';
-import { VatShortcuts } from './VatShortcuts';
-
-const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
+import { VatRates } from './VatRates';
 
 interface FieldsProps {
   form: UseFormReturn<TypedPurchase, unknown, PurchaseDetails>;
@@ -61,11 +60,12 @@ export function PaperFields({ form: { control, watch, setValue } }: FieldsProps)
   );
 }
 
-export function AmountFields({ form: { control, watch, setValue } }: FieldsProps): ReactElement {
+export function AmountFields({ form }: FieldsProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const { vatPayer } = useCompany();
-  const [date, gross, vat] = watch(['date', 'gross', 'vat']);
+  const { control, watch } = form;
+  const [date, gross] = watch(['date', 'gross']);
   const money = { control, kind: 'signedDecimal', suffix: 'lei' } as const;
   return (
     <Card>
@@ -75,12 +75,9 @@ export function AmountFields({ form: { control, watch, setValue } }: FieldsProps
       </Row>
       {vatPayer && (
         <>
-          <VatShortcuts
-            date={date || today}
-            typedGross={gross}
-            typedVat={vat}
-            onPick={picked => setValue('vat', picked, AS_IF_TYPED)}
-          />
+          <FormProvider {...form}>
+            <VatRates date={date || today} typedGross={gross} kind={money.kind} />
+          </FormProvider>
           <SelectField
             control={control}
             name="deductiblePercent"

@@ -19,6 +19,8 @@ export const EVENT_LOOKS: Record<EventKind, { group: EventGroup; icon: IconName 
   cashWithdrawn: { group: 'money', icon: 'bank-transfer-out' },
   fundingIn: { group: 'money', icon: 'hand-coin-outline' },
   fundingOut: { group: 'money', icon: 'cash-minus' },
+  overpaymentReceived: { group: 'money', icon: 'cash-plus' },
+  overpaymentReturned: { group: 'money', icon: 'cash-refund' },
   openingBalance: { group: 'opening', icon: 'flag-outline' },
   oldDebtPaid: { group: 'opening', icon: 'history' },
 };

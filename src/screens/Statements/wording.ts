@@ -25,5 +25,6 @@ export function hintOfMatch(t: TFunction, match: Match): string {
 export function describeMatch(t: TFunction, match: Match, language: Language): string {
   const labels = partsOf(match).map(({ label }) => label);
   const month = match.kind === 'event' && match.wageMonth && formatMonth(match.wageMonth, language);
-  return dotted(nameOfMatch(t, match), labels.join(', '), month);
+  const surplus = match.kind === 'invoices' && match.isOverpaid && t('statements.row.withSurplus');
+  return dotted(nameOfMatch(t, match), surplus, labels.join(', '), month);
 }

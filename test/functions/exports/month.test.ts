@@ -142,3 +142,19 @@ test('SAGA gets the money of the month, without a mistake that was reversed in i
 test('a month with nothing in it says so', async () => {
   await expect(exported(owner, '2026-05')).rejects.toThrow('exports.emptyMonth');
 });
+
+test('a Z report and a purchase with two rates reach the journals and SAGA by rate', async () => {
+  const grocer = (await anOwner()).on('2026-03-10');
+  const rates = [
+    { rate: 21, gross: 121_00, vat: 21_00 },
+    { rate: 11, gross: 111_00, vat: 11_00 },
+  ];
+  await aBookEvent(grocer, 'tillSales', 232_00, { vat: 32_00, rates });
+  await aPurchase(grocer, { gross: 232_00, vat: 32_00, rates });
+
+  const { journal, saga, byHandCount } = await exported(grocer, '2026-03');
+
+  expect((await journal(/vanzari/))[0]).toMatchObject({ 'TVA 21%': 21, 'Bază 11%': 100 });
+  expect(saga(/F_\d+_2_/, 'Factura/Detalii/Continut/Linie/ProcTVA')).toEqual(['21', '11']);
+  expect(byHandCount).toBe(0);
+});

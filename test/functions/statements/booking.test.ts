@@ -111,6 +111,29 @@ test('a fee entered by hand after the import stops the old proposal from being b
   expect(await bank()).toBe(-15_00);
 });
 
+test('an overpayment settles its invoice, and the rest is owed until it is returned', async () => {
+  const invoice = await anInvoice(owner.on(DAY));
+  const statement = await imported([DAY, 250, 'GOR 1']);
+
+  await bookRow(owner, statement, statement.rows[0].match);
+  expect(await reread(owner, invoice)).toMatchObject({ status: 'paid', paidTotal: 238_00 });
+  expect(await figuresOf(owner)).toMatchObject({ bank: 250_00, payable: 12_00 });
+
+  const returned = { kind: 'event', event: 'overpaymentReturned', wageMonth: null };
+  await bookRow(owner, await imported([DAY, -12, 'Restituire']), returned);
+  expect(await figuresOf(owner)).toMatchObject({ bank: 238_00, payable: 0 });
+});
+
+test('a reopened overpayment is found in the books, not booked again', async () => {
+  await anInvoice(owner.on(DAY));
+  const statement = await imported([DAY, 250, 'GOR 1']);
+  await bookRow(owner, statement, statement.rows[0].match);
+
+  await owner.call('statements', 'reopenRow', { statementId: statement.id, rowIndex: 0 });
+
+  expect((await storedStatement(owner, statement)).rows[0].match.kind).toBe('recorded');
+});
+
 test('a row can be confirmed as something else, and only once', async () => {
   const statement = await imported(FEE);
   const withdrawal = { kind: 'event', event: 'cashWithdrawn', wageMonth: null };
@@ -124,6 +147,7 @@ test('a row can be confirmed as something else, and only once', async () => {
 test.each([
   { kind: 'event', event: 'cashDeposited', wageMonth: null },
   { kind: 'purchases', parts: [{ id: 'any', amount: 14_00, label: '' }] },
+  { kind: 'purchases', parts: [{ id: 'any', amount: 14_00, label: '' }], isOverpaid: true },
 ])('a choice of the wrong direction or amount is refused: %j', async match => {
   await expect(bookRow(owner, await imported(FEE), match)).rejects.toThrow('doesNotFit');
 });

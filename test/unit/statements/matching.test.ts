@@ -87,7 +87,7 @@ test.each([
   [100, 'GOR 9 ALFA CONSTRUCT', 'unsure GOR 0012'],
   [100, 'GOR 12 ION RUSU', 'unsure GOR 0012'],
   [500, 'Incasare', 'unsure GOR 0014'],
-  [9000, 'GOR 12 ALFA CONSTRUCT', 'unsure'],
+  [9000, 'GOR 12 ALFA CONSTRUCT', 'unsure GOR 0012'],
   [-100, 'GOR 12 ALFA CONSTRUCT', 'unsure'],
   [-60, 'Plata CB 2026/44', 'sure CB/2026/0044'],
   [-60, 'CHERESTEA BARSA', 'sure CB/2026/0044'],

@@ -31,10 +31,10 @@ interface EntryRules extends Record<
   hasLookalike(row: Clues): boolean;
 }
 
-/** An invoice is labelled `number · customer`, and a purchase `supplier · number`. */
-function paperOf({ source, label }: OpenEntry): { number: string; party: string } {
+/** An invoice or its overpayment is labelled `number · customer`, a purchase `supplier · number`. */
+function paperOf({ kind, source, label }: OpenEntry): { number: string; party: string } {
   const [first, second = ''] = label.split(' · ');
-  if (source.type === 'invoice') {
+  if (source.type === 'invoice' || kind === 'overpaymentReceived') {
     return { number: first, party: second };
   }
   return source.type === 'purchase' ? { number: second, party: first } : { number: '', party: '' };

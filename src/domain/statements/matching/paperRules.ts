@@ -9,7 +9,7 @@ import { isNumeric, termsOf } from './phrases';
 const MOST_COMBINED = 8;
 
 type PaperRules = Record<
-  'byNumber' | 'byPartyAndAmount' | 'byNumberInPart' | 'byParty' | 'byAmount',
+  'byNumber' | 'byPartyAndAmount' | 'byNumberInPart' | 'byParty' | 'asOverpaid' | 'byAmount',
   Rule
 >;
 
@@ -40,23 +40,28 @@ function citesAnother({ terms }: Clues, papers: OpenPaper[]): boolean {
   });
 }
 
+/** Each paper in turn takes what it can of the row's money, and is open for that much less. */
+function spread(row: Clues, papers: OpenPaper[]): Part[] {
+  const parts: Part[] = [];
+  for (const paper of papers) {
+    const part = partOf(paper, leftToShare(row, parts));
+    paper.open -= part.amount;
+    parts.push(part);
+  }
+  return parts.filter(part => part.amount > 0);
+}
+
 export function paperRules(kind: 'invoices' | 'purchases', open: OpenPaper[]): PaperRules {
   const index = indexPapers(open.map(paper => ({ ...paper })));
 
-  /** Spreads the row's money over the papers in turn, if they can take all of it. */
+  /** Null unless the papers can take all of the row's money. */
   function settle(row: Clues, papers: OpenPaper[], isSure: boolean): Proposal | null {
     if (totalOf(papers) < row.sum) {
       return null;
     }
-    const parts: Part[] = [];
-    for (const paper of papers) {
-      const part = partOf(paper, leftToShare(row, parts));
-      paper.open -= part.amount;
-      parts.push(part);
-    }
     const isOneParty = papers.every(({ partyId }) => partyId === papers[0].partyId);
     return {
-      match: { kind, parts: parts.filter(part => part.amount > 0) },
+      match: { kind, parts: spread(row, papers) },
       isSure: isSure && isOneParty && !citesAnother(row, papers),
     };
   }
@@ -98,6 +103,12 @@ export function paperRules(kind: 'invoices' | 'purchases', open: OpenPaper[]): P
 
     byParty: row =>
       settle(row, index.citedBySerial(row), false) ?? settle(row, index.ofParty(row), false),
+
+    asOverpaid(row) {
+      const cited = kind === 'invoices' ? index.citedInFull(row) : [];
+      const match = { kind, parts: spread(row, cited), isOverpaid: true };
+      return cited.length > 0 ? { match, isSure: false } : null;
+    },
 
     byAmount(row) {
       const same = index.ofAmount(row);

@@ -40,6 +40,7 @@ function rulesOf(books: OpenBooks, recorded: ReturnType<typeof entryRules>): Rul
     recorded.byAmount,
     eventRule(books.wageMonths),
     ...onPapers('byParty'),
+    ...onPapers('asOverpaid'),
     transferRule(books.ownIbans),
     ...onPapers('byAmount'),
   ];

@@ -46,13 +46,7 @@ export function MatchSheet({ statement, row, onClose }: RowSheetProps): ReactEle
       )}
       <MatchKindCard row={row} match={match} onChange={setChosen} />
       {(match?.kind === 'invoices' || match?.kind === 'purchases') && (
-        <PaperPicker
-          key={match.kind}
-          kind={match.kind}
-          row={row}
-          parts={match.parts}
-          onChange={parts => setChosen({ ...match, parts })}
-        />
+        <PaperPicker key={match.kind} row={row} match={match} onChange={setChosen} />
       )}
       {match?.kind === 'purchases' && !fits(match, row) && (
         <Button variant="text" icon="plus" label={t('books.purchases.add')} onPress={addPurchase} />

@@ -16,7 +16,7 @@ import { useCompany } from '../../../context/CompanyContext';
 import { formatDay } from '../../../domain/dates/format';
 import { NO_FILTER } from '../../../domain/invoices/filter';
 import { formatLei } from '../../../domain/money/bani';
-import { leftToShare, type Part } from '../../../domain/statements/match';
+import { leftToShare, type Match, type Part, surplusOf } from '../../../domain/statements/match';
 import {
   goesWith,
   paperOfInvoice,
@@ -29,15 +29,17 @@ import { useDebounced } from '../../../hooks/useDebounced';
 import { useLiveList } from '../../../hooks/useLiveList';
 
 interface PaperPickerProps {
-  kind: 'invoices' | 'purchases';
   row: BankRow;
-  parts: Part[];
-  onChange(parts: Part[]): void;
+  match: Extract<Match, { parts: Part[] }>;
+  onChange(match: Match): void;
 }
 
 /** Shares a row's money among open papers. Each one ticked takes all that it can. */
 export function PaperPicker(props: PaperPickerProps): ReactElement {
-  const { row, parts, onChange } = props;
+  const { t } = useTranslation();
+  const { row, match, onChange } = props;
+  const { kind, parts, isOverpaid = false } = match;
+  const surplus = surplusOf(match, row);
   return (
     <>
       {parts.length > 0 && (
@@ -48,17 +50,25 @@ export function PaperPicker(props: PaperPickerProps): ReactElement {
               value
               label={part.label}
               hint={formatLei(part.amount)}
-              onChange={() => onChange(parts.filter(other => other !== part))}
+              onChange={() => onChange({ kind, parts: parts.filter(other => other !== part) })}
             />
           ))}
+          {surplus > 0 && (
+            <CheckRow
+              value={isOverpaid}
+              label={t('statements.row.surplus', { amount: formatLei(surplus) })}
+              hint={t('books.events.kinds.overpaymentReceived.hint')}
+              onChange={() => onChange({ kind, parts, isOverpaid: !isOverpaid })}
+            />
+          )}
         </Card>
       )}
-      {leftToShare(row, parts) > 0 && <OpenPapers {...props} />}
+      {leftToShare(row, parts) > 0 && !isOverpaid && <OpenPapers {...props} />}
     </>
   );
 }
 
-function OpenPapers({ kind, row, parts, onChange }: PaperPickerProps): ReactElement {
+function OpenPapers({ row, match: { kind, parts }, onChange }: PaperPickerProps): ReactElement {
   const { t } = useTranslation();
   const { id } = useCompany();
   const [typed, setTyped] = useState('');
@@ -88,7 +98,7 @@ function OpenPapers({ kind, row, parts, onChange }: PaperPickerProps): ReactElem
                 formatDay(paper.date),
                 t('books.purchase.rest', { amount: formatLei(paper.open) }),
               )}
-              onChange={() => onChange([...parts, partOf(paper, left)])}
+              onChange={() => onChange({ kind, parts: [...parts, partOf(paper, left)] })}
             />
           ))}
         </Card>

@@ -1,0 +1,2 @@
+/** For a form's `setValue`. */
+export const AS_IF_TYPED = { shouldDirty: true, shouldValidate: true };
