@@ -7,6 +7,7 @@ export type BooksError =
   | 'futureMonth'
   | 'lockNotPast'
   | 'overpaid'
+  | 'ratesOffTotal'
   | 'tooManyPayments'
   | 'vatNotCharged'
   | 'vatOutsideTotal'

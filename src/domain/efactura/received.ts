@@ -1,11 +1,14 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import type { PurchaseDetails } from '../books/purchase';
+import type { RatePart } from '../books/rates';
 import type { Day } from '../dates/days';
 import { AppError } from '../errors/AppError';
 import { message, readWith } from '../errors/validation';
 import { type FiscalCode, isValidFiscalCode } from '../identifiers/fiscalCode';
-import { type Bani, formatAmount, formatLei, roundToBani } from '../money/bani';
+import { totalOf } from '../invoices/totals';
+import { VAT_RATES } from '../invoices/vat';
+import { type Bani, formatAmount, formatLei, roundToBani, sumOf } from '../money/bani';
 import { type Decimal, parseDecimal } from '../money/decimals';
 import { dotted } from '../text/dotted';
 
@@ -77,7 +80,7 @@ export function refuseUnlessAddressedTo(own: FiscalCode, invoice: ReceivedInvoic
 }
 
 type Paper = Pick<PurchaseDetails, 'supplierName' | 'fiscalCode' | 'number' | 'date'>;
-type KnownPurchase = Paper & Pick<PurchaseDetails, 'dueDate' | 'vat' | 'gross'>;
+type KnownPurchase = Paper & Pick<PurchaseDetails, 'dueDate' | 'vat' | 'gross' | 'rates'>;
 
 /** What tells its purchase from others. The books take only Romanian fiscal codes. */
 export function paperOf({ supplier, number, date }: ReceivedSummary): Paper {
@@ -85,12 +88,22 @@ export function paperOf({ supplier, number, date }: ReceivedSummary): Paper {
   return { supplierName: supplier.name, fiscalCode, number, date };
 }
 
+/** Empty unless it is in lei, and has several Romanian rates that make up its total. */
+function ratePartsOf({ currency, rates, gross }: ReceivedSummary): RatePart[] {
+  const parts = VAT_RATES.map(rate => {
+    const { grossTotal, vatTotal } = totalOf(rates.filter(({ percent }) => percent === rate));
+    return { rate, gross: grossTotal, vat: vatTotal };
+  }).filter(part => part.gross !== 0);
+  const isWhole = sumOf(parts, part => part.gross) === gross;
+  return currency === LEI && parts.length > 1 && isWhole ? parts : [];
+}
+
 /** The VAT that an invoice states in lei is the one to deduct, whatever the rate gives. */
 export function purchaseOf(summary: ReceivedSummary, exchangeRate: Decimal = '1'): KnownPurchase {
   const inLei = (amount: Bani): Bani => roundToBani(new Big(amount).times(exchangeRate));
   const vat = summary.vatInLei ?? inLei(summary.vat);
   const gross = inLei(summary.gross - summary.vat) + vat;
-  return { ...paperOf(summary), dueDate: summary.dueDate, vat, gross };
+  return { ...paperOf(summary), dueDate: summary.dueDate, vat, gross, rates: ratePartsOf(summary) };
 }
 
 export const typedRateSchema = z.object({

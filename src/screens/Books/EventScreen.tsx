@@ -12,6 +12,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { usePeople } from '../../hooks/usePeople';
 import type { ScreenProps } from '../../navigation/types';
+import { RateRows } from './RateRows';
 import { ReverseSheet } from './ReverseSheet';
 import { TrailSection } from './TrailSection';
 
@@ -75,6 +76,7 @@ function EventSummary({ event }: { event: BookEvent }): ReactElement {
         <DetailRow label={t('books.event.account')} value={t(`books.accounts.${account}`)} />
       )}
       {vat !== 0 && <DetailRow label={t('books.vat')} value={formatLei(vat)} />}
+      <RateRows rates={event.rates} />
       {byCard !== 0 && <DetailRow label={t('books.event.byCard')} value={formatLei(byCard)} />}
       {wageMonth !== null && (
         <DetailRow label={t('books.event.wageMonth')} value={formatMonth(wageMonth, language)} />

@@ -6,7 +6,6 @@ import { vatWithin } from '../../domain/books/amounts';
 import { amountSoFar, type TypedRatePart } from '../../domain/books/rates';
 import type { VatRate } from '../../domain/invoices/vat';
 import { amountAsTyped, sumOf } from '../../domain/money/bani';
-import { AS_IF_TYPED } from './asIfTyped';
 
 /** The fields that the forms of a purchase and of a sale have in common. */
 export interface TypedVat {
@@ -23,14 +22,19 @@ export interface RatePartFieldsProps {
 /** A rate's VAT follows its total, and can then be corrected to the paper's own rounding. */
 export function RatePartFields({ rate, index, kind }: RatePartFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setValue } = useFormContext<TypedVat>();
+  const { control, formState, getValues, setValue, trigger } = useFormContext<TypedVat>();
+  const { isSubmitted } = formState;
   const gross = useField({ control, name: `rates.${index}.gross` });
   const vat = useField({ control, name: `rates.${index}.vat` });
 
   function typeVat(typed: string): void {
     vat.onChange(typed);
     const total = sumOf(getValues('rates'), part => amountSoFar(part.vat));
-    setValue('vat', amountAsTyped(total), AS_IF_TYPED);
+    setValue('vat', amountAsTyped(total));
+    // Parts that do not add up are reported under the total, which has to be checked again.
+    if (isSubmitted) {
+      trigger();
+    }
   }
 
   function typeGross(typed: string): void {

@@ -15,6 +15,10 @@ test('an invoice gives its supplier, its lines and its total before any advance'
     dueDate: '2026-04-04',
     vat: 32_00,
     gross: 232_00,
+    rates: [
+      { rate: 21, gross: 121_00, vat: 21_00 },
+      { rate: 11, gross: 111_00, vat: 11_00 },
+    ],
   });
   expect(summary.supplier.address).toBe('Str. Gării nr. 3, Sector 2, București');
   expect(lines).toMatchObject([{ name: 'Dulapi de frasin', qty: '2', net: 200_00 }]);
