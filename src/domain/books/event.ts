@@ -77,7 +77,7 @@ export function hasVat(kind: EventKind, vatPayer: boolean): boolean {
 const fields = z.object({
   kind: z.enum(EVENT_KINDS),
   date: daySchema,
-  /** With its VAT, if it has any. */
+  /** With whatever VAT it carries. */
   amount: amountSchema,
   account: z.enum(OPENING_ACCOUNTS),
   vat: unsignedAmountSchema.default(0),
