@@ -2,6 +2,7 @@ import { fold } from '../../../src/domain/text/fold';
 import { isBlank } from '../files/table/amounts';
 import { cellError } from '../files/table/cellError';
 import type { Cell } from '../files/table/grids';
+import type { TableRow } from '../files/table/readTable';
 
 const YES = ['da', 'd', 'yes', 'y', 'true', 'adevarat', 'x', '1', 'platitor'];
 const NO = ['nu', 'n', 'no', 'false', 'fals', '0', 'neplatitor'];
@@ -23,4 +24,12 @@ export function answerIn(cell: Cell, line: number): boolean | null {
     throw cellError('imports.notYesOrNo', cell, line);
   }
   return word === '' ? null : YES.includes(word);
+}
+
+/** A first name can have a column of its own, and may be in the name's too. */
+export function fullNameIn({ cells }: TableRow<'name' | 'firstName'>): string {
+  const [name, firstName] = [cells.name, cells.firstName].map(textIn);
+  return ` ${name} `.includes(` ${firstName} `) && name !== firstName
+    ? name
+    : `${name} ${firstName}`.trim();
 }

@@ -14,7 +14,7 @@ import { recordsOf } from '../core/firestore';
 import { customersOf } from '../customers/records';
 import { cellError } from '../files/table/cellError';
 import type { TableRow } from '../files/table/readTable';
-import { answerIn, codeIn, textIn } from './cells';
+import { answerIn, codeIn, fullNameIn, textIn } from './cells';
 import type { List } from './List';
 
 const headings = {
@@ -37,6 +37,7 @@ const headings = {
     'Company',
     'Name',
   ],
+  firstName: ['Prenume', 'First name'],
   fiscalCode: [
     'CUI',
     'CIF',
@@ -87,11 +88,20 @@ function addressIn({ cells, line }: TableRow<Column>): Address {
   };
 }
 
+function fiscalCodeIn({ cells }: TableRow<Column>): string {
+  return codeIn(cells.fiscalCode).replace(PERSONAL_CODE, '');
+}
+
+/** Beside a company's name, a first name is its contact person's. */
+function nameIn(row: TableRow<Column>): string {
+  return fiscalCodeIn(row) === '' ? fullNameIn(row) : textIn(row.cells.name);
+}
+
 function customerIn(row: TableRow<Column>): CustomerDetails {
   const { cells, line } = row;
-  const fiscalCode = codeIn(cells.fiscalCode).replace(PERSONAL_CODE, '');
+  const fiscalCode = fiscalCodeIn(row);
   return parseOrRefuse(customerSchema, {
-    name: textIn(cells.name),
+    name: nameIn(row),
     fiscalCode,
     regNumber: textIn(cells.regNumber),
     address: addressIn(row),
@@ -108,7 +118,7 @@ function keyOf({ fiscalCode, name, address }: CustomerDetails): string {
 
 export const customerList: List<Column, CustomerDetails> = {
   layout: { headings, needs: [['name'], ['fiscalCode', 'street', 'city', 'email']] },
-  nameIn: ({ cells }) => textIn(cells.name),
+  nameIn,
   readerOf: () => customerIn,
   summaryOf: customer => dotted(printedCodeOf(customer), formatAddress(customer.address)),
   keyOf,

@@ -5,13 +5,15 @@ import { newEmployeeRecords } from '../../../src/domain/hr/records';
 import { type NewEmployee, newEmployeeSchema, USUAL_TERMS } from '../../../src/domain/hr/schemas';
 import { formatLei } from '../../../src/domain/money/bani';
 import { dotted } from '../../../src/domain/text/dotted';
+import { fold } from '../../../src/domain/text/fold';
 import { recordsOf } from '../core/firestore';
 import { amountReader, type AmountReader } from '../files/table/amounts';
+import { cellError } from '../files/table/cellError';
 import { dayReader, type DayReader } from '../files/table/days';
 import type { TableRow } from '../files/table/readTable';
 import { employeesOf, personnelFilesOf } from '../hr/collections';
 import { storeEmployee } from '../hr/employees';
-import { answerIn, codeIn, textIn } from './cells';
+import { answerIn, codeIn, fullNameIn, textIn } from './cells';
 import type { List } from './List';
 
 const headings = {
@@ -69,7 +71,8 @@ const headings = {
   address: ['Adresă', 'Domiciliu', 'Address'],
   iban: ['IBAN', 'Cont IBAN', 'Cont bancar', 'Bank account'],
   contractNumber: ['Nr. contract', 'Număr contract', 'Contract', 'Contract number'],
-  hoursPerDay: ['Ore pe zi', 'Ore/zi', 'Normă', 'Hours per day', 'Hours a day'],
+  hoursPerDay: ['Ore pe zi', 'Ore/zi', 'Hours per day', 'Hours a day'],
+  workload: ['Normă'],
   vacationDaysPerYear: ['Zile de concediu', 'Zile concediu', 'Zile CO', 'Vacation days'],
   dependants: ['Persoane în întreținere', 'Dependants', 'Dependents'],
   schoolChildren: ['Copii la școală', 'School children'],
@@ -83,16 +86,11 @@ type Row = TableRow<Column>;
 const TEXTS = ['jobTitle', 'idCard', 'address', 'iban', 'contractNumber'] as const;
 const COUNTS = ['hoursPerDay', 'vacationDaysPerYear', 'dependants', 'schoolChildren'] as const;
 
-function nameIn({ cells }: Row): string {
-  const [name, firstName] = [cells.name, cells.firstName].map(textIn);
-  return name.includes(` ${firstName}`) ? name : `${name} ${firstName}`.trim();
-}
-
 function detailsIn(row: Row, readDay: DayReader): object {
   const { cells, line } = row;
   return {
     ...Object.fromEntries(TEXTS.map(column => [column, textIn(cells[column])])),
-    name: nameIn(row),
+    name: fullNameIn(row),
     nationalId: codeIn(cells.nationalId),
     hireDate: readDay(cells.hireDate, line),
     lastDay: textIn(cells.lastDay) === '' ? null : readDay(cells.lastDay, line),
@@ -105,10 +103,20 @@ function countIn(text: string): number {
   return Number(text.replace(/ ?(h|ore|zile|hours|days)(\/zi)?$/i, '').replace(',', '.'));
 }
 
+/** A `normă` is written in words, in hours, or as a share of a full day such as `1` or `0,5`. */
+function hoursOfWorkload(text: string, line: number): number {
+  const count = text === '' || /intreag|full/.test(fold(text)) ? 1 : countIn(text);
+  if (Number.isNaN(count)) {
+    throw cellError('imports.badWorkload', text, line);
+  }
+  return count <= 1 ? count * USUAL_TERMS.hoursPerDay : count;
+}
+
 function termsIn({ cells, line }: Row, readAmount: AmountReader): object {
   const stated = COUNTS.filter(column => textIn(cells[column]) !== '');
   return {
     ...USUAL_TERMS,
+    hoursPerDay: hoursOfWorkload(textIn(cells.workload), line),
     ...Object.fromEntries(stated.map(column => [column, countIn(textIn(cells[column]))])),
     grossSalary: readAmount(cells.grossSalary, line),
     mealTicket: readAmount(cells.mealTicket, line),
@@ -121,7 +129,7 @@ export const employeeList: List<Column, NewEmployee> = {
     headings,
     needs: [['name'], ['nationalId'], ['jobTitle'], ['hireDate'], ['grossSalary']],
   },
-  nameIn,
+  nameIn: fullNameIn,
 
   readerOf(rows) {
     const readDay = dayReader(rows.flatMap(({ cells }) => [cells.hireDate, cells.lastDay]));

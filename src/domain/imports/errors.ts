@@ -3,6 +3,7 @@ export type ImportsError =
   | 'ambiguousDate'
   | 'badAmount'
   | 'badDate'
+  | 'badWorkload'
   | 'brokenXml'
   | 'brokenZip'
   | 'emptyFile'

@@ -52,6 +52,7 @@ export const importsErrors: Record<ImportsError, string> = {
     'In the date “{{value}}” on line {{line}}, either number could be the month. Write the dates like 2027-03-31.',
   badAmount: 'The value “{{value}}” on line {{line}} is not an amount with at most two decimals.',
   badDate: 'The value “{{value}}” on line {{line}} is not a date.',
+  badWorkload: 'In place of “{{value}}”, write the number of hours a day.',
   brokenXml: 'The XML file is incomplete or damaged. Download it again.',
   brokenZip: 'The file is incomplete, damaged or protected by a password. Download it again.',
   emptyFile: 'The file is empty.',

@@ -57,6 +57,7 @@ export const importsErrors: Record<ImportsError, string> = {
     'În data „{{value}}” de pe rândul {{line}} nu se știe care este ziua și care este luna. Scrie datele ca 2027-03-31.',
   badAmount: 'Valoarea „{{value}}” de pe rândul {{line}} nu este o sumă cu cel mult două zecimale.',
   badDate: 'Valoarea „{{value}}” de pe rândul {{line}} nu este o dată.',
+  badWorkload: 'În loc de norma „{{value}}”, scrie numărul de ore pe zi.',
   brokenXml: 'Fișierul XML este incomplet sau deteriorat. Descarcă-l din nou.',
   brokenZip: 'Fișierul este incomplet, deteriorat sau protejat cu parolă. Descarcă-l din nou.',
   emptyFile: 'Fișierul este gol.',
