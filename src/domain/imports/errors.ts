@@ -21,4 +21,5 @@ export type ImportsError =
   | 'unclosedQuote'
   | 'unknownCounty'
   | 'unpacksTooLarge'
-  | 'xmlDoctype';
+  | 'xmlDoctype'
+  | 'xmlTooLarge';

@@ -74,4 +74,5 @@ export const importsErrors: Record<ImportsError, string> = {
   unknownCounty: '“{{value}}” is not a county.',
   unpacksTooLarge: 'Unpacked, the file is over {{max}} MB or {{files}} files.',
   xmlDoctype: 'The file has a DOCTYPE declaration, which is not accepted.',
+  xmlTooLarge: 'The XML file has too many elements to be read.',
 };

@@ -79,4 +79,5 @@ export const importsErrors: Record<ImportsError, string> = {
   unknownCounty: '„{{value}}” nu este un județ.',
   unpacksTooLarge: 'Dezarhivat, fișierul depășește {{max}} MB sau {{files}} de fișiere.',
   xmlDoctype: 'Fișierul conține o declarație DOCTYPE, care nu este acceptată.',
+  xmlTooLarge: 'Fișierul XML are prea multe elemente pentru a putea fi citit.',
 };

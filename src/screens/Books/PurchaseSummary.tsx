@@ -12,6 +12,7 @@ import { formatDay } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { useToday } from '../../hooks/useToday';
 import { purchaseBadge } from './purchaseBadge';
+import { RateRows } from './RateRows';
 
 export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
@@ -35,6 +36,7 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
       )}
       {description !== '' && <DetailRow label={t('books.purchase.bought')} value={description} />}
       <Divider />
+      <RateRows rates={purchase.rates} />
       <DetailRow label={t(`books.purchase.kinds.${kind}`)} value={formatLei(costOf(purchase))} />
       {vat !== 0 && (
         <DetailRow

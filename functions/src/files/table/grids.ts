@@ -16,6 +16,9 @@ export interface Grid {
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
+/** The parser keeps a report on each stray one, and millions would fill the memory. */
+const MOST_QUOTES = 1_500_000;
+
 /** A PDF, and Excel's old format, which is also that of a workbook with a password. */
 const OTHER_FORMATS = ['%PDF', '\xd0\xcf\x11\xe0'];
 
@@ -56,6 +59,9 @@ export async function* gridsOf(bytes: Buffer): AsyncGenerator<Grid> {
   const text = textOf(bytes).replace(/\r\n?/g, '\n');
   if (text.trim() === '') {
     throw new AppError('imports.emptyFile');
+  }
+  if (text.split('"', MOST_QUOTES + 1).length > MOST_QUOTES) {
+    throw tableTooLarge();
   }
   for (const delimiter of SEPARATORS) {
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MOST_LINES + 1 });
