@@ -13,6 +13,8 @@ import {
 import { searchTermsOf } from '../domain/text/searchKeys';
 import type { Firebase } from './firebase';
 
+export const USUAL_PAGE_SIZE = 25;
+
 export type Condition = [field: string, operator: WhereFilterOp, value: unknown];
 
 /** Where a record is. Sources are plain data, so their JSON tells two of them apart. */

@@ -1,19 +1,18 @@
 import { useMemo, useState } from 'react';
-import { type ListSource, maySave } from '../api/sources';
+import { type ListSource, maySave, USUAL_PAGE_SIZE } from '../api/sources';
 import { watchList } from '../api/watch';
 import { useFirebase } from '../context/ServicesContext';
 import type { LiveList } from './liveState';
 import { type Subscription, useLive } from './useLive';
 import { useStable } from './useStable';
 
-const PAGE_SIZE = 25;
 const NO_ITEMS: never[] = [];
 
 /** A live, paged list whose first page is saved. With no source, it is ready and empty. */
 export function useLiveList<T>(listSource: ListSource<T> | null): LiveList<T> {
   const firebase = useFirebase();
   const source = useStable(listSource);
-  const pageSize = source?.pageSize ?? PAGE_SIZE;
+  const pageSize = source?.pageSize ?? USUAL_PAGE_SIZE;
   const [extent, setExtent] = useState({ source, count: pageSize });
   const count = extent.source === source ? extent.count : pageSize;
 
