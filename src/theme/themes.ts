@@ -1,5 +1,5 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { MD3DarkTheme, MD3LightTheme, type MD3Theme, useTheme } from 'react-native-paper';
+import { DefaultTheme as PaperTheme, type MD3Theme, useTheme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
 export interface AppTheme extends MD3Theme {
@@ -7,10 +7,10 @@ export interface AppTheme extends MD3Theme {
   navigation: NavigationTheme;
 }
 
-function paperColors(base: MD3Theme, palette: Palette): MD3Theme['colors'] {
+function paperColors(palette: Palette): MD3Theme['colors'] {
   const { primary, negative } = palette.tones;
   return {
-    ...base.colors,
+    ...PaperTheme.colors,
     primary: primary.text,
     onPrimary: palette.onTone,
     primaryContainer: primary.tint,
@@ -40,17 +40,20 @@ function navigationColors(palette: Palette): NavigationTheme['colors'] {
   };
 }
 
-function themeOf(base: MD3Theme, palette: Palette): AppTheme {
+// Both start from the default theme, since importing Paper's dark one loads all of Paper.
+function themeOf(palette: Palette): AppTheme {
+  const dark = palette === darkPalette;
   return {
-    ...base,
+    ...PaperTheme,
+    dark,
     palette,
-    colors: paperColors(base, palette),
-    navigation: { ...DefaultTheme, dark: base.dark, colors: navigationColors(palette) },
+    colors: paperColors(palette),
+    navigation: { ...DefaultTheme, dark, colors: navigationColors(palette) },
   };
 }
 
-export const lightTheme = themeOf(MD3LightTheme, lightPalette);
-export const darkTheme = themeOf(MD3DarkTheme, darkPalette);
+export const lightTheme = themeOf(lightPalette);
+export const darkTheme = themeOf(darkPalette);
 
 export function useAppTheme(): AppTheme {
   return useTheme<AppTheme>();
