@@ -1,7 +1,8 @@
 import { canOpen, isAccountantOf } from '../../../src/domain/companies/access';
 import type { Company } from '../../../src/domain/companies/company';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { companies, users } from './firestore';
+import { companies, db, users } from './firestore';
+import { readBoth } from './readBoth';
 
 export interface OpenedCompany {
   company: Company;
@@ -10,10 +11,11 @@ export interface OpenedCompany {
 
 /** Refuses a company that does not exist just as one that is not the user's. */
 export async function openCompany(userId: string, companyId: string): Promise<OpenedCompany> {
-  const [userDocument, companyDocument] = await Promise.all([
-    users.doc(userId).get(),
-    companies.doc(companyId).get(),
-  ]);
+  const [userDocument, companyDocument] = await readBoth(
+    db,
+    users.doc(userId),
+    companies.doc(companyId),
+  );
   const profile = userDocument.data();
   const company = companyDocument.data();
   if (!profile || !company || !canOpen(profile, company)) {

@@ -6,6 +6,7 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import type { AuditLine } from '../../../src/domain/records/audit';
 import type { CompanyContext } from './context';
 import { companies, companyCollection, db, found } from './firestore';
+import { readBoth } from './readBoth';
 
 /** One transaction on one company's records. */
 export interface Change {
@@ -45,10 +46,7 @@ export function once<Reply = void>(
     .digest('base64');
 
   return db.runTransaction(async tx => {
-    const [lineDocument, companyDocument] = await Promise.all([
-      tx.get(line),
-      tx.get(companies.doc(companyId)),
-    ]);
+    const [lineDocument, companyDocument] = await readBoth(tx, line, companies.doc(companyId));
     const earlier = lineDocument.data();
     if (earlier && earlier.inputHash !== inputHash) {
       throw new AppError('common.alreadySaved');
