@@ -67,6 +67,7 @@ service cloud.firestore {
       }
 
       allow get: if isUser(userId);
+      allow list: if isUser(resource.data.userId);
       allow create: if isUser(userId) && hasJustSignedIn()
         && hasExactly(['userId', 'createdAt', 'status', 'startedAt'])
         && incoming().userId == userId && incoming().createdAt == request.time

@@ -25,6 +25,15 @@ const onEmulators = {
   globalTeardown: '<rootDir>/test/support/stopEmulators.ts',
 };
 
+// Firestore's build for Node speaks gRPC, whose stream the emulator can garble. This one speaks
+// WebChannel, as a phone does.
+const overWebChannel = {
+  setupFiles: ['<rootDir>/test/support/webTransport.js'],
+  moduleNameMapper: {
+    '^@firebase/firestore$': '<rootDir>/node_modules/@firebase/firestore/dist/index.cjs.js',
+  },
+};
+
 const project = (name, ...parts) =>
   Object.assign({ displayName: name, roots: [`<rootDir>/test/${name}`] }, ...parts);
 
@@ -36,8 +45,8 @@ module.exports = {
     project('unit', inNode),
     project('phone', inNode),
     project('rules', inNode, onEmulators),
-    project('functions', inNode, onEmulators),
-    project('screens', asOnAPhone, onEmulators),
+    project('functions', inNode, onEmulators, overWebChannel),
+    project('screens', asOnAPhone, onEmulators, overWebChannel),
     project('journeys', inNode, onEmulators),
   ],
 };

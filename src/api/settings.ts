@@ -23,7 +23,7 @@ export function auditSource(companyId: string): ListSource<AuditLine> {
 }
 
 export function deletionRequestSource(userId: string): RecordSource<DeletionRequest> {
-  return { path: `deletionRequests/${userId}`, saved: true };
+  return { path: `deletionRequests/${userId}`, listedBy: ['userId', '==', userId], saved: true };
 }
 
 export function updateProfile(

@@ -22,6 +22,8 @@ export interface RecordSource<T> {
   path: string;
   /** Whether the phone keeps a copy. False for searches, and for whatever holds a CNP or pay. */
   saved: boolean;
+  /** For a top-level record: the condition by which the rules let a query find it. */
+  listedBy?: Condition;
   /** Never set: it only carries the records' type. */
   record?: T;
 }

@@ -27,13 +27,30 @@ export type StopWatching = () => void;
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
+/**
+ * Where the rules allow it, a record is watched as a list of one. It costs the same, and in the
+ * emulator a listener on a missing document can miss its creation, which a query never does.
+ */
 export function watchRecord<T>(
-  { db }: Firebase,
+  firebase: Firebase,
   source: RecordSource<T>,
   watcher: Watcher<T | null>,
 ): StopWatching {
+  const record = doc(firebase.db, source.path);
+  const isNested = record.parent.parent !== null;
+  if (isNested || source.listedBy) {
+    const list: ListSource<T> = {
+      ...source,
+      path: record.parent.path,
+      where: [source.listedBy ?? ['__name__', '==', record.id]],
+    };
+    return watchList(firebase, list, 1, {
+      ...watcher,
+      onValue: ([only]) => watcher.onValue(only ?? null),
+    });
+  }
   return onSnapshot(
-    doc(db, source.path),
+    record,
     WITH_METADATA,
     observer(watcher, snapshot => (snapshot.exists() ? recordOf<T>(snapshot) : null)),
   );

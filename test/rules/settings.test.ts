@@ -4,9 +4,11 @@ import {
   doc,
   getDoc,
   getDocs,
+  query,
   serverTimestamp,
   setDoc,
   updateDoc,
+  where,
 } from 'firebase/firestore';
 import { as, given, isAllowed, whoMay } from '../support/rules';
 
@@ -52,4 +54,10 @@ test('only its user sees and withdraws a request, and nobody changes it', async 
 test('a request that the job has started cannot be withdrawn', async () => {
   await given({ [PATH]: { ...REQUEST, startedAt: 1 } });
   expect(await whoMay(db => deleteDoc(doc(db, PATH)))).toEqual([]);
+});
+
+test('a query for a user’s deletion request is answered only to that user', async () => {
+  const own = db =>
+    getDocs(query(collection(db, 'deletionRequests'), where('userId', '==', 'owner')));
+  expect(await whoMay(own)).toEqual(['owner']);
 });

@@ -31,16 +31,19 @@ export async function openAppAs(user, { ports, device = aFakeDevice() } = {}) {
   return app;
 }
 
-/** The topmost match, since a sheet or a dialog comes after what it covers. */
-function findTop(name) {
-  return waitFor(() => {
-    const matches = [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)];
-    const pressable = matches.filter(isPressable).at(-1);
-    if (!pressable) {
-      throw new Error(`Nothing to press named ${name}. The screen says: ${visibleText()}`);
-    }
-    return pressable;
-  });
+/** Waits for the topmost match: a sheet or a dialog comes after what it covers. */
+async function findTop(name, findAll) {
+  try {
+    return await waitFor(() => {
+      const match = findAll().at(-1);
+      if (!match) {
+        throw new Error('Not yet');
+      }
+      return match;
+    });
+  } catch (cause) {
+    throw new Error(`${name} was not found. The screen says: ${visibleText()}`, { cause });
+  }
 }
 
 function isPressable(element) {
@@ -56,17 +59,13 @@ function visibleText() {
 
 /** Waits for a text, given whole or as a pattern. */
 export function see(text) {
-  return waitFor(() => {
-    const match = screen.queryAllByText(text).at(-1);
-    if (!match) {
-      throw new Error(`${text} is not shown. The screen says: ${visibleText()}`);
-    }
-    return match;
-  });
+  return findTop(text, () => screen.queryAllByText(text));
 }
 
 export async function press(name) {
-  fireEvent.press(await findTop(name));
+  const findAll = () =>
+    [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].filter(isPressable);
+  fireEvent.press(await findTop(name, findAll));
 }
 
 export async function field(label) {

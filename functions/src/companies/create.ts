@@ -4,7 +4,6 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
 import { companies, db, found, users } from '../core/firestore';
 import { auditOf } from '../core/once';
-import { createReports } from '../reports/createReports';
 import { seriesOf } from './series';
 import { findTwin } from './twin';
 
@@ -37,7 +36,6 @@ export const create: Handler<'companies', 'create'> = (
       createdAt: now,
     };
     tx.create(companies.doc(company.id), company);
-    createReports(tx, company.id);
     firstSeriesOf(company.name).forEach(series =>
       tx.create(seriesOf(company.id).doc(series.id), series),
     );

@@ -18,7 +18,11 @@ jest.mock('../../../src/api/watch', () => {
       listener.read = items.length;
       watcher.onValue(items);
     }
-    return real.watchList(firebase, source, count, { ...watcher, onValue });
+    const stop = real.watchList(firebase, source, count, { ...watcher, onValue });
+    return () => {
+      listener.read ??= 0;
+      stop();
+    };
   }
   return { ...real, watchList };
 });
