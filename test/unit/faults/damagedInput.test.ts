@@ -8,7 +8,7 @@ import { anyDamaged, anyDamagedBytes, resultOrRefusal, ROUNDS, SEED } from '../.
 import { agencyZip, supplierXml, zipOf } from '../../support/efactura';
 import { unfitValuesIn } from './unfitValues';
 import { PARSERS } from './parsers';
-import { TEMPLATE } from './validFiles';
+import { TEMPLATE } from '../../support/validFiles';
 
 const ALLOWED_TAG =
   /<\/?(p|h1|h2|ol|ul|li|br|b|strong|i|em|u)( start(="\d+")?| style(="(text-align:\w+; ?)+")?)*( \/)?>/g;

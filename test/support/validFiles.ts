@@ -1,7 +1,7 @@
-import { inventedFiscalCode } from '../../../dev/demo/invented';
-import { inventedCnp } from '../../../dev/demo/inventedCnp';
-import { textPdf } from '../../../dev/demo/textPdf';
-import { csvStatement, mt940Of, OWN_IBAN } from '../../support/bankFiles';
+import { inventedFiscalCode } from '../../dev/demo/invented';
+import { inventedCnp } from '../../dev/demo/inventedCnp';
+import { textPdf } from '../../dev/demo/textPdf';
+import { csvStatement, mt940Of, OWN_IBAN } from './bankFiles';
 
 
 export const BANK_TABLES = [
