@@ -11,11 +11,12 @@ interface Options {
   persistence: Persistence;
   /** Tells apart several clients in one process. */
   appName?: string;
+  projectId?: string;
 }
 
-export function connectToEmulators({ host, ports, persistence, appName }: Options): Firebase {
+export function connectToEmulators({ host, ports, persistence, appName, projectId = PROJECT_ID }: Options): Firebase {
   const firebase = createFirebase(
-    { projectId: PROJECT_ID, apiKey: 'emulator' },
+    { projectId, apiKey: 'emulator' },
     persistence,
     appName,
   );
@@ -24,6 +25,6 @@ export function connectToEmulators({ host, ports, persistence, appName }: Option
   connectFunctionsEmulator(firebase.functions, host, ports.functions);
   return {
     ...firebase,
-    mediaUrl: `http://${host}:${ports.functions}/${PROJECT_ID}/${REGION}/media`,
+    mediaUrl: `http://${host}:${ports.functions}/${projectId}/${REGION}/media`,
   };
 }

@@ -1,4 +1,4 @@
-import { once } from 'node:events';
+import { EventEmitter, once } from 'node:events';
 import { connect, createServer } from 'node:net';
 import { LOOPBACK, portsFor } from '../../dev/ports';
 
@@ -7,15 +7,16 @@ const closers = [];
 afterEach(() => closers.splice(0).forEach(close => close()));
 
 /** A way to the test emulators that can really be cut: give its `ports` to a client. */
-export async function aCuttableNetwork() {
+export async function aCuttableNetwork({ auth, firestore, functions } = portsFor('test')) {
   const sockets = new Set();
   let isUp = true;
+  const replies = new EventEmitter();
 
   function relay(socket, port) {
     if (!isUp) {
       return socket.destroy();
     }
-    const upstream = connect(port, LOOPBACK);
+    const upstream = connect(port, LOOPBACK).on('data', () => replies.emit('arriving'));
     for (const [from, to] of [
       [socket, upstream],
       [upstream, socket],
@@ -45,11 +46,11 @@ export async function aCuttableNetwork() {
   }
 
   closers.push(cut);
-  const { auth, firestore, functions } = portsFor('test');
   const ports = {
     auth: await relayTo(auth),
     firestore: await relayTo(firestore),
     functions: await relayTo(functions),
   };
-  return { ports, cut, restore };
+  // A cut while a piece of a reply is `arriving` loses that piece.
+  return { ports, cut, restore, replies };
 }

@@ -12,14 +12,30 @@ import type { Profile } from '../../../src/domain/account/profile';
 import type { Company } from '../../../src/domain/companies/company';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Firm } from '../../../src/domain/firms/firm';
+import { wholeCharacters } from '../../../src/domain/text/wholeCharacters';
 
 export const db = getFirestore(initializeApp());
+
+/** Text from a file, or text that was cut to a length, may end in half a character. */
+function storable(value: unknown): unknown {
+  if (typeof value === 'string') {
+    return wholeCharacters(value);
+  }
+  if (Array.isArray(value)) {
+    return value.map(storable);
+  }
+  return value && Object.getPrototypeOf(value) === Object.prototype ? storableFields(value) : value;
+}
+
+function storableFields(record: DocumentData): DocumentData {
+  return Object.fromEntries(Object.entries(record).map(([name, value]) => [name, storable(value)]));
+}
 
 /** A record's `id` is its document's name, not one of its fields. */
 function withId<T>(): FirestoreDataConverter<T> {
   return {
     toFirestore: (record: DocumentData): DocumentData => {
-      const fields = { ...record };
+      const fields = storableFields(record);
       delete fields.id;
       return fields;
     },

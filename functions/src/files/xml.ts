@@ -2,6 +2,26 @@ import { DOMParser, type Element, onErrorStopParsing } from '@xmldom/xmldom';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { textOf } from './bytes';
 
+/** Each element or attribute takes most of a kilobyte of memory, once it is parsed. */
+const MOST_NODES = 500_000;
+
+/** The parser looks for each namespace through all the levels above. */
+const MOST_LEVELS = 1000;
+
+const NODE_EDGE = /(<[^/!?])|(<\/|\/>)|=\s?["']/g;
+
+export function refuseOversizedXml(text: string): void {
+  let nodes = 0;
+  let level = 0;
+  for (const [, opening, closing] of text.matchAll(NODE_EDGE)) {
+    nodes += closing ? 0 : 1;
+    level += (opening ? 1 : 0) - (closing ? 1 : 0);
+    if (nodes > MOST_NODES || level > MOST_LEVELS) {
+      throw new AppError('imports.xmlTooLarge');
+    }
+  }
+}
+
 function rootOf(text: string): Element | null {
   try {
     const parser = new DOMParser({ onError: onErrorStopParsing, locator: false });
@@ -17,6 +37,7 @@ export function parseXml(bytes: Uint8Array): Element {
   if (/<!DOCTYPE/i.test(text)) {
     throw new AppError('imports.xmlDoctype');
   }
+  refuseOversizedXml(text);
   const root = rootOf(text);
   if (!root) {
     throw new AppError('imports.brokenXml');

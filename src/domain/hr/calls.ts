@@ -7,7 +7,7 @@ import { idSchema } from '../identifiers/schemas';
 import { PERIOD_KINDS } from '../reports/periods';
 import { EMPLOYED_STATUSES } from './employee';
 import type { HrReport } from './report';
-import { employeeEditSchema, markSchema, newEmployeeSchema } from './schemas';
+import { employeeEditSchema, markSchema, newEmployeeSchema, sortKeySchema } from './schemas';
 import type { Timesheet } from './timesheet';
 
 export const MOST_MARKS = 200;
@@ -52,7 +52,7 @@ export const hrCalls = {
   timesheet: {
     access: 'member',
     /** `after` is the sort key after which this part starts; empty for the first. */
-    input: companyQuery.extend({ month: monthSchema, after: z.string().max(500) }),
+    input: companyQuery.extend({ month: monthSchema, after: sortKeySchema }),
     output: z.custom<Timesheet>(),
   },
   report: {

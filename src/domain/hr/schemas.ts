@@ -8,6 +8,7 @@ import { positiveAmountSchema, unsignedAmountSchema } from '../money/schemas';
 import { blankOr, optionalText, requiredText } from '../text/schemas';
 import { ATTENDANCE_CODES } from './attendance';
 import { type ContractDates, LEAVE_STATUSES, type Span } from './employee';
+import { wholeCharacters } from '../text/wholeCharacters';
 
 const LONGEST_LEAVE_YEARS = 3;
 
@@ -99,6 +100,9 @@ export const employeeEditSchema = z.object({
 });
 
 export const NO_EDIT: EmployeeEdit = { details: null, terms: null, leave: null };
+
+/** Where a page of people starts. Firestore takes 1,500 bytes as a query's value. */
+export const sortKeySchema = z.string().overwrite(wholeCharacters).max(400);
 
 export const markSchema = z
   .object({

@@ -1,12 +1,13 @@
 import { z } from 'zod';
+import { wholeCharacters } from './wholeCharacters';
 
 export function requiredText(maxLength: number): z.ZodString {
-  return z.string().trim().min(1).max(maxLength);
+  return optionalText(maxLength).min(1);
 }
 
 /** May be the empty string. */
 export function optionalText(maxLength: number): z.ZodString {
-  return z.string().trim().max(maxLength);
+  return z.string().overwrite(wholeCharacters).trim().max(maxLength);
 }
 
 /** A blank field is null; anything else has to pass `schema`. */

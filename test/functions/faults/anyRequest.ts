@@ -70,7 +70,7 @@ function anyValue(schema, name, known) {
     case 'boolean':
       return fc.boolean();
     case 'number':
-      return anyOf(accepted(schema, NUMBERS));
+      return anyOf(accepted(schema, [...(known[name] ?? []), ...NUMBERS]));
     default:
       return anyOf(textsFor(schema, name, known));
   }

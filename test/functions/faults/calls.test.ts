@@ -52,6 +52,11 @@ async function undoWrites() {
   return written;
 }
 
+/** A wrong invitation code is counted, and a statement notes when its proposals were last made. */
+function outlivesRefusal(path) {
+  return path.includes('/codeTries/') || path.endsWith(`/bankStatements/${known.statementId[0]}`);
+}
+
 async function faultsAmong(requests, check) {
   const faults = [];
   for (const request of requests) {
@@ -76,8 +81,7 @@ describe.each(EVERY_CALL)('%s.%s', (area, action, schema) => {
     );
     const written = await served.then(undoWrites, undoWrites);
     const { refusal } = await served;
-    // A wrong invitation code is meant to be counted.
-    const left = written.filter(path => !path.includes('/codeTries/'));
+    const left = written.filter(path => !outlivesRefusal(path));
     if (refusal && left.length > 0) {
       throw new Error(`Refused with ${refusal.code}, yet wrote ${left}`);
     }

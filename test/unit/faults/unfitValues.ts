@@ -1,12 +1,11 @@
 import { daySchema } from '../../../src/domain/dates/schemas';
-import { amountSchema } from '../../../src/domain/money/schemas';
 
 function isFit(name, value) {
   if (/(^d|D)ate$/.test(name)) {
     return daySchema.safeParse(value).success;
   }
   if (/^(amount|net|vat|gross|payable)$/.test(name)) {
-    return amountSchema.safeParse(value).success;
+    return Number.isSafeInteger(value);
   }
   return typeof value === 'number' ? Number.isFinite(value) : value !== undefined;
 }

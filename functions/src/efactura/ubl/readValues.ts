@@ -6,6 +6,7 @@ import { AppError } from '../../../../src/domain/errors/AppError';
 import { type Bani, leiToBani } from '../../../../src/domain/money/bani';
 import type { Decimal } from '../../../../src/domain/money/decimals';
 import { textAt } from '../../files/xml';
+import { wholeCharacters } from '../../../../src/domain/text/wholeCharacters';
 
 /** XML Schema's decimal, kept short enough to be exact as bani. */
 const DECIMAL = /^[+-]?0*(\d{1,12}(\.\d{0,30})?|\.\d{1,30})$/;
@@ -18,7 +19,7 @@ export function unreadable(field: string, text: string): AppError {
 }
 
 export function shortTextAt(parent: Element, path: string): string {
-  return textAt(parent, path).replace(/\s+/g, ' ').slice(0, LONGEST_TEXT);
+  return wholeCharacters(textAt(parent, path).replace(/\s+/g, ' ').slice(0, LONGEST_TEXT));
 }
 
 export function decimalAt(parent: Element, path: string): Decimal {

@@ -34,6 +34,8 @@ const FOREIGN_BESIDE_LEI = new RegExp(
 );
 const WHOLE_LEI = /(?<![\d.,] ?)(\d{1,3}(?:\.\d{3})+|\d+)(?= ?(?:lei|ron)\b)/gi;
 
+const AMOUNTS_AT_AN_END = 40;
+
 export function entriesOf(lines: string[]): Entry[] {
   return lines
     .map(line => line.replace(FOREIGN_BESIDE_LEI, ''))
@@ -59,7 +61,7 @@ export function amountsOf(entries: Entry[], kind: AmountKind): Bani[] {
   const isBare = (i: number): boolean => entries[i]?.kind === 'unlabelled';
   const isAlone = (i: number): boolean =>
     entries[i]?.amounts.length === 0 && entries[i].kind !== 'other' && !isBare(i);
-  return entries.flatMap((entry, i) => {
+  const amounts = entries.flatMap((entry, i) => {
     if (entry.kind !== kind) {
       return [];
     }
@@ -72,6 +74,12 @@ export function amountsOf(entries: Entry[], kind: AmountKind): Bani[] {
           .flatMap(near => entries[near].amounts)
       : entry.amounts;
   });
+  return endsOf(amounts);
+}
+
+/** Amounts are tried against each other, so a very long paper gives only its first and its last. */
+export function endsOf(amounts: Bani[]): Bani[] {
+  return amounts.filter((_, i) => i < AMOUNTS_AT_AN_END || i >= amounts.length - AMOUNTS_AT_AN_END);
 }
 
 /** A total in lei settles it, whatever conversion is printed beside it. */

@@ -1,5 +1,5 @@
 import type { Bani } from '../../money/bani';
-import { type AmountKind, amountsOf, entriesOf, type Entry, isInForeignCurrency } from './amounts';
+import { type AmountKind, amountsOf, endsOf, entriesOf, type Entry, isInForeignCurrency } from './amounts';
 import { squash } from './labels';
 import { provenVat, repeatedVat, vatBesideNet } from './vatProof';
 
@@ -62,7 +62,7 @@ export function tillTotals(lines: string[], exact: boolean): Totals | null {
   const slipped = entries
     .filter(({ kind }, i) => kind === 'unlabelled' && entries[i + 1]?.kind === 'total')
     .flatMap(entry => entry.amounts);
-  const gross = [...bestAttested, ...slipped].find(
+  const gross = [...bestAttested, ...endsOf(slipped)].find(
     amount =>
       provenVat(amount, entries) !== null ||
       (totals.includes(amount) && count(witnesses, amount) > 1),
