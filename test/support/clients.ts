@@ -19,10 +19,11 @@ console.error = (...parts) => /@firebase\/firestore/.test(parts[0]) || printErro
 afterEach(() => Promise.all(open.splice(0).map(firebase => deleteApp(firebase.auth.app))));
 
 /** The Firebase SDK as one phone has it, signed out. */
-export function aClient(ports = portsFor('test')) {
+export function aClient(ports = portsFor('test'), projectId?) {
   const firebase = connectToEmulators({
     host: LOOPBACK,
     ports,
+    projectId,
     persistence: inMemoryPersistence,
     appName: newId(),
   });
@@ -30,8 +31,8 @@ export function aClient(ports = portsFor('test')) {
   return firebase;
 }
 
-export async function aClientOf(user, ports?) {
-  const firebase = aClient(ports);
+export async function aClientOf(user, ports?, projectId?) {
+  const firebase = aClient(ports, projectId);
   await signIn(firebase, user);
   return firebase;
 }

@@ -1,7 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 import type { ReceivedInvoice } from '../../../src/domain/efactura/received';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { elementsAt, parseXml } from '../files/xml';
+import { elementsAt, parseXml, refuseOversizedXml } from '../files/xml';
 import { isZip, unzip } from '../files/zip';
 import { isInvoice, readInvoice } from './ubl/readInvoice';
 
@@ -11,6 +11,7 @@ const MESSAGE_NAME = /(^|\/)(?!semnatura_|\._)[^/]*\.xml$/i;
 function rootsIn(bytes: Buffer): Element[] {
   if (isZip(bytes)) {
     const messages = unzip(bytes).filter(({ name }) => MESSAGE_NAME.test(name));
+    refuseOversizedXml(messages.map(message => message.bytes).join(''));
     return messages.map(message => parseXml(message.bytes));
   }
   const isXml = bytes.toString('utf8', 0, 100).trimStart().startsWith('<');

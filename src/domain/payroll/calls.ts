@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { type CallGroup, companyChange, companyQuery } from '../calls/definition';
 import { monthSchema } from '../dates/schemas';
+import { sortKeySchema } from '../hr/schemas';
 import { idSchema } from '../identifiers/schemas';
 import { positiveAmountSchema, unsignedAmountSchema } from '../money/schemas';
 import { objectOf } from '../records/objectOf';
@@ -37,7 +38,7 @@ export const payrollCalls = {
   payslips: {
     access: 'member',
     /** `after` is the sort key after which this part starts; empty for the first. */
-    input: runQuery.extend({ after: z.string().max(500) }),
+    input: runQuery.extend({ after: sortKeySchema }),
     output: z.custom<Payslip[]>(),
   },
   netPaySpreadsheet: { access: 'member', input: runQuery, output: z.custom<{ base64: string }>() },

@@ -5,8 +5,8 @@ import { daySchema } from '../../../../src/domain/dates/schemas';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { type Bani, leiToBani } from '../../../../src/domain/money/bani';
 import type { Decimal } from '../../../../src/domain/money/decimals';
-import { textAt } from '../../files/xml';
 import { wholeCharacters } from '../../../../src/domain/text/wholeCharacters';
+import { textAt } from '../../files/xml';
 
 /** XML Schema's decimal, kept short enough to be exact as bani. */
 const DECIMAL = /^[+-]?0*(\d{1,12}(\.\d{0,30})?|\.\d{1,30})$/;
