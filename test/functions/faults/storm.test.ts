@@ -16,6 +16,8 @@ const projectId = moveToOwnProject();
 /** What a phone may be told when another got to the record first, or when midnight passed. */
 const LOST_RACES = [
   'books.overpaid',
+  'companies.dateBeforeLast',
+  'invoices.notCreditable',
   'receipts.nothingOpen',
   'receipts.notReversible',
   'receipts.overpayment',
