@@ -33,7 +33,7 @@ function morningOf(day: Day): Instant {
   return day === dayInBucharest(Date.now()) ? Math.min(morning, Date.now()) : morning;
 }
 
-function actor(user: Caller & Credentials, companyId: string, now: () => Instant): Actor {
+export function actor(user: Caller & Credentials, companyId: string, now: () => Instant): Actor {
   const caller = { userId: user.userId, email: user.email };
   const at = (instant: Instant): Actor => actor(user, companyId, () => instant);
   return {

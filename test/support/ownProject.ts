@@ -30,3 +30,10 @@ export async function writeTimesIn(projectId) {
     documents.map(({ name, updateTime }) => [name.slice(root.length + 1), updateTime]),
   );
 }
+
+/** Every record of the project, by its path. */
+export async function recordsIn(projectId) {
+  const paths = Object.keys(await writeTimesIn(projectId));
+  const documents = await db.getAll(...paths.map(path => db.doc(path)));
+  return Object.fromEntries(documents.map(document => [document.ref.path, document.data()]));
+}

@@ -5,7 +5,7 @@ import { calls } from '../../../src/domain/calls/list';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { resultOrRefusal, ROUNDS } from '../../support/damage';
 import { aFullCompany } from '../../support/fullCompany';
-import { moveToOwnProject, writeTimesIn } from '../../support/ownProject';
+import { moveToOwnProject, recordsIn, writeTimesIn } from '../../support/ownProject';
 import { spoiled, validRequests } from './anyRequest';
 
 const projectId = moveToOwnProject();
@@ -29,8 +29,7 @@ beforeAll(async () => {
     series: ['GOR', 'PRO'],
   };
   writeTimes = await writeTimesIn(projectId);
-  const documents = await db.getAll(...Object.keys(writeTimes).map(path => db.doc(path)));
-  originals = new Map(documents.map(document => [document.ref.path, document.data()]));
+  originals = await recordsIn(projectId);
 });
 
 /** Puts back what was written, so that each request meets the same company. Gives the paths. */
@@ -42,8 +41,8 @@ async function undoWrites() {
   if (written.length > 0) {
     const batch = db.batch();
     written.forEach(path =>
-      originals.has(path)
-        ? batch.set(db.doc(path), originals.get(path))
+      originals[path]
+        ? batch.set(db.doc(path), originals[path])
         : batch.delete(db.doc(path)),
     );
     await batch.commit();
