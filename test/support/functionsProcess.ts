@@ -1,6 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
+import { createInterface } from 'node:readline';
 import { LOOPBACK, portsFor } from '../../dev/ports';
 
 const closers = [];
@@ -17,8 +18,9 @@ export async function aFunctionsProcess(projectId) {
   async function start() {
     const child = fork(require.resolve('./functionsServer'), [projectId], {
       env: process.env,
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
+    createInterface(child.stderr).on('line', line => line.includes('"WARNING"') || console.error(line));
     closers.push(() => child.kill());
     await once(child, 'message');
     running = child;

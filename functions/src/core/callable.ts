@@ -1,4 +1,3 @@
-import { GrpcStatus } from 'firebase-admin/firestore';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -9,6 +8,7 @@ import * as logger from 'firebase-functions/logger';
 import type { Area } from '../../../src/domain/calls/types';
 import { AppError, type Problem, problemOf } from '../../../src/domain/errors/AppError';
 import { serve } from './serve';
+import { isTransient } from './transient';
 
 /** The one callable function of an area. A refusal carries its `Problem` as the details. */
 export function callable(
@@ -39,7 +39,8 @@ export function callable(
 
 /** Logs what was not a refusal; the caller learns nothing of it. */
 export function problemForCaller(error: unknown): Problem {
-  if ((error as { code?: unknown }).code === GrpcStatus.ABORTED) {
+  if (isTransient(error)) {
+    logger.warn(error);
     return { code: 'common.busy' };
   }
   if (!(error instanceof AppError)) {

@@ -1,6 +1,7 @@
 import * as logger from 'firebase-functions/logger';
 import { AppError, type Problem, problemOf } from '../../../src/domain/errors/AppError';
 import { companies, found } from '../core/firestore';
+import { isTransient } from '../core/transient';
 import { readFile } from './media/readFile';
 import { readDocument } from './reading/readDocument';
 import { endReading, failReading, type Reading, readings } from './readings';
@@ -31,6 +32,10 @@ async function read(reading: Reading): Promise<void> {
 function reasonFor(error: unknown): Problem {
   if (error instanceof AppError) {
     return problemOf(error);
+  }
+  // No fault of the file's: the trigger is run again.
+  if (isTransient(error)) {
+    throw error;
   }
   logger.error(error);
   return { code: 'documents.readingFailed' };

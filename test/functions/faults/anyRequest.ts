@@ -32,13 +32,14 @@ function anyOf([usual, ...others]) {
   return fc.oneof(fc.constant(usual), fc.constantFrom(usual, ...others));
 }
 
-function textsFor(schema, name, known) {
+function anyText(schema, name, known) {
   if (name === 'base64') {
-    return [...FILES.map(file => Buffer.from(file).toString('base64')), '!'];
+    return fc.constantFrom(...FILES.map(file => Buffer.from(file).toString('base64')), '!');
   }
   const texts = TEXTS.find(([usual]) => schema.safeParse(usual).success) ?? [];
   const longest = ['ș', '語', 'a1 '].map(piece => ''.padEnd(schema.maxLength, piece));
-  return accepted(schema, [...(known[name.replace(/Ids$/, 'Id')] ?? []), ...texts, ...longest]);
+  const real = known[name.replace(/Ids$/, 'Id')] ?? [];
+  return anyOf(accepted(schema, [...real, ...texts, ...longest]));
 }
 
 function anyValue(schema, name, known) {
@@ -72,7 +73,7 @@ function anyValue(schema, name, known) {
     case 'number':
       return anyOf(accepted(schema, [...(known[name] ?? []), ...NUMBERS]));
     default:
-      return anyOf(textsFor(schema, name, known));
+      return anyText(schema, name, known);
   }
 }
 

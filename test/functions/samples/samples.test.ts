@@ -1,8 +1,10 @@
 import { actor } from '../../../dev/actors';
-import * as deployed from '../../../functions/src';
 import { companyCollection, recordsOf } from '../../../functions/src/core/firestore';
-import { readings } from '../../../functions/src/documents/readings';
+import { sweepLooseFiles } from '../../../functions/src/documents/media/removeFile';
+import { failOverdueReadings, readings } from '../../../functions/src/documents/readings';
 import { runReading } from '../../../functions/src/documents/runReading';
+import { deleteExpiredInvitations } from '../../../functions/src/firms/invitations';
+import { deleteDueAccounts } from '../../../functions/src/settings/deleteAccounts';
 import { totalsOf } from '../../../src/domain/ledger/totals';
 import { payPurchase, reverseEvent, storedTotalsOf } from '../../support/books';
 import { namesFound } from '../../support/documents';
@@ -16,6 +18,8 @@ import { storedStatement } from '../../support/statements';
 import { anArchivedPaper } from '../../support/templates';
 
 const projectId = moveToOwnProject();
+
+const CLEARING_JOBS = [sweepLooseFiles, failOverdueReadings, deleteExpiredInvitations, deleteDueAccounts];
 
 describe.each(sampledVersions())('with what version %s stored', version => {
   let accountant;
@@ -66,7 +70,7 @@ describe.each(sampledVersions())('with what version %s stored', version => {
   test('a booked bank row can be reopened', async () => {
     const [statement] = await stored('bankStatements');
     await accountant.call('statements', 'reopenRow', { statementId: statement.id, rowIndex: 1 });
-    expect((await storedStatement(accountant, statement)).counts.booked).toBe(0);
+    expect((await storedStatement(accountant, statement)).counts.done).toBe(0);
   });
 
   test('an open payroll can be calculated again and closed', async () => {
@@ -93,9 +97,8 @@ describe.each(sampledVersions())('with what version %s stored', version => {
   });
 
   test('the daily jobs clear what was left waiting', async () => {
-    const { sweepFiles, sweepReadings, expireInvitations, deleteAccounts } = deployed;
-    for (const job of [sweepFiles, sweepReadings, expireInvitations, deleteAccounts]) {
-      await job.run();
+    for (const job of CLEARING_JOBS) {
+      await job(Date.parse('2099-01-01'));
     }
     expect(JSON.stringify(await recordsIn(projectId))).not.toMatch(
       /"(looseCopies|readings|invitations)\/|Vlad Ene/,

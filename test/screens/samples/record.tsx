@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { uploadPaper } from '../../../dev/templates';
 import { version } from '../../../package.json';
+import { markFeedRead } from '../../../src/api/feed';
 import { changeDraft } from '../../../src/api/invoicesDrafts';
 import { closeApp, fill, press, startApp } from '../../support/app';
 import { aClientOf } from '../../support/clients';
@@ -53,6 +54,7 @@ test(`record the sample of version ${version}`, async () => {
   ]);
   const firebase = await aClientOf(accountant, ports, projectId);
   await aTemplate(accountant);
+  markFeedRead(firebase, { ...accountant, readThrough: accountant.now() });
   await addUnfinishedWork(accountant, firebase);
 
   const { device } = startApp({ firebase });
