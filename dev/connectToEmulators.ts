@@ -14,12 +14,14 @@ interface Options {
   projectId?: string;
 }
 
-export function connectToEmulators({ host, ports, persistence, appName, projectId = PROJECT_ID }: Options): Firebase {
-  const firebase = createFirebase(
-    { projectId, apiKey: 'emulator' },
-    persistence,
-    appName,
-  );
+export function connectToEmulators({
+  host,
+  ports,
+  persistence,
+  appName,
+  projectId = PROJECT_ID,
+}: Options): Firebase {
+  const firebase = createFirebase({ projectId, apiKey: 'emulator' }, persistence, appName);
   connectAuthEmulator(firebase.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(firebase.db, host, ports.firestore);
   connectFunctionsEmulator(firebase.functions, host, ports.functions);

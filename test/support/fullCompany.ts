@@ -36,7 +36,12 @@ async function addBooks(client) {
   ];
   const statement = await bookSure(client, await aStatement(client, csvStatement(rows)));
   await client.call('reports', 'saveLayout', { layout: DEFAULT_LAYOUT });
-  return { purchaseId: [purchase.id], eventId: [event.id], statementId: [statement.id], revision: [statement.revision] };
+  return {
+    purchaseId: [purchase.id],
+    eventId: [event.id],
+    statementId: [statement.id],
+    revision: [statement.revision],
+  };
 }
 
 async function addStaff(accountant) {

@@ -20,7 +20,10 @@ export async function aFunctionsProcess(projectId) {
       env: process.env,
       stdio: ['ignore', 'ignore', 'pipe', 'ipc'],
     });
-    createInterface(child.stderr).on('line', line => line.includes('"WARNING"') || console.error(line));
+    createInterface(child.stderr).on(
+      'line',
+      line => line.includes('"WARNING"') || console.error(line),
+    );
     closers.push(() => child.kill());
     await once(child, 'message');
     running = child;

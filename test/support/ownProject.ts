@@ -15,16 +15,19 @@ export function moveToOwnProject() {
 /** When each record of the project was last written, by its path. */
 export async function writeTimesIn(projectId) {
   const root = `projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(`http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`, {
-    method: 'POST',
-    headers: { Authorization: 'Bearer owner' },
-    body: JSON.stringify({
-      structuredQuery: {
-        from: [{ allDescendants: true }],
-        select: { fields: [{ fieldPath: '__name__' }] },
-      },
-    }),
-  });
+  const response = await fetch(
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`,
+    {
+      method: 'POST',
+      headers: { Authorization: 'Bearer owner' },
+      body: JSON.stringify({
+        structuredQuery: {
+          from: [{ allDescendants: true }],
+          select: { fields: [{ fieldPath: '__name__' }] },
+        },
+      }),
+    },
+  );
   const documents = (await response.json()).flatMap(({ document }) => document ?? []);
   return Object.fromEntries(
     documents.map(({ name, updateTime }) => [name.slice(root.length + 1), updateTime]),

@@ -3,7 +3,6 @@ import { inventedCnp } from '../../dev/demo/inventedCnp';
 import { textPdf } from '../../dev/demo/textPdf';
 import { csvStatement, mt940Of, OWN_IBAN } from './bankFiles';
 
-
 export const BANK_TABLES = [
   csvStatement([
     ['2026-03-02', 238, 'GOR 1'],

@@ -2,7 +2,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { readSample, sampledVersions } from '../support/samples';
 
 /** The last segment of the path in `collection(…)`, `companyCollection(…)` and the like. */
-const IN_CODE = /(?:ollection|acrossCompanies)(?:<.*?>)?\(\s*(?:[\w.]+,\s*)?['`](?:\S*\/)?(\w+)['`]/g;
+const IN_CODE =
+  /(?:ollection|acrossCompanies)(?:<.*?>)?\(\s*(?:[\w.]+,\s*)?['`](?:\S*\/)?(\w+)['`]/g;
 const IN_RULES = /match \/(?!databases)(\w+)\//g;
 
 const filesIn = (folder, ending) =>

@@ -41,9 +41,7 @@ async function undoWrites() {
   if (written.length > 0) {
     const batch = db.batch();
     written.forEach(path =>
-      originals[path]
-        ? batch.set(db.doc(path), originals[path])
-        : batch.delete(db.doc(path)),
+      originals[path] ? batch.set(db.doc(path), originals[path]) : batch.delete(db.doc(path)),
     );
     await batch.commit();
     writeTimes = await writeTimesIn(projectId);
@@ -60,7 +58,9 @@ async function faultsAmong(requests, check) {
   const faults = [];
   for (const request of requests) {
     await check(request).catch(error =>
-      faults.push(`${error.stack}\n${inspect(request, { depth: 5, maxStringLength: 40, maxArrayLength: 3 })}`),
+      faults.push(
+        `${error.stack}\n${inspect(request, { depth: 5, maxStringLength: 40, maxArrayLength: 3 })}`,
+      ),
     );
   }
   return faults;

@@ -125,7 +125,9 @@ export async function runStorm({ users, projectId, functions, latest }) {
       const turn = { ...latest, ...waiting.shift(), day: dayInBucharest(Date.now()) };
       const t0 = Date.now();
       const { result, refusal } = await play(phone, turn, counts);
-      process.stderr.write(`T ${new Date().toISOString().slice(14,19)} ${turn.id} ${turn.lostPiece} ${refusal?.code ?? ''} ${Date.now()-t0}\n`);
+      process.stderr.write(
+        `T ${new Date().toISOString().slice(14, 19)} ${turn.id} ${turn.lostPiece} ${refusal?.code ?? ''} ${Date.now() - t0}\n`,
+      );
       Object.assign(latest, result);
       turns.push({ ...turn, refusal: refusal?.code });
       if (turns.length % TURNS_BETWEEN_RESTARTS === 0) {

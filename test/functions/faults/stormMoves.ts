@@ -61,7 +61,10 @@ export const MOVES = {
 
   async purchase(phone, turn) {
     const purchase = purchaseDetails({ date: turn.day, description: turn.id });
-    const { id } = await ask(phone, turn, 'books', 'recordPurchase', { purchase, documentId: null });
+    const { id } = await ask(phone, turn, 'books', 'recordPurchase', {
+      purchase,
+      documentId: null,
+    });
     return { purchaseId: id };
   },
   payPurchase: changing('books', 'payPurchase', ({ purchaseId, day }) => ({

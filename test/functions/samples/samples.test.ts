@@ -19,7 +19,12 @@ import { anArchivedPaper } from '../../support/templates';
 
 const projectId = moveToOwnProject();
 
-const CLEARING_JOBS = [sweepLooseFiles, failOverdueReadings, deleteExpiredInvitations, deleteDueAccounts];
+const CLEARING_JOBS = [
+  sweepLooseFiles,
+  failOverdueReadings,
+  deleteExpiredInvitations,
+  deleteDueAccounts,
+];
 
 describe.each(sampledVersions())('with what version %s stored', version => {
   let accountant;
@@ -63,7 +68,10 @@ describe.each(sampledVersions())('with what version %s stored', version => {
 
   test('the totals equal the ledger after a purchase is paid and an event reversed', async () => {
     await payPurchase(accountant, (await stored('purchases'))[0], 39_50);
-    await reverseEvent(accountant, (await stored('bookEvents')).find(({ kind }) => kind === 'fundingIn'));
+    await reverseEvent(
+      accountant,
+      (await stored('bookEvents')).find(({ kind }) => kind === 'fundingIn'),
+    );
     expect(await storedTotalsOf(accountant)).toEqual(totalsOf(await stored('ledger')));
   });
 

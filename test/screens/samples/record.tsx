@@ -69,5 +69,8 @@ test(`record the sample of version ${version}`, async () => {
   await queueWork(device);
 
   const stored = [...device.stored].sort().map(([key, text]) => [key, JSON.parse(text)]);
-  writeSample(version, { firestore: await recordsIn(projectId), phone: Object.fromEntries(stored) });
+  writeSample(version, {
+    firestore: await recordsIn(projectId),
+    phone: Object.fromEntries(stored),
+  });
 }, 600_000);

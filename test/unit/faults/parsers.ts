@@ -19,7 +19,15 @@ import { bodyToStore, renderBody } from '../../../src/domain/templates/body';
 import { inventedCnp } from '../../../dev/demo/inventedCnp';
 import { SUPPLIER_CODE, supplierXml } from '../../support/efactura';
 import { invoice, suggestFor, tillReceipt } from '../documents/papers';
-import { BANK_TABLES, CAMT, CUSTOMERS, EMPLOYEES, MT940, TEMPLATE, UPLOADS } from '../../support/validFiles';
+import {
+  BANK_TABLES,
+  CAMT,
+  CUSTOMERS,
+  EMPLOYEES,
+  MT940,
+  TEMPLATE,
+  UPLOADS,
+} from '../../support/validFiles';
 
 const PEOPLE = [
   { id: 'ana', displayName: 'Ana Pop' },

@@ -1,5 +1,12 @@
 import type { Bani } from '../../money/bani';
-import { type AmountKind, amountsOf, endsOf, entriesOf, type Entry, isInForeignCurrency } from './amounts';
+import {
+  type AmountKind,
+  amountsOf,
+  endsOf,
+  entriesOf,
+  type Entry,
+  isInForeignCurrency,
+} from './amounts';
 import { squash } from './labels';
 import { provenVat, repeatedVat, vatBesideNet } from './vatProof';
 
