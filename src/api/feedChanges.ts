@@ -1,15 +1,14 @@
 import {
   doc,
   type DocumentReference,
-  runTransaction,
   serverTimestamp,
   type Transaction,
 } from 'firebase/firestore';
 import { AppError } from '../domain/errors/AppError';
 import type { FeedChange } from '../domain/feed/changes';
-import { rethrowAsAppError } from './errors';
 import { postSource } from './feed';
 import type { Firebase } from './firebase';
+import { transact } from './transact';
 
 function newText(authorId: string, text: string): object {
   return { authorId, text, createdAt: serverTimestamp(), editedAt: null };
@@ -64,5 +63,5 @@ export async function writeFeedChange(
   change: FeedChange,
 ): Promise<void> {
   const post = doc(db, postSource(companyId, change.postId).path);
-  await runTransaction(db, tx => write(tx, post, userId, change)).catch(rethrowAsAppError);
+  await transact(db, tx => write(tx, post, userId, change));
 }

@@ -1,4 +1,4 @@
-import { doc, runTransaction, type Transaction } from 'firebase/firestore';
+import { doc, type Transaction } from 'firebase/firestore';
 import type { Day } from '../domain/dates/days';
 import { AppError } from '../domain/errors/AppError';
 import type { Invoice } from '../domain/invoices/invoice';
@@ -6,10 +6,10 @@ import type { CollectionTotals } from '../domain/receipts/collection';
 import { type Method, METHODS, type Payment, type Receipt } from '../domain/receipts/receipt';
 import { nextSlot, refuseUnfitPayment, walkSlots } from '../domain/receipts/slots';
 import { companyPath } from './companies';
-import { toAppError } from './errors';
 import type { Firebase } from './firebase';
 import { readRecord } from './read';
 import { type ListSource, recordOf, type RecordSource } from './sources';
+import { transact } from './transact';
 
 export function collectionTotalsSource(companyId: string): RecordSource<CollectionTotals> {
   return { path: companyPath(companyId, 'reports', 'collection'), saved: true };
@@ -77,11 +77,11 @@ export async function recordPayment(
   }
 
   try {
-    await runTransaction(firebase.db, claimSlot);
+    await transact(firebase.db, claimSlot);
   } catch (error) {
     // Losing the slot to another phone can come back as a refusal, which the SDK would not retry.
     if (!claimed || !(await readRecord(firebase, claimed))) {
-      throw toAppError(error);
+      throw error;
     }
     await recordPayment(firebase, companyId, invoice, request);
   }

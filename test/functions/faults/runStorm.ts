@@ -8,13 +8,13 @@ import { reconnect } from '../../../src/api/watch';
 import { dayInBucharest } from '../../../src/domain/dates/bucharest';
 import { isPassing } from '../../../src/domain/errors/AppError';
 import { aClientOf } from '../../support/clients';
-import { resultOrRefusal, ROUNDS, SEED } from '../../support/damage';
+import { ROUNDS, SEED } from '../../support/damage';
 import { aMediaStore } from '../../support/media';
 import { aCuttableNetwork } from '../../support/network';
 import { MOVES } from './stormMoves';
 
 /** So often does each move come up in a round. */
-const TURNS_A_MOVE = 4;
+const TURNS_A_MOVE = 6;
 const TURNS_BETWEEN_RESTARTS = 40;
 const OUTAGE_MS = 300;
 const RETRY_MS = 300;
@@ -59,7 +59,10 @@ async function play(phone, turn, counts) {
   }
 
   async function attempt() {
-    const outcome = await resultOrRefusal(() => MOVES[turn.move](phone, turn));
+    const outcome = await MOVES[turn.move](phone, turn).then(
+      result => ({ result }),
+      refusal => ({ refusal }),
+    );
     await outage;
     if (!outcome.refusal || !isPassing(outcome.refusal)) {
       return outcome;
@@ -111,7 +114,7 @@ function repeatTriggers(companyId, { functions: port }, counts) {
 
 /**
  * The users' phones take turns from one list, all at once and all on the `latest` records. Gives
- * the turns, each with the code of its refusal, and how often each kind of fault struck.
+ * the turns, each with its refusal if it met one, and how often each kind of fault struck.
  */
 export async function runStorm({ users, projectId, functions, latest }) {
   const counts = { drops: 0, retries: 0, triggers: 0, restarts: 0 };
@@ -126,10 +129,10 @@ export async function runStorm({ users, projectId, functions, latest }) {
       const t0 = Date.now();
       const { result, refusal } = await play(phone, turn, counts);
       process.stderr.write(
-        `T ${new Date().toISOString().slice(14, 19)} ${turn.id} ${turn.lostPiece} ${refusal?.code ?? ''} ${Date.now() - t0}\n`,
+        `T ${new Date().toISOString().slice(14, 19)} ${turn.id} ${turn.lostPiece} ${refusal?.message ?? ''} ${Date.now() - t0}\n`,
       );
       Object.assign(latest, result);
-      turns.push({ ...turn, refusal: refusal?.code });
+      turns.push({ ...turn, refusal });
       if (turns.length % TURNS_BETWEEN_RESTARTS === 0) {
         counts.restarts++;
         await functions.restart();

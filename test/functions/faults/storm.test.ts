@@ -57,7 +57,7 @@ const acknowledged = move => turns.filter(turn => turn.move === move && !turn.re
 const inSeries = series => invoice => invoice.series === series && invoice.number;
 
 test('a request is refused only because another got there first', () => {
-  expect(turns.filter(({ refusal }) => refusal && !LOST_RACES.includes(refusal))).toEqual([]);
+  expect(turns.filter(({ refusal }) => refusal && !LOST_RACES.includes(refusal.code))).toEqual([]);
 });
 
 test.each([

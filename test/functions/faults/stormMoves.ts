@@ -23,12 +23,12 @@ function issue(phone, turn, details) {
   return ask(phone, turn, 'invoices', 'issue', request);
 }
 
-/** Two of these fit an invoice, and a third does not. */
+/** Three of these fit an invoice, and a fourth does not. */
 const collect =
   method =>
   async ({ firebase, companyId, userId }, { id, invoiceId, day }) => {
     const invoice = await readRecord(firebase, invoiceSource(companyId, invoiceId));
-    const payment = { amount: 100_00, date: day, method, requestId: id, authorId: userId };
+    const payment = { amount: 60_00, date: day, method, requestId: id, authorId: userId };
     await recordPayment(firebase, companyId, invoice, payment);
   };
 
@@ -47,7 +47,7 @@ export const MOVES = {
   convert: changing('invoices', 'convert', turn => ({ invoiceId: turn.proformaId, series: 'GOR' })),
   storno: changing('invoices', 'storno', ({ id, invoiceId }) => ({
     invoiceId,
-    quantities: ['1'],
+    quantities: ['0.25'],
     notes: id,
   })),
   draft: sending('draft', ({ id }, { userId }) => ({
