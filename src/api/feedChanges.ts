@@ -1,9 +1,4 @@
-import {
-  doc,
-  type DocumentReference,
-  serverTimestamp,
-  type Transaction,
-} from 'firebase/firestore';
+import { doc, type DocumentReference, serverTimestamp, type Transaction } from 'firebase/firestore';
 import { AppError } from '../domain/errors/AppError';
 import type { FeedChange } from '../domain/feed/changes';
 import { postSource } from './feed';

@@ -1,17 +1,11 @@
-import {
-  doc,
-  type DocumentReference,
-  runTransaction,
-  serverTimestamp,
-  type Transaction,
-} from 'firebase/firestore';
+import { doc, type DocumentReference, serverTimestamp, type Transaction } from 'firebase/firestore';
 import type { ArchiveFilter, GeneratedDocument } from '../domain/templates/archive';
 import type { Template, TemplateContent } from '../domain/templates/template';
 import { searchKeysOf } from '../domain/text/searchKeys';
 import { companyPath } from './companies';
-import { rethrowAsAppError } from './errors';
 import type { Firebase } from './firebase';
 import { type Condition, type ListSource, matching, type RecordSource } from './sources';
+import { transact } from './transact';
 
 /** Not saved, since the saved lists hold whole templates. */
 export function templateSource(id: string): RecordSource<Template> {
@@ -67,9 +61,7 @@ function write<Result>(
   change: (tx: Transaction, template: DocumentReference) => Promise<Result>,
 ): Promise<Result> {
   const template = doc(db, templateSource(id).path);
-  return runTransaction(db, tx => change(tx, template), { maxAttempts: 1 }).catch(
-    rethrowAsAppError,
-  );
+  return transact(db, tx => change(tx, template), { maxAttempts: 1 });
 }
 
 export function saveTemplate(

@@ -1,20 +1,14 @@
-import { deleteApp, onLog } from 'firebase/app';
+import { deleteApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
 import { setLogLevel } from 'firebase/firestore';
 import { connectToEmulators } from '../../dev/connectToEmulators';
 import { LOOPBACK, portsFor } from '../../dev/ports';
 import { signIn } from '../../src/api/account';
-import { reconnect } from '../../src/api/watch';
 import { newId } from '../../src/domain/identifiers/ids';
 
 const open = [];
 
-// The emulator can garble its gRPC stream when a write meets a new listener. Node's SDK takes that
-// for an overload, and would wait a minute. Only its log tells, so that is read but not printed.
-setLogLevel('error');
-onLog(({ message }) => message.includes('maximum backoff') && open.forEach(reconnect));
-const printError = console.error;
-console.error = (...parts) => /@firebase\/firestore/.test(parts[0]) || printError(...parts);
+setLogLevel('silent');
 
 afterEach(() => Promise.all(open.splice(0).map(firebase => deleteApp(firebase.auth.app))));
 
