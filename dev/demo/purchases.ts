@@ -2,7 +2,7 @@ import { bookPayment } from '../../functions/src/books/payPurchase';
 import { bookPurchase } from '../../functions/src/books/recordPurchase';
 import type { Change } from '../../functions/src/core/once';
 import { vatRatesOn } from '../../src/domain/books/amounts';
-import { purchaseSchema } from '../../src/domain/books/purchase';
+import { purchaseSchema } from '../../src/domain/books/purchaseSchemas';
 import { addDays, type Day } from '../../src/domain/dates/days';
 import { firstDayOf, type Month } from '../../src/domain/dates/months';
 import { type Bani, shareOf } from '../../src/domain/money/bani';

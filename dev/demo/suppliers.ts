@@ -1,4 +1,4 @@
-import type { PurchaseDetails } from '../../src/domain/books/purchase';
+import type { PurchaseDetails } from '../../src/domain/books/purchaseSchemas';
 import type { Trade } from './cast';
 
 /** Someone that a demo company buys from every month. */

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useCompany } from '../context/CompanyContext';
 import { useProfile } from '../context/ProfileContext';
-import { MAX_NAMES_AT_ONCE, type Person } from '../domain/companies/calls';
+import type { Person } from '../domain/companies/calls';
+import { MAX_NAMES_AT_ONCE } from '../domain/companies/limits';
 import { nameAmong } from '../i18n/nameAmong';
 import { useFetched } from './useFetched';
 

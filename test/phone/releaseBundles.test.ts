@@ -11,7 +11,7 @@ const binaries = { darwin: 'osx-bin', linux: 'linux64-bin', win32: 'win64-bin' }
 const hermesc = `${root}/node_modules/hermes-compiler/hermesc/${binaries}/hermesc`;
 
 const NOT_FOR_THE_DASHBOARD =
-  /editor\/bundle|readyMade|node_modules\/(axios|xss|expo-print|react-hook-form|@shopify\/flash-list|react-native-(chart-kit|webview|image-picker))\//;
+  /editor\/bundle|readyMade|node_modules\/(axios|xss|zod|expo-print|react-hook-form|@shopify\/flash-list|react-native-(chart-kit|webview|image-picker))\//;
 
 const SAVED_DASHBOARD = {
   'session/user': serialise({ id: 'ana', email: 'ana@raboj.test' }),

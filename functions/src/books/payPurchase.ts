@@ -1,9 +1,8 @@
+import { paymentPosting, type Purchase } from '../../../src/domain/books/purchase';
 import {
   payableAmountSchema,
   type PaymentDetails,
-  paymentPosting,
-  type Purchase,
-} from '../../../src/domain/books/purchase';
+} from '../../../src/domain/books/purchaseSchemas';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import type { Handler } from '../core/context';

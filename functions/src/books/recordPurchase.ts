@@ -2,9 +2,9 @@ import {
   isCreditNote,
   labelOf,
   type Purchase,
-  type PurchaseDetails,
   purchasePosting,
 } from '../../../src/domain/books/purchase';
+import type { PurchaseDetails } from '../../../src/domain/books/purchaseSchemas';
 import { paperKeysOf } from '../../../src/domain/books/samePaper';
 import { formatDay } from '../../../src/domain/dates/format';
 import { AppError } from '../../../src/domain/errors/AppError';

@@ -3,7 +3,7 @@ import { type CallGroup, companyChange } from '../calls/definition';
 import { daySchema } from '../dates/schemas';
 import { idSchema } from '../identifiers/schemas';
 import { eventSchema } from './event';
-import { paymentSchema, purchaseSchema } from './purchase';
+import { paymentSchema, purchaseSchema } from './purchaseSchemas';
 import { reasonSchema } from './trail';
 
 const created = z.custom<{ id: string }>();

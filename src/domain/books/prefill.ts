@@ -2,7 +2,7 @@ import type { Day } from '../dates/days';
 import { addMonths, monthOf } from '../dates/months';
 import { amountAsTyped, type Bani } from '../money/bani';
 import { EVENT_SHAPES, type EventKind, hasVat, type TypedEvent } from './event';
-import type { PurchaseDetails, TypedPurchase } from './purchase';
+import type { PurchaseDetails, TypedPurchase } from './purchaseSchemas';
 import type { RatePart, TypedRatePart } from './rates';
 
 /** What is known of a purchase before its form opens. A doubtful field is null. */

@@ -1,5 +1,5 @@
 import { fold } from '../text/fold';
-import type { PurchaseDetails } from './purchase';
+import type { PurchaseDetails } from './purchaseSchemas';
 
 export type Paper = Pick<PurchaseDetails, 'fiscalCode' | 'number' | 'date' | 'isTillReceipt'>;
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { type CallGroup, companyChange, companyQuery } from '../calls/definition';
 import { idSchema } from '../identifiers/schemas';
 import { type Company, companyIdentitySchema } from './company';
+import { MAX_NAMES_AT_ONCE } from './limits';
 import { companySettingsSchema, seriesSettingsSchema } from './settings';
 
 /** Someone who can open a company. Records name people by id, and get the name from here. */
@@ -10,8 +11,6 @@ export interface Person {
   displayName: string;
   isAccountant: boolean;
 }
-
-export const MAX_NAMES_AT_ONCE = 200;
 
 export const companiesCalls = {
   create: {

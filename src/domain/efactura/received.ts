@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import type { PurchaseDetails } from '../books/purchase';
+import type { PurchaseDetails } from '../books/purchaseSchemas';
 import type { RatePart } from '../books/rates';
 import type { Day } from '../dates/days';
 import { AppError } from '../errors/AppError';

@@ -1,12 +1,9 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Day } from '../dates/days';
-import { daySchema } from '../dates/schemas';
-import { message } from '../errors/validation';
-import { amountSchema, typedAmount } from '../money/schemas';
-import { blankOr } from '../text/schemas';
 import { matchesSearch } from '../text/searchKeys';
 import type { Draft } from './draft';
-import { type Invoice, INVOICE_TYPES } from './invoice';
+import type { filterSchema } from './filterSchema';
+import type { Invoice } from './invoice';
 import { isOverdue } from './state';
 
 export const STATUS_FILTERS = [
@@ -21,28 +18,12 @@ export const STATUS_FILTERS = [
   'cancelled',
 ] as const;
 
-function isInOrder<Value extends Day | number>(low: Value | null, high: Value | null): boolean {
+export function isInOrder<Value extends Day | number>(
+  low: Value | null,
+  high: Value | null,
+): boolean {
   return low === null || high === null || low <= high;
 }
-
-export const filterSchema = z
-  .object({
-    status: z.enum(STATUS_FILTERS).nullable(),
-    type: z.enum(INVOICE_TYPES).nullable(),
-    customerId: z.string().nullable(),
-    from: daySchema.nullable(),
-    to: daySchema.nullable(),
-    min: blankOr(typedAmount(amountSchema)),
-    max: blankOr(typedAmount(amountSchema)),
-  })
-  .refine(({ from, to }) => isInOrder(from, to), {
-    path: ['to'],
-    error: message('invoices.reversedRange'),
-  })
-  .refine(({ min, max }) => isInOrder(min, max), {
-    path: ['max'],
-    error: message('invoices.reversedRange'),
-  });
 
 /** Null means any. Both ends of a range are included. */
 export type InvoiceFilter = z.output<typeof filterSchema>;

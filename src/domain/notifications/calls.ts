@@ -1,9 +1,6 @@
 import { z } from 'zod';
 import type { CallGroup } from '../calls/definition';
-import type { Description } from './notification';
-
-/** How far back the list goes. */
-export const MAX_NOTIFICATIONS = 400;
+import { type Description, MAX_NOTIFICATIONS } from './notification';
 
 export const notificationsCalls = {
   /** Words the caller's newest notifications, and drops those that they can no longer open. */

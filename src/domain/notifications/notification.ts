@@ -6,6 +6,9 @@ import type { NotificationKind } from './kinds';
 /** How long a proforma may wait for its fiscal invoice before a reminder. */
 export const PROFORMA_REMINDER_DAYS = 3;
 
+/** How far back the list goes. */
+export const MAX_NOTIFICATIONS = 400;
+
 /** It holds only ids, so it tells nothing to someone who has since been removed from the company. */
 export interface Notification {
   id: string;

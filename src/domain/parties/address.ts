@@ -1,14 +1,7 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { fold } from '../text/fold';
-import { optionalText } from '../text/schemas';
-import { COUNTIES, type County, COUNTY_NAMES } from './counties';
-
-/** May be incomplete until it goes on an invoice. In Bucharest, `city` is the sector. */
-export const addressSchema = z.object({
-  street: optionalText(150),
-  city: optionalText(50),
-  county: z.enum(COUNTIES).nullable(),
-});
+import type { addressSchema } from './addressSchema';
+import { type County, COUNTY_NAMES } from './counties';
 
 export type Address = z.infer<typeof addressSchema>;
 

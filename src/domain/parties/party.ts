@@ -2,7 +2,8 @@ import { z } from 'zod';
 import { formatFiscalCode } from '../identifiers/fiscalCode';
 import { fiscalCodeSchema } from '../identifiers/schemas';
 import { blankOr, optionalText, requiredText } from '../text/schemas';
-import { addressSchema, NO_ADDRESS } from './address';
+import { NO_ADDRESS } from './address';
+import { addressSchema } from './addressSchema';
 
 /** A seller or a buyer, as papers name them. A private person has no fiscal code. */
 export const partySchema = z.object({

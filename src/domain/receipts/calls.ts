@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { CallGroup } from '../calls/definition';
 import { invoiceChange } from '../invoices/calls';
-import { paymentSchema } from './receipt';
+import { paymentSchema } from './paymentSchema';
 
 // A payment is not a call: the phone writes it into the invoice's next slot.
 export const receiptsCalls = {

@@ -1,19 +1,12 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Day, Instant } from '../dates/days';
-import { daySchema } from '../dates/schemas';
 import type { Bani } from '../money/bani';
-import { positiveAmountSchema } from '../money/schemas';
+import type { paymentSchema } from './paymentSchema';
 
 export const METHODS = ['bank', 'cash'] as const;
 export type Method = (typeof METHODS)[number];
 
 /** Money that changes hands, in either direction. */
-export const paymentSchema = z.object({
-  amount: positiveAmountSchema,
-  date: daySchema,
-  method: z.enum(METHODS),
-});
-
 export type Payment = z.infer<typeof paymentSchema>;
 
 /** The chitanță of a cash payment. */

@@ -2,7 +2,8 @@ import type { z } from 'zod';
 import { problemOf } from '../errors/AppError';
 import { message } from '../errors/validation';
 import { typedAmount } from '../money/schemas';
-import { type Payment, paymentSchema } from './receipt';
+import type { Payment } from './receipt';
+import { paymentSchema } from './paymentSchema';
 
 const typedSchema = paymentSchema.extend({ amount: typedAmount(paymentSchema.shape.amount) });
 

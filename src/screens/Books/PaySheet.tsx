@@ -12,7 +12,7 @@ import {
   useToast,
 } from '../../components';
 import { MONEY_ACCOUNTS } from '../../domain/books/amounts';
-import { paymentSchema } from '../../domain/books/purchase';
+import { paymentSchema } from '../../domain/books/purchaseSchemas';
 import { amountAsTyped, type Bani } from '../../domain/money/bani';
 import { typedAmount } from '../../domain/money/schemas';
 import { useOpenDays } from '../../hooks/useOpenDays';

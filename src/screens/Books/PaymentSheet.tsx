@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { leftToSettle, payableAmountSchema, type Purchase } from '../../domain/books/purchase';
+import { leftToSettle, type Purchase } from '../../domain/books/purchase';
+import { payableAmountSchema } from '../../domain/books/purchaseSchemas';
 import { useCall } from '../../hooks/useCall';
 import { PaySheet } from './PaySheet';
 

@@ -3,12 +3,8 @@ import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, DateField, Row, SelectField, SwitchField, Text, TextField } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import {
-  DEDUCTIBLE_PERCENTS,
-  type Purchase,
-  type PurchaseDetails,
-  type TypedPurchase,
-} from '../../domain/books/purchase';
+import { DEDUCTIBLE_PERCENTS, type Purchase } from '../../domain/books/purchase';
+import type { PurchaseDetails, TypedPurchase } from '../../domain/books/purchaseSchemas';
 import { useOpenDays } from '../../hooks/useOpenDays';
 import { useToday } from '../../hooks/useToday';
 import { AS_IF_TYPED } from './asIfTyped';

@@ -13,7 +13,8 @@ import {
 import { useCompany } from '../../context/CompanyContext';
 import { MONEY_ACCOUNTS } from '../../domain/books/amounts';
 import { purchaseAsTyped } from '../../domain/books/prefill';
-import { PURCHASE_KINDS, typedPurchaseSchema } from '../../domain/books/purchase';
+import { PURCHASE_KINDS } from '../../domain/books/purchase';
+import { typedPurchaseSchema } from '../../domain/books/purchaseSchemas';
 import { useCall } from '../../hooks/useCall';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';

@@ -1,7 +1,10 @@
 import { notificationsSource, unreadNotificationsSource } from '../../api/notifications';
 import { useProfile } from '../../context/ProfileContext';
-import { MAX_NOTIFICATIONS } from '../../domain/notifications/calls';
-import type { Description, Notification } from '../../domain/notifications/notification';
+import {
+  type Description,
+  MAX_NOTIFICATIONS,
+  type Notification,
+} from '../../domain/notifications/notification';
 import type { LiveList } from '../../hooks/liveState';
 import { useAcrossCompanies } from '../../hooks/useAcrossCompanies';
 import { useLiveList } from '../../hooks/useLiveList';

@@ -1,6 +1,6 @@
 import { typedEventSchema } from '../../../src/domain/books/event';
 import { blankEvent, purchaseAsTyped } from '../../../src/domain/books/prefill';
-import { typedPurchaseSchema } from '../../../src/domain/books/purchase';
+import { typedPurchaseSchema } from '../../../src/domain/books/purchaseSchemas';
 
 const RATES = [
   { rate: 21, gross: 121_00, vat: 21_00 },

@@ -1,7 +1,8 @@
 import { eventSchema } from '../../../src/domain/books/event';
 import { eventPostings } from '../../../src/domain/books/eventPostings';
 import { purchaseAsTyped } from '../../../src/domain/books/prefill';
-import { purchasePosting, typedPurchaseSchema } from '../../../src/domain/books/purchase';
+import { purchasePosting } from '../../../src/domain/books/purchase';
+import { typedPurchaseSchema } from '../../../src/domain/books/purchaseSchemas';
 import { isSamePaper } from '../../../src/domain/books/samePaper';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 

@@ -10,12 +10,8 @@ import {
   TextField,
   useField,
 } from '../../../components';
-import {
-  filterSchema,
-  type InvoiceFilter,
-  NO_FILTER,
-  STATUS_FILTERS,
-} from '../../../domain/invoices/filter';
+import { type InvoiceFilter, NO_FILTER, STATUS_FILTERS } from '../../../domain/invoices/filter';
+import { filterSchema } from '../../../domain/invoices/filterSchema';
 import { INVOICE_TYPES } from '../../../domain/invoices/invoice';
 import { amountAsTyped } from '../../../domain/money/bani';
 import { useSchemaForm } from '../../../hooks/useSchemaForm';

@@ -1,0 +1,1 @@
+export const MAX_NAMES_AT_ONCE = 200;
