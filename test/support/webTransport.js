@@ -10,7 +10,7 @@ XMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 const nodeFetch = fetch;
 globalThis.fetch = (...parts) => {
-  const request = new Request(...parts);
+  const request = new globalThis.Request(...parts);
   request.headers.set('Connection', 'close');
   return nodeFetch(request);
 };
