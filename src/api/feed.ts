@@ -33,7 +33,7 @@ export function feedMarkSource(userId: string, companyId: string): RecordSource<
   return { path: `users/${userId}/feedMarks/${companyId}`, saved: true };
 }
 
-export interface Reading {
+interface Reading {
   userId: string;
   companyId: string;
   readThrough: Instant;

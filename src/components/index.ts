@@ -20,7 +20,6 @@ export { Touchable } from './display/Touchable';
 export { OfflineBanner } from './feedback/OfflineBanner';
 export { useConfirm } from './feedback/useConfirm';
 export { useConfirmDiscard } from './feedback/useConfirmDiscard';
-export { useStaleBanner } from './feedback/useStaleBanner';
 export { useToast } from './feedback/useToast';
 export { BareInput } from './forms/BareInput';
 export { CheckRow } from './forms/CheckRow';

@@ -7,7 +7,7 @@ import { AppError, problemOf } from '../domain/errors/AppError';
 import { newId } from '../domain/identifiers/ids';
 import { useTask } from './useTask';
 
-export interface Call<A extends Area, N extends Action<A>> {
+interface Call<A extends Area, N extends Action<A>> {
   busy: boolean;
   run(details: Details<A, N>, onDone?: (reply: Output<A, N>) => void): Promise<void>;
 }

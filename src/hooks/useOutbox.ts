@@ -4,7 +4,7 @@ import { useCompany } from '../context/CompanyContext';
 import { useUserScope } from '../context/UserContext';
 import type { OutboxItem, OutboxKind, PayloadOf } from '../services/outbox/items';
 
-export interface Outbox<Payload> {
+interface Outbox<Payload> {
   /** Oldest first. */
   items: OutboxItem<Payload>[];
   /** Resolves once the item is on disk, online or not. */

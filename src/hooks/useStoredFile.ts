@@ -6,7 +6,7 @@ import { localCopyOf } from '../services/localCopy';
 import { useOpenFile } from './useOpenFile';
 import { useTask } from './useTask';
 
-export interface StoredFileActions {
+interface StoredFileActions {
   busy: boolean;
   open(file: StoredFile): Promise<void>;
   share(file: StoredFile): Promise<void>;

@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useToast } from '../components/feedback/useToast';
 import { AppError, isPassing, type Problem, problemOf } from '../domain/errors/AppError';
 
-export interface Task {
+interface Task {
   busy: boolean;
   /** `onDone` is skipped when the work fails, and when the screen has closed meanwhile. */
   run<Result>(work: () => Promise<Result>, onDone?: (result: Result) => void): Promise<void>;

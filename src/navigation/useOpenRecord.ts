@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useCallback } from 'react';
 import type { RecordRef } from '../domain/records/RecordRef';
 import { useAppNavigation } from './useAppNavigation';
@@ -22,7 +21,7 @@ export function useOpenRecord(): (record: RecordRef) => void {
     ({ type, id }) =>
       type === 'attendance'
         ? navigation.popTo('Tabs', { screen: 'Hr', params: { month: id } })
-        : navigation.dispatch(StackActions.push(SCREENS[type], { id })),
+        : navigation.push(SCREENS[type], { id }),
     [navigation],
   );
 }

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { RecordRef } from '../domain/records/RecordRef';
 import type { Cache } from '../services/cache';
 
-export interface ChoiceState {
+interface ChoiceState {
   /** Undefined until the last choice has been read from the phone's storage. */
   companyId: string | null | undefined;
   /** A record to show as soon as the company's screens are up. */

@@ -5,7 +5,7 @@ import { MOST_MARKS, type Revisions } from '../domain/hr/calls';
 
 const PAUSE_MS = 800;
 
-export interface OwnMark {
+interface OwnMark {
   mark: Mark;
   /** The revision of the sheet that holds it; null until the server has answered. */
   savedIn: number | null;

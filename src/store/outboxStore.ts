@@ -4,7 +4,7 @@ import type { Problem } from '../domain/errors/AppError';
 import type { OutboxItem, OutboxKind, PayloadOf } from '../services/outbox/items';
 import { keysUnder, readStored, serialise } from '../services/stored';
 
-export interface OutboxState {
+interface OutboxState {
   /** Oldest first. */
   items: OutboxItem[];
   /** Resolves once the item is on disk. */

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { User } from '../domain/account/profile';
 import type { Registration } from '../domain/account/registration';
 
-export interface SessionState {
+interface SessionState {
   /** Undefined until the phone's storage has been read. */
   user: User | null | undefined;
   online: boolean;

@@ -1,5 +1,5 @@
 export * from './icons';
 export * from './metrics';
-export type { Palette, Tone } from './palette';
+export type { Tone } from './palette';
 export * from './themes';
 export * from './typography';

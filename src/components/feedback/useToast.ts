@@ -11,7 +11,7 @@ const KINDS = {
   failure: { tone: 'negative', icon: 'alert-circle-outline', durationMs: 10_000 },
 } as const;
 
-export interface Toast {
+interface Toast {
   success(text: string): void;
   info(text: string): void;
   failure(problem: Problem, retry?: () => void): void;

@@ -1,25 +1,18 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { PAGE_MARGIN, type Space, spacing } from '../../theme';
-import { FLOATING_BUTTON_CLEARANCE } from '../lists/FloatingButton';
 
 interface PageProps {
   gap?: Space;
-  /** Leaves room at the end for a `FloatingButton`. */
-  underFloatingButton?: boolean;
   children: ReactNode;
 }
 
 /** A scrolling body within the page margin. */
-export function Page({ gap = 'md', underFloatingButton, children }: PageProps): ReactElement {
+export function Page({ gap = 'md', children }: PageProps): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[
-        styles.content,
-        { gap: spacing[gap] },
-        underFloatingButton && styles.clearance,
-      ]}
+      contentContainerStyle={[styles.content, { gap: spacing[gap] }]}
     >
       {children}
     </ScrollView>
@@ -28,5 +21,4 @@ export function Page({ gap = 'md', underFloatingButton, children }: PageProps): 
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: PAGE_MARGIN, paddingTop: spacing.md },
-  clearance: { paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

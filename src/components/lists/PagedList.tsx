@@ -18,13 +18,11 @@ const SHOW_NEW_ROWS = { disabled: true };
 interface PagedListProps<Item> {
   list: LiveList<Item>;
   /** Rows are reused with their state, so keep edits outside them. */
-  renderItem(item: Item, index: number): ReactElement | null;
+  renderItem(item: Item): ReactElement | null;
   empty: EmptyStateProps;
   /** Scrolls with the rows, and stays mounted in every state. */
   header?: ReactNode;
   footer?: ReactNode;
-  /** No gap between rows, as in a table. */
-  joined?: boolean;
 }
 
 export function PagedList<Item extends { id: string }>({
@@ -33,7 +31,6 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
   footer,
-  joined,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   useStaleBanner(list.stale);
@@ -43,9 +40,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={list.items}
       keyExtractor={item => item.id}
-      renderItem={({ item, index }) => (
-        <View style={!joined && styles.spaced}>{renderItem(item, index)}</View>
-      )}
+      renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
       onEndReached={canLoadMore ? list.loadMore : undefined}
       onEndReachedThreshold={0.5}
       maintainVisibleContentPosition={SHOW_NEW_ROWS}

@@ -36,8 +36,6 @@ export const common: Translation<typeof romanian> = {
   retry: 'Retry',
   save: 'Save',
   saved: 'Changes saved.',
-  search: 'Search',
-  seeAll: 'See all',
   send: 'Send',
   share: 'Share',
   showMore: 'Show more',

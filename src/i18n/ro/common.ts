@@ -33,8 +33,6 @@ export const common = {
   retry: 'Reîncearcă',
   save: 'Salvează',
   saved: 'Modificările au fost salvate.',
-  search: 'Caută',
-  seeAll: 'Vezi tot',
   send: 'Trimite',
   share: 'Distribuie',
   showMore: 'Arată mai multe',

@@ -1,10 +1,10 @@
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }
 
 /** How far a picture is enlarged, and how far its centre lies from its frame's. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
@@ -14,7 +14,7 @@ export interface Grip extends Point {
   spread: number;
 }
 
-export interface Frame {
+interface Frame {
   width: number;
   height: number;
 }
