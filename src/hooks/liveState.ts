@@ -20,3 +20,8 @@ export interface LiveList<T> extends LiveState {
   hasMore: boolean;
   loadMore(): void;
 }
+
+/** Puts a value that was worked out from live data in its place, for `Loaded` to wait on. */
+export function onceReady<T>(live: LiveState, value: T): LiveValue<T> {
+  return { ...live, value: live.status === 'ready' ? value : null };
+}

@@ -6,7 +6,7 @@ import { IconTile } from './IconTile';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ActionRowProps {
+export interface ActionRowProps {
   title: string;
   subtitle?: string;
   icon?: IconName;

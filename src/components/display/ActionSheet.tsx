@@ -11,11 +11,14 @@ export interface SheetAction extends Action {
   disabled?: boolean;
 }
 
-interface ActionSheetProps {
-  visible: boolean;
+export interface Menu {
   title: string;
   /** A `false` is skipped, so that an action can be listed as `canCancel && { ... }`. */
   actions: readonly (SheetAction | false)[];
+}
+
+interface ActionSheetProps extends Menu {
+  visible: boolean;
   onClose(): void;
 }
 

@@ -1,12 +1,14 @@
-import { type ComponentProps, type ReactElement, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet } from '../display/ActionSheet';
+import { ActionSheet, type Menu } from '../display/ActionSheet';
 import { HeaderButton } from './HeaderButton';
 
-type HeaderMenuProps = Pick<ComponentProps<typeof ActionSheet>, 'title' | 'actions'>;
+interface HeaderMenuProps extends Menu {
+  disabled?: boolean;
+}
 
 /** The header's dots, and the menu behind them. */
-export function HeaderMenu(menu: HeaderMenuProps): ReactElement {
+export function HeaderMenu({ disabled, ...menu }: HeaderMenuProps): ReactElement {
   const { t } = useTranslation();
   const [isOpen, setOpen] = useState(false);
   return (
@@ -14,6 +16,7 @@ export function HeaderMenu(menu: HeaderMenuProps): ReactElement {
       <HeaderButton
         icon="dots-vertical"
         label={t('common.moreActions')}
+        disabled={disabled}
         onPress={() => setOpen(true)}
       />
       <ActionSheet {...menu} visible={isOpen} onClose={() => setOpen(false)} />

@@ -12,8 +12,9 @@ import {
 import { useCompany, useIsAccountant } from '../../context/CompanyContext';
 import { addDays, type Day } from '../../domain/dates/days';
 import { formatDay } from '../../domain/dates/format';
-import { addMonths, lastDayOf, monthOf } from '../../domain/dates/months';
+import { lastDayOf } from '../../domain/dates/months';
 import { useCall } from '../../hooks/useCall';
+import { useLastMonth } from '../../hooks/useLastMonth';
 import { useToday } from '../../hooks/useToday';
 
 export function LockScreen(): ReactElement {
@@ -24,7 +25,7 @@ export function LockScreen(): ReactElement {
   const { name, lockedThrough } = useCompany();
   const isAccountant = useIsAccountant();
   const lock = useCall('books', 'lock');
-  const [chosen, setChosen] = useState(lastDayOf(addMonths(monthOf(today), -1)));
+  const [chosen, setChosen] = useState(lastDayOf(useLastMonth()));
 
   async function lockThrough(through: Day | null): Promise<void> {
     const reopens = lockedThrough !== null && (through === null || through < lockedThrough);

@@ -1,13 +1,21 @@
 import type { ReactElement } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Card, DateField, Row, SelectField, SwitchField, Text, TextField } from '../../components';
+import {
+  AS_IF_TYPED,
+  Card,
+  DateField,
+  Row,
+  SelectField,
+  SwitchField,
+  Text,
+  TextField,
+} from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { DEDUCTIBLE_PERCENTS, type Purchase } from '../../domain/books/purchase';
 import type { PurchaseDetails, TypedPurchase } from '../../domain/books/purchaseSchemas';
 import { useOpenDays } from '../../hooks/useOpenDays';
 import { useToday } from '../../hooks/useToday';
-import { AS_IF_TYPED } from './asIfTyped';
 import { SupplierSuggestions } from './SupplierSuggestions';
 import { VatRates } from './VatRates';
 

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Chip, Row, SwitchRow } from '../../components';
+import { AS_IF_TYPED, Chip, Row, SwitchRow } from '../../components';
 import { vatRatesOn, vatWithin } from '../../domain/books/amounts';
 import { amountSoFar, soleRateOf } from '../../domain/books/rates';
 import type { Day } from '../../domain/dates/days';
 import { amountAsTyped } from '../../domain/money/bani';
-import { AS_IF_TYPED } from './asIfTyped';
 import { RatePartFields, type RatePartFieldsProps, type TypedVat } from './RatePartFields';
 
 interface VatRatesProps extends Pick<RatePartFieldsProps, 'kind'> {

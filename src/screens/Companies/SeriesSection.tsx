@@ -4,6 +4,7 @@ import { seriesSource } from '../../api/companies';
 import { ActionRow, Badge, Card, Loaded, Section } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { formatNextNumber, isUsed, type Series, SERIES_KINDS } from '../../domain/companies/series';
+import { onceReady } from '../../hooks/liveState';
 import { useLiveList } from '../../hooks/useLiveList';
 import { SeriesSheet } from './SeriesSheet';
 
@@ -23,7 +24,7 @@ export function SeriesSection(): ReactElement {
       title={t('companies.series.title')}
       action={{ label: t('companies.series.add'), onPress: () => setSheet({ series: null }) }}
     >
-      <Loaded live={{ ...list, value: list.status === 'ready' ? byKind : null }}>
+      <Loaded live={onceReady(list, byKind)}>
         {all => (
           <Card divided>
             {all.map(series => (

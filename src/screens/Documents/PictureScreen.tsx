@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HeaderButton, Screen } from '../../components';
-import { useDevice } from '../../context/ServicesContext';
-import { useTask } from '../../hooks/useTask';
+import { useShareFile } from '../../hooks/useShareFile';
 import type { ScreenProps } from '../../navigation/types';
 import { ZoomablePicture } from './viewer/ZoomablePicture';
 
 export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
   const { title, file } = route.params;
   const { t } = useTranslation();
-  const { shareFile } = useDevice();
-  const task = useTask();
+  const share = useShareFile();
   return (
     <Screen
       title={title}
@@ -19,7 +17,7 @@ export function PictureScreen({ route }: ScreenProps<'Picture'>): ReactElement {
         <HeaderButton
           icon="share-variant"
           label={t('common.share')}
-          onPress={() => task.run(() => shareFile(file))}
+          onPress={() => share.run(file)}
         />
       }
     >

@@ -1,17 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Amount, Button, Card, DetailRow, Notice, Section, Text } from '../../components';
-import { addMonths, type Month, monthOf } from '../../domain/dates/months';
+import { type Month, monthOf } from '../../domain/dates/months';
 import type { MonthExport } from '../../domain/exports/calls';
 import { dayRangeOf, periodAround } from '../../domain/reports/periods';
 import { useCall } from '../../hooks/useCall';
+import { useLastMonth } from '../../hooks/useLastMonth';
 import { useStoredFile } from '../../hooks/useStoredFile';
-import { useToday } from '../../hooks/useToday';
 import { PeriodStepper } from '../Reports/PeriodStepper';
 
 export function MonthSection(): ReactElement {
   const { t } = useTranslation();
-  const lastMonth = addMonths(monthOf(useToday()), -1);
+  const lastMonth = useLastMonth();
   const [period, setPeriod] = useState(periodAround(lastMonth, 'month'));
   const [prepared, setPrepared] = useState<Partial<Record<Month, MonthExport>>>({});
   const prepare = useCall('exports', 'month');

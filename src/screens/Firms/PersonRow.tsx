@@ -1,14 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  ActionRow,
-  ActionSheet,
-  Avatar,
-  Badge,
-  Icon,
-  Row,
-  type SheetAction,
-} from '../../components';
+import { Avatar, Badge, MenuRow, type SheetAction } from '../../components';
 import { useProfile } from '../../context/ProfileContext';
 import type { Teammate } from '../../domain/firms/team';
 
@@ -22,29 +14,14 @@ interface PersonRowProps {
 export function PersonRow({ person, badge, actions = [] }: PersonRowProps): ReactElement {
   const { t } = useTranslation();
   const isSelf = useProfile().id === person.id;
-  const [isMenuOpen, setMenuOpen] = useState(false);
-  const hasMenu = actions.some(Boolean);
   const name = person.displayName;
   return (
-    <>
-      <ActionRow
-        leading={<Avatar name={name} size="small" />}
-        title={isSelf ? t('firms.you', { name }) : name}
-        subtitle={person.email}
-        trailing={
-          <Row gap="xs">
-            {!!badge && <Badge label={badge} tone="primary" />}
-            {hasMenu && <Icon name="dots-vertical" />}
-          </Row>
-        }
-        onPress={hasMenu ? () => setMenuOpen(true) : undefined}
-      />
-      <ActionSheet
-        visible={isMenuOpen}
-        title={name}
-        actions={actions}
-        onClose={() => setMenuOpen(false)}
-      />
-    </>
+    <MenuRow
+      leading={<Avatar name={name} size="small" />}
+      title={isSelf ? t('firms.you', { name }) : name}
+      subtitle={person.email}
+      trailing={!!badge && <Badge label={badge} tone="primary" />}
+      menu={{ title: name, actions }}
+    />
   );
 }

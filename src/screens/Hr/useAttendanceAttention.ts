@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { attendanceMonthSource, monthStaffSource } from '../../api/hr';
 import { useCompany } from '../../context/CompanyContext';
 import { formatMonth } from '../../domain/dates/format';
-import { addMonths, monthOf } from '../../domain/dates/months';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLastMonth } from '../../hooks/useLastMonth';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
-import { useToday } from '../../hooks/useToday';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import type { AttentionItem } from '../Reports/AttentionItem';
 
@@ -16,7 +15,7 @@ export function useAttendanceAttention(): AttentionItem[] {
   const language = useLanguage();
   const openRecord = useOpenRecord();
   const { id } = useCompany();
-  const month = addMonths(monthOf(useToday()), -1);
+  const month = useLastMonth();
   const record = useLiveRecord(attendanceMonthSource(id, month));
   const isOpen = record.status === 'ready' && !record.value?.closed;
   const staff = useLiveList(isOpen ? { ...monthStaffSource(id, month), pageSize: 1 } : null);

@@ -2,23 +2,27 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, FailedState, Screen } from '../../components';
 import { useDevice } from '../../context/ServicesContext';
-import { useTask } from '../../hooks/useTask';
+import { useShareFile } from '../../hooks/useShareFile';
 import type { ScreenProps } from '../../navigation/types';
 
 export function PdfScreen({ route }: ScreenProps<'Pdf'>): ReactElement {
   const { title, file } = route.params;
   const { t } = useTranslation();
-  const { PdfView, shareFile } = useDevice();
-  const task = useTask();
+  const { PdfView } = useDevice();
+  const share = useShareFile();
   const [hasFailed, setFailed] = useState(false);
-  const share = (): Promise<void> => task.run(() => shareFile(file));
 
   return (
     <Screen
       title={title}
       scroll={false}
       footer={
-        <Button icon="share-variant" label={t('common.share')} busy={task.busy} onPress={share} />
+        <Button
+          icon="share-variant"
+          label={t('common.share')}
+          busy={share.busy}
+          onPress={() => share.run(file)}
+        />
       }
     >
       {hasFailed ? (

@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { AS_IF_TYPED } from '../../components';
 import { message } from '../../domain/errors/validation';
 import { isValidFiscalCode, normaliseFiscalCode } from '../../domain/identifiers/fiscalCode';
 import type { Party } from '../../domain/parties/party';
@@ -31,7 +32,7 @@ export function usePrefill(): Prefill {
   function fill(entry: RegisterEntry): void {
     const party = partyFrom(entry, getValues());
     for (const field of FILLED_FIELDS) {
-      setValue(field, party[field], { shouldDirty: true, shouldValidate: true });
+      setValue(field, party[field], AS_IF_TYPED);
     }
   }
 

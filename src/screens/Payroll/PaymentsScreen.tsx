@@ -7,6 +7,7 @@ import { formatMonth } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { PAYMENT_KINDS } from '../../domain/payroll/dues';
 import type { PayrollRun } from '../../domain/payroll/run';
+import { onceReady } from '../../hooks/liveState';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
@@ -37,7 +38,7 @@ function Dues({ run }: { run: PayrollRun }): ReactElement {
   const list = useLiveList(wagePaymentsSource(useCompany().id, run.month));
   const { fundSickPay, mealTickets } = run.tally.figures;
   return (
-    <Loaded live={{ ...list, value: list.status === 'ready' ? list.items : null }}>
+    <Loaded live={onceReady(list, list.items)}>
       {payments => (
         <>
           {PAYMENT_KINDS.map(kind => (

@@ -4,12 +4,11 @@ import { runsSource } from '../../api/payroll';
 import { ActionRow, Card, ListCard, PagedList } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { formatMonth } from '../../domain/dates/format';
-import { addMonths, monthOf } from '../../domain/dates/months';
 import { type PayrollRun, totalsOf } from '../../domain/payroll/run';
 import { dotted } from '../../domain/text/dotted';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLastMonth } from '../../hooks/useLastMonth';
 import { useLiveList } from '../../hooks/useLiveList';
-import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useRunBadge } from './useRunBadge';
 
@@ -18,7 +17,7 @@ export function RunList(): ReactElement {
   const language = useLanguage();
   const navigation = useAppNavigation();
   const runs = useLiveList(runsSource(useCompany().id));
-  const lastMonth = addMonths(monthOf(useToday()), -1);
+  const lastMonth = useLastMonth();
   const isDue = runs.status === 'ready' && runs.items.every(({ month }) => month !== lastMonth);
   return (
     <PagedList

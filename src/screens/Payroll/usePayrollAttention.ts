@@ -2,10 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { runSource } from '../../api/payroll';
 import { useCompany } from '../../context/CompanyContext';
 import { formatDay } from '../../domain/dates/format';
-import { addMonths, monthOf } from '../../domain/dates/months';
 import { taxDayOf } from '../../domain/payroll/dues';
+import { useLastMonth } from '../../hooks/useLastMonth';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
-import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { AttentionItem } from '../Reports/AttentionItem';
 import { usePaymentStatus } from './useRunBadge';
@@ -14,7 +13,7 @@ import { usePaymentStatus } from './useRunBadge';
 export function usePayrollAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const month = addMonths(monthOf(useToday()), -1);
+  const month = useLastMonth();
   const run = useLiveRecord(runSource(useCompany().id, month)).value;
   if (usePaymentStatus(run) !== 'toPay') {
     return [];

@@ -1,14 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Amount, Card, DetailRow, Divider, Section, Segments } from '../../components';
+import { Amount, Card, DetailRow, Divider, Section } from '../../components';
 import { monthOf } from '../../domain/dates/months';
 import { collectedIn, type CollectionTotals } from '../../domain/receipts/collection';
 import { METHODS } from '../../domain/receipts/receipt';
-import { addPeriods, formatPeriod, lastDaySoFar, periodAround } from '../../domain/reports/periods';
+import { addPeriods, formatPeriod, periodAround } from '../../domain/reports/periods';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
-import { periodOptions } from '../Reports/periodOptions';
-import { PeriodStepper } from '../Reports/PeriodStepper';
+import { PeriodPicker } from '../Reports/PeriodPicker';
 import { ShareBar } from './ShareBar';
 
 const PERIODS_BACK = [0, 1, 2, 3];
@@ -27,12 +26,7 @@ export function CollectedSection({ totals }: { totals: CollectionTotals }): Reac
 
   return (
     <Section title={t('invoices.paid')}>
-      <Segments
-        options={periodOptions(t)}
-        value={period.kind}
-        onChange={kind => setPeriod(periodAround(monthOf(lastDaySoFar(period, today)), kind))}
-      />
-      <PeriodStepper period={period} onChange={setPeriod} />
+      <PeriodPicker period={period} onChange={setPeriod} />
       <Card>
         {METHODS.map(method => (
           <DetailRow

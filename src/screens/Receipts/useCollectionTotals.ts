@@ -1,11 +1,11 @@
 import { collectionTotalsSource } from '../../api/receipts';
 import { useCompany } from '../../context/CompanyContext';
 import type { CollectionTotals } from '../../domain/receipts/collection';
-import type { LiveValue } from '../../hooks/liveState';
+import { type LiveValue, onceReady } from '../../hooks/liveState';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 
 /** A company has no such record until its first invoice, which counts as an empty one. */
 export function useCollectionTotals(): LiveValue<CollectionTotals> {
   const live = useLiveRecord(collectionTotalsSource(useCompany().id));
-  return live.status === 'ready' ? { ...live, value: live.value ?? {} } : live;
+  return onceReady(live, live.value ?? {});
 }

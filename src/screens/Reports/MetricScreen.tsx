@@ -1,27 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { entriesSource } from '../../api/reports';
-import {
-  HeaderButton,
-  Loaded,
-  PagedList,
-  Screen,
-  Section,
-  Segments,
-  Toolbar,
-} from '../../components';
+import { HeaderButton, Loaded, PagedList, Screen, Section, Toolbar } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { monthOf } from '../../domain/dates/months';
-import { lastDaySoFar, type Period, periodAround } from '../../domain/reports/periods';
+import type { Period } from '../../domain/reports/periods';
 import { type MetricReport, reportOn } from '../../domain/reports/report';
 import { useLiveList } from '../../hooks/useLiveList';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { AddToBooksButton } from '../Books/AddToBooksButton';
 import { EntryCard } from './EntryCard';
 import { MetricCard } from './MetricCard';
-import { periodOptions } from './periodOptions';
-import { PeriodStepper } from './PeriodStepper';
+import { PeriodPicker } from './PeriodPicker';
 import { useReportPdf } from './useReportPdf';
 import { useTotals } from './useTotals';
 
@@ -51,7 +40,6 @@ function MetricDetail({ report, onPeriod }: MetricDetailProps): ReactElement {
   const pdf = useReportPdf();
   const { metric, figure, period } = report;
   const entries = useLiveList(entriesSource(company.id, metric, period));
-  const latestMonth = monthOf(lastDaySoFar(period, useToday()));
 
   return (
     <Screen
@@ -68,13 +56,7 @@ function MetricDetail({ report, onPeriod }: MetricDetailProps): ReactElement {
       }
     >
       <Toolbar>
-        <Segments
-          label={t('reports.period')}
-          options={periodOptions(t)}
-          value={period.kind}
-          onChange={kind => onPeriod(periodAround(latestMonth, kind))}
-        />
-        <PeriodStepper period={period} onChange={onPeriod} />
+        <PeriodPicker period={period} onChange={onPeriod} />
       </Toolbar>
       <PagedList
         list={entries}

@@ -5,7 +5,7 @@ import { addPeriods, formatPeriod, isOver, type Period } from '../../domain/repo
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
 
-interface PeriodStepperProps {
+export interface PeriodStepperProps {
   period: Period;
   onChange(period: Period): void;
 }

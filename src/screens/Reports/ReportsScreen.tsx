@@ -8,6 +8,7 @@ import type { MonthlyTotals } from '../../domain/ledger/totals';
 import { DEFAULT_LAYOUT, type ReportLayout } from '../../domain/reports/layout';
 import { lastDaySoFar, periodAround } from '../../domain/reports/periods';
 import { reportOn } from '../../domain/reports/report';
+import { onceReady } from '../../hooks/liveState';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -21,11 +22,11 @@ export function ReportsScreen(): ReactElement {
   const { t } = useTranslation();
   const liveTotals = useTotals();
   const saved = useLiveRecord(layoutSource(useCompany().id));
-  const value = saved.status === 'ready' ? (saved.value ?? DEFAULT_LAYOUT) : null;
+  const liveLayout = onceReady(saved, saved.value ?? DEFAULT_LAYOUT);
   return (
     <Loaded live={liveTotals} screenTitle={t('reports.title')}>
       {totals => (
-        <Loaded live={{ ...saved, value }} screenTitle={t('reports.title')}>
+        <Loaded live={liveLayout} screenTitle={t('reports.title')}>
           {layout => <Report totals={totals} layout={layout} />}
         </Loaded>
       )}

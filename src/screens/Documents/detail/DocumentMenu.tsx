@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, HeaderButton } from '../../../components';
+import { HeaderMenu } from '../../../components';
 import type { CompanyDocument } from '../../../domain/documents/document';
 import { useCall } from '../../../hooks/useCall';
 import { useStoredFile } from '../../../hooks/useStoredFile';
@@ -12,21 +12,14 @@ export function DocumentMenu({ document }: { document: CompanyDocument }): React
   const stored = useStoredFile();
   const archive = useCall('documents', 'archive');
   const reread = useCall('documents', 'reread');
-  const [sheet, setSheet] = useState<'menu' | 'rename' | 'refile' | null>(null);
+  const [sheet, setSheet] = useState<'rename' | 'refile' | null>(null);
   const close = (): void => setSheet(null);
   const documentId = document.id;
 
   return (
     <>
-      <HeaderButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        onPress={() => setSheet('menu')}
-      />
-      <ActionSheet
-        visible={sheet === 'menu'}
+      <HeaderMenu
         title={t('documents.one')}
-        onClose={close}
         actions={[
           {
             icon: 'share-variant',

@@ -1,14 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
-  Button,
   Card,
-  DateInput,
-  Row,
+  DateRangeInputs,
+  FilterFrame,
   Section,
   Segments,
   SelectInput,
-  Sheet,
 } from '../../../components';
 import { type DocumentFilters, USUAL_FILTERS } from '../../../domain/documents/search';
 import { typeOptions } from '../labels';
@@ -31,20 +29,10 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
   }
 
   return (
-    <Sheet
-      visible
-      title={t('common.filters')}
+    <FilterFrame
+      onClear={() => apply({ ...USUAL_FILTERS, category })}
+      onApply={() => apply(draft)}
       onClose={onClose}
-      footer={
-        <Row weights={[1, 1]}>
-          <Button
-            variant="tonal"
-            label={t('common.clearFilters')}
-            onPress={() => apply({ ...USUAL_FILTERS, category })}
-          />
-          <Button label={t('common.apply')} onPress={() => apply(draft)} />
-        </Row>
-      }
     >
       <Segments
         label={t('documents.filters.archive')}
@@ -69,22 +57,9 @@ export function FilterSheet({ filters, onApply, onClose }: FilterSheetProps): Re
       </Card>
       <Section title={t('documents.filters.added')}>
         <Card>
-          <DateInput
-            label={t('common.from')}
-            value={from}
-            max={to ?? undefined}
-            onChange={day => set({ from: day })}
-            onClear={() => set({ from: null })}
-          />
-          <DateInput
-            label={t('common.to')}
-            value={to}
-            min={from ?? undefined}
-            onChange={day => set({ to: day })}
-            onClear={() => set({ to: null })}
-          />
+          <DateRangeInputs from={from} to={to} onChange={set} />
         </Card>
       </Section>
-    </Sheet>
+    </FilterFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { ActionSheet, Button, IconButton, Row, type SheetAction } from '../../../components';
+import { Button, MenuButton, Row, type SheetAction } from '../../../components';
 import { useIsAccountant } from '../../../context/CompanyContext';
 import { useDevice } from '../../../context/ServicesContext';
 import type { Day } from '../../../domain/dates/days';
@@ -32,7 +32,7 @@ export function MonthActions({
   const navigation = useAppNavigation();
   const { DatePicker } = useDevice();
   const isAccountant = useIsAccountant();
-  const [shown, setShown] = useState<'menu' | 'calendar' | null>(null);
+  const [isPickingDay, setPickingDay] = useState(false);
   const { week, page, marks } = grid;
   const { fill, close, reopen } = useMonthActions(week.month, marks);
   const print = useTimesheetExport(grid);
@@ -42,10 +42,9 @@ export function MonthActions({
     label: t('payroll.title'),
     onPress: () => navigation.navigate('Payroll', { id: week.month }),
   };
-  const hide = (): void => setShown(null);
 
   function goTo(day: Day): void {
-    hide();
+    setPickingDay(false);
     onGoTo(day);
   }
 
@@ -56,27 +55,22 @@ export function MonthActions({
           {...(page.isClosed ? payroll : nextWhileOpen)}
           busy={[fill, close, reopen, print].some(({ busy }) => busy)}
         />
-        <IconButton
-          icon="dots-horizontal"
-          label={t('common.moreActions')}
-          onPress={() => setShown('menu')}
+        <MenuButton
+          title={t('hr.attendance.title', { month: formatMonth(week.month, language) })}
+          actions={[
+            ...(page.isClosed ? [isAccountant && reopen] : [fill, close]),
+            print,
+            {
+              icon: 'calendar-search',
+              label: t('hr.attendance.goToDate'),
+              onPress: () => setPickingDay(true),
+            },
+          ]}
         />
       </Row>
-      <ActionSheet
-        visible={shown === 'menu'}
-        title={t('hr.attendance.title', { month: formatMonth(week.month, language) })}
-        actions={[
-          ...(page.isClosed ? [isAccountant && reopen] : [fill, close]),
-          print,
-          {
-            icon: 'calendar-search',
-            label: t('hr.attendance.goToDate'),
-            onPress: () => setShown('calendar'),
-          },
-        ]}
-        onClose={hide}
-      />
-      {shown === 'calendar' && <DatePicker value={week.from} onPick={goTo} onDismiss={hide} />}
+      {isPickingDay && (
+        <DatePicker value={week.from} onPick={goTo} onDismiss={() => setPickingDay(false)} />
+      )}
     </>
   );
 }

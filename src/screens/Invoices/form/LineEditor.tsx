@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
   Amount,
+  AS_IF_TYPED,
   Button,
   Column,
   IconButton,
@@ -48,10 +49,7 @@ export function LineEditor({
 
   function takeItem(item: Item): void {
     setSuggesting(false);
-    setValue(name, lineFromItem(typed, item, suppliedOn), {
-      shouldDirty: true,
-      shouldValidate: true,
-    });
+    setValue(name, lineFromItem(typed, item, suppliedOn), AS_IF_TYPED);
   }
 
   return (

@@ -1,9 +1,8 @@
+import { AS_IF_TYPED } from '../../../components';
 import { movedTo } from '../../../domain/invoices/compose';
 import type { TypedInvoice } from '../../../domain/invoices/typedInvoice';
 import { rateAfterMove } from '../../../domain/invoices/vat';
 import type { InvoiceForm } from './InvoiceForm';
-
-const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 
 /** The due date keeps the payment term, and the standard rate of VAT follows the supply date. */
 export function changeDates(
@@ -12,9 +11,9 @@ export function changeDates(
 ): void {
   const before = { ...getValues() };
   const { issueDate, supplyDate } = { ...before, ...changed };
-  setValue('issueDate', issueDate, AS_TYPED);
-  setValue('dueDate', movedTo(issueDate, before).dueDate, AS_TYPED);
-  setValue('supplyDate', supplyDate, AS_TYPED);
+  setValue('issueDate', issueDate, AS_IF_TYPED);
+  setValue('dueDate', movedTo(issueDate, before).dueDate, AS_IF_TYPED);
+  setValue('supplyDate', supplyDate, AS_IF_TYPED);
 
   before.lines.forEach(({ vatRate }, index) => {
     const rate = rateAfterMove(

@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Button, IconButton, Row, type SheetAction } from '../../../components';
+import { Button, MenuButton, Row, type SheetAction } from '../../../components';
 import { useIsAccountant } from '../../../context/CompanyContext';
 import type { PayrollRun } from '../../../domain/payroll/run';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -17,7 +17,6 @@ export function RunActions({ run, calculation }: RunActionsProps): ReactElement 
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const isAccountant = useIsAccountant();
-  const [isMenuShown, setMenuShown] = useState(false);
   const { busy, close, reopen } = useClosing(run);
   const { month } = run;
   const isClosed = run.status === 'closed';
@@ -42,21 +41,12 @@ export function RunActions({ run, calculation }: RunActionsProps): ReactElement 
     return <Button {...(isClosed ? pay : recalculate)} busy={calculation.busy} />;
   }
   return (
-    <>
-      <Row weights={[1, 0]} align="center">
-        <Button {...(isClosed ? pay : close)} busy={busy || calculation.busy} />
-        <IconButton
-          icon="dots-horizontal"
-          label={t('common.moreActions')}
-          onPress={() => setMenuShown(true)}
-        />
-      </Row>
-      <ActionSheet
-        visible={isMenuShown}
+    <Row weights={[1, 0]} align="center">
+      <Button {...(isClosed ? pay : close)} busy={busy || calculation.busy} />
+      <MenuButton
         title={t('payroll.title')}
         actions={isClosed ? [reopen] : [recalculate, reviewLaw]}
-        onClose={() => setMenuShown(false)}
       />
-    </>
+    </Row>
   );
 }

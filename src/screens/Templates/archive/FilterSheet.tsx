@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, DateInput, PressableInput, Sheet } from '../../../components';
+import { Button, Card, DateRangeInputs, PressableInput, Sheet } from '../../../components';
 import type { ArchiveFilter } from '../../../domain/templates/archive';
 import { EmployeePicker } from '../../Hr/EmployeePicker';
 
@@ -30,20 +30,7 @@ export function FilterSheet({ filter, onChange, onClose }: FilterSheetProps): Re
           onPress={() => setPicking(true)}
           onClear={() => set({ employee: null })}
         />
-        <DateInput
-          label={t('common.from')}
-          value={filter.from}
-          max={filter.to ?? undefined}
-          onChange={from => set({ from })}
-          onClear={() => set({ from: null })}
-        />
-        <DateInput
-          label={t('common.to')}
-          value={filter.to}
-          min={filter.from ?? undefined}
-          onChange={to => set({ to })}
-          onClear={() => set({ to: null })}
-        />
+        <DateRangeInputs from={filter.from} to={filter.to} onChange={set} />
       </Card>
       <EmployeePicker
         visible={isPicking}

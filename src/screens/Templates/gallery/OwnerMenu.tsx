@@ -1,7 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteTemplate, setShared } from '../../../api/templates';
-import { type Action, ActionSheet, HeaderButton, useConfirm, useToast } from '../../../components';
+import { type Action, HeaderMenu, useConfirm, useToast } from '../../../components';
 import { useFirebase } from '../../../context/ServicesContext';
 import type { Template } from '../../../domain/templates/template';
 import { useTask } from '../../../hooks/useTask';
@@ -19,7 +19,6 @@ export function OwnerMenu({ template, copy }: OwnerMenuProps): ReactElement {
   const confirm = useConfirm();
   const toast = useToast();
   const task = useTask();
-  const [isOpen, setOpen] = useState(false);
 
   function changeSharing(shared: boolean): Promise<void> {
     return task.run(
@@ -56,28 +55,19 @@ export function OwnerMenu({ template, copy }: OwnerMenuProps): ReactElement {
     : { icon: 'earth', label: t('templates.sharing.start'), onPress: share };
 
   return (
-    <>
-      <HeaderButton
-        icon="dots-vertical"
-        label={t('common.moreActions')}
-        disabled={task.busy}
-        onPress={() => setOpen(true)}
-      />
-      <ActionSheet
-        visible={isOpen}
-        title={template.title}
-        actions={[
-          sharing,
-          copy,
-          {
-            icon: 'trash-can-outline',
-            label: t('templates.delete'),
-            destructive: true,
-            onPress: remove,
-          },
-        ]}
-        onClose={() => setOpen(false)}
-      />
-    </>
+    <HeaderMenu
+      title={template.title}
+      disabled={task.busy}
+      actions={[
+        sharing,
+        copy,
+        {
+          icon: 'trash-can-outline',
+          label: t('templates.delete'),
+          destructive: true,
+          onPress: remove,
+        },
+      ]}
+    />
   );
 }
