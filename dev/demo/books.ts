@@ -10,12 +10,12 @@ import {
 import { addDays, type Day } from '../../src/domain/dates/days';
 import { formatDay, formatMonth } from '../../src/domain/dates/format';
 import {
-  addMonths,
   daysOf,
   firstDayOf,
   lastDayOf,
   type Month,
   monthOf,
+  monthsBetween,
 } from '../../src/domain/dates/months';
 import type { MonthlyTotals } from '../../src/domain/ledger/totals';
 import { type Bani, shareOf, sumOf } from '../../src/domain/money/bani';
@@ -51,10 +51,7 @@ const STAGES = [openAndSell, buy, payTaxes];
 
 export async function addBooks(demo: Demo): Promise<void> {
   const { firstDay, today } = demo;
-  const months: Month[] = [];
-  for (let month = monthOf(firstDay); month <= monthOf(today); month = addMonths(month, 1)) {
-    months.push(month);
-  }
+  const months = monthsBetween(monthOf(firstDay), monthOf(today));
   await Promise.all(
     (['workshop', 'shop', 'studio'] as const).map(async (trade, index) => {
       const { companyId } = demo[trade].owner;

@@ -2,7 +2,7 @@ import { companies, found, recordsOf } from '../../functions/src/core/firestore'
 import { writeInvoice } from '../../functions/src/efactura/ubl/writeInvoice';
 import { invoicesOf } from '../../functions/src/invoices/records';
 import type { Company } from '../../src/domain/companies/company';
-import { addDays, type Day } from '../../src/domain/dates/days';
+import { addDays, type Day, earlierOf } from '../../src/domain/dates/days';
 import { deadlineOf, goesToEfactura } from '../../src/domain/efactura/submission';
 import { compose, numbered } from '../../src/domain/invoices/compose';
 import type { InvoiceContent } from '../../src/domain/invoices/content';
@@ -51,7 +51,7 @@ async function submitPastInvoices(accountant: Actor, today: Day): Promise<void> 
   const newestFirst = recordsOf(await invoicesOf(accountant.companyId).get());
   let waiting = newestFirst.filter(goesToEfactura).slice(LEFT_TO_SUBMIT).reverse();
   while (waiting.length > 0) {
-    const [day] = [deadlineOf(waiting[0]), today].sort();
+    const day = earlierOf(deadlineOf(waiting[0]), today);
     const invoiceIds = waiting.filter(({ issueDate }) => issueDate <= day).map(({ id }) => id);
     await accountant.on(day).call('efactura', 'markSubmitted', { invoiceIds });
     waiting = waiting.slice(invoiceIds.length);

@@ -2,7 +2,13 @@ import { composeIBAN } from 'ibantools';
 import { refreshStatuses } from '../../functions/src/hr/refreshStatuses';
 import { employeeMonthPages } from '../../functions/src/hr/staff';
 import { addDays, type Day } from '../../src/domain/dates/days';
-import { addMonths, firstDayOf, lastDayOf, monthOf } from '../../src/domain/dates/months';
+import {
+  addMonths,
+  firstDayOf,
+  lastDayOf,
+  monthOf,
+  monthsBetween,
+} from '../../src/domain/dates/months';
 import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { contractDaysOf } from '../../src/domain/hr/employee';
 import { type EmployeeDetails, NO_EDIT, USUAL_TERMS } from '../../src/domain/hr/schemas';
@@ -83,11 +89,7 @@ async function addStaff(demo: Demo, trade: Trade): Promise<void> {
   for (const person of STAFF[trade]) {
     await hire(accountant.on(demo.firstDay), person, trade, demo.today);
   }
-  for (
-    let month = monthOf(demo.firstDay);
-    month < monthOf(demo.today);
-    month = addMonths(month, 1)
-  ) {
+  for (const month of monthsBetween(monthOf(demo.firstDay), addMonths(monthOf(demo.today), -1))) {
     const atMonthEnd = owner.on(lastDayOf(month));
     await atMonthEnd.call('hr', 'fillMonth', { month });
     await atMonthEnd.call('hr', 'closeMonth', { month });

@@ -1,6 +1,13 @@
 import { found, recordsOf } from '../../functions/src/core/firestore';
 import { payslipsIn, runsOf } from '../../functions/src/payroll/records';
-import { addMonths, lastDayOf, type Month, monthOf } from '../../src/domain/dates/months';
+import { earlierOf } from '../../src/domain/dates/days';
+import {
+  addMonths,
+  lastDayOf,
+  type Month,
+  monthOf,
+  monthsBetween,
+} from '../../src/domain/dates/months';
 import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { PAYMENT_KINDS, taxDayOf, totalDue } from '../../src/domain/payroll/dues';
 import { proposedCertificates } from '../../src/domain/payroll/entry';
@@ -53,8 +60,8 @@ async function pay(owner: Actor, run: PayrollRun): Promise<void> {
 
 async function addRuns({ firstDay, today }: Demo, { owner, accountant }: Client): Promise<void> {
   const lastMonth = addMonths(monthOf(today), -1);
-  for (let month = monthOf(firstDay); month <= lastMonth; month = addMonths(month, 1)) {
-    const [closingDay] = [addWorkingDays(lastDayOf(month), 2), today].sort();
+  for (const month of monthsBetween(monthOf(firstDay), lastMonth)) {
+    const closingDay = earlierOf(addWorkingDays(lastDayOf(month), 2), today);
     const run = await closeRun(accountant.on(closingDay), month);
     if (month < lastMonth) {
       await pay(owner, run);

@@ -5,9 +5,8 @@ import { invoicesOf } from '../../functions/src/invoices/records';
 import { receiptsOf } from '../../functions/src/receipts/records';
 import { readBankBalance } from '../../functions/src/statements/openBooks';
 import { leftToSettle } from '../../src/domain/books/purchase';
-import { addDays, type Day } from '../../src/domain/dates/days';
+import { addDays, byDate, type Day } from '../../src/domain/dates/days';
 import { type Bani, baniToLei, shareOf, sumOf } from '../../src/domain/money/bani';
-import { byDate } from '../../src/domain/statements/movement';
 import type { Demo } from './cast';
 
 interface Line {

@@ -1,3 +1,4 @@
+import { groupBy } from '../../src/domain/lists/groups';
 import type { RegisterEntry } from '../../src/domain/register/entry';
 
 /** What one row of an official file says of a company. */
@@ -28,9 +29,6 @@ function entryFrom(listings: Listing[]): RegisterEntry {
 
 /** One entry for each fiscal code. */
 export function merged(listings: Listing[]): RegisterEntry[] {
-  const byCode = new Map<string, Listing[]>();
-  for (const listing of listings) {
-    byCode.set(listing.fiscalCode, [...(byCode.get(listing.fiscalCode) ?? []), listing]);
-  }
+  const byCode = groupBy(listings, listing => listing.fiscalCode);
   return [...byCode.values()].map(entryFrom);
 }

@@ -2,7 +2,8 @@ import { addDays } from '../domain/dates/days';
 import type { InvoiceFilter } from '../domain/invoices/filter';
 import type { Invoice } from '../domain/invoices/invoice';
 import type { Item } from '../domain/invoices/item';
-import { AMOUNT_STEPS, dayKey, stepKey } from '../domain/invoices/keys';
+import { AMOUNT_STEPS, stepKey } from '../domain/invoices/keys';
+import { dayKey } from '../domain/records/newestFirst';
 import { companyPath } from './companies';
 import { type Condition, type ListSource, matching, type RecordSource } from './sources';
 

@@ -1,22 +1,21 @@
 import type { Reversal, Trail } from '../../../src/domain/books/trail';
 import { dayInBucharest } from '../../../src/domain/dates/bucharest';
 import type { Day } from '../../../src/domain/dates/days';
+import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { newId } from '../../../src/domain/identifiers/ids';
-import { correctionDay } from '../../../src/domain/ledger/posting';
+import { correctionDay } from '../../../src/domain/ledger/lock';
+import { dayKey, instantKey } from '../../../src/domain/records/newestFirst';
 import type { Change } from '../core/once';
 
-/** Sorts latest date first, so that a list or a search needs no `orderBy`, and so no index. */
+/** Sorts the latest date first, and within it the latest made. */
 export function datedId({ now }: Change, date: Day): string {
-  const digits = `${date.replaceAll('-', '')}${now}`;
-  return `${digits.replace(/\d/g, digit => String(9 - Number(digit)))}-${newId()}`;
+  return `${dayKey(date)}${instantKey(now)}-${newId()}`;
 }
 
 /** The trail of something that happened on `date`, which cannot be still to come. */
 export function newTrail({ userId, now }: Change, date: Day): Trail {
-  if (date > dayInBucharest(now)) {
-    throw new AppError('common.futureDate');
-  }
+  refuseIfFuture(date, dayInBucharest(now));
   return { createdBy: userId, createdAt: now, reversal: null };
 }
 

@@ -1,7 +1,8 @@
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Company } from '../../../src/domain/companies/company';
 import type { FiscalCode } from '../../../src/domain/identifiers/fiscalCode';
-import { companies, recordsOf } from '../core/firestore';
+import { clientsOf, companiesWithMember } from '../core/belonging';
+import { recordsOf } from '../core/firestore';
 
 /** The company with that code among a firm's clients or, with no firm, among the user's own. */
 export async function findTwin(
@@ -9,8 +10,6 @@ export async function findTwin(
   { firmId, userId }: { firmId: string | null; userId: string },
   fiscalCode: FiscalCode,
 ): Promise<Company | undefined> {
-  const theirs = firmId
-    ? companies.where('firmId', '==', firmId)
-    : companies.where('memberUserIds', 'array-contains', userId);
+  const theirs = firmId ? clientsOf(firmId) : companiesWithMember(userId);
   return recordsOf(await tx.get(theirs.where('fiscalCode', '==', fiscalCode).limit(1)))[0];
 }

@@ -1,7 +1,7 @@
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
-import { companyCollection } from '../core/firestore';
 import { type Change, once, type Outcome } from '../core/once';
+import { invoicesOf } from '../invoices/records';
 import { customersOf, readCustomer } from './records';
 
 export const archive: Handler<'customers', 'archive'> = (input, context) =>
@@ -13,7 +13,7 @@ export const restore: Handler<'customers', 'restore'> = (input, context) =>
 export const remove: Handler<'customers', 'remove'> = (input, context) =>
   once(input, context, async change => {
     const { id, name } = await readCustomer(change, input.customerId);
-    const invoices = companyCollection(input.companyId, 'invoices').where('customerId', '==', id);
+    const invoices = invoicesOf(input.companyId).where('customerId', '==', id);
     if (!(await change.tx.get(invoices.limit(1))).empty) {
       throw new AppError('customers.hasInvoices');
     }

@@ -4,7 +4,7 @@ import { totalOf, type Totals } from '../../../src/domain/invoices/totals';
 import { type Bani, shareOf } from '../../../src/domain/money/bani';
 import { printedCodeOf } from '../../../src/domain/parties/party';
 import { dotted } from '../../../src/domain/text/dotted';
-import { type Column, spreadsheetOf } from '../core/spreadsheet';
+import { type Column, spreadsheetOf } from '../files/writeSpreadsheet';
 
 type JournalColumn = Column<JournalRow>;
 

@@ -1,4 +1,4 @@
-import type { CollectionReference, Query } from 'firebase-admin/firestore';
+import type { Query } from 'firebase-admin/firestore';
 import type { BookEvent } from '../../../src/domain/books/event';
 import type { Purchase } from '../../../src/domain/books/purchase';
 import type { Day } from '../../../src/domain/dates/days';
@@ -10,7 +10,7 @@ import type { Invoice } from '../../../src/domain/invoices/invoice';
 import { groupBy } from '../../../src/domain/lists/groups';
 import { eventsOf } from '../books/events';
 import { purchasesOf } from '../books/purchases';
-import { db, recordsOf } from '../core/firestore';
+import { recordsNamed, recordsOf } from '../core/firestore';
 import { documentsOf } from '../documents/records';
 import { invoicesOf } from '../invoices/records';
 import { ledgerOf } from '../ledger/post';
@@ -47,15 +47,6 @@ async function bookedOrReversedIn<T extends { date: Day }>(
   return [...booked, ...reversed.filter(record => monthOf(record.date) !== month)];
 }
 
-async function withIds<T>(records: CollectionReference<T>, ids: string[]): Promise<T[]> {
-  if (ids.length === 0) {
-    return [];
-  }
-  const references = [...new Set(ids)].map(id => records.doc(id));
-  const snapshots = await db.runTransaction(tx => tx.getAll(...references), { readOnly: true });
-  return snapshots.flatMap(snapshot => snapshot.data() ?? []);
-}
-
 async function issuedIn(month: Month, companyId: string): Promise<Invoice[]> {
   const invoices = await datedIn(month, invoicesOf(companyId), 'issueDate');
   return invoices.sort((a, b) => a.series.localeCompare(b.series) || a.number - b.number);
@@ -65,7 +56,7 @@ async function collectedIn(month: Month, companyId: string): Promise<Collected[]
   const receipts = await datedIn(month, receiptsOf(companyId), 'date');
   receipts.sort((a, b) => a.slot - b.slot);
   const byInvoice = groupBy(receipts, receipt => receipt.invoiceId);
-  return (await withIds(invoicesOf(companyId), [...byInvoice.keys()])).map(invoice => ({
+  return (await recordsNamed(invoicesOf(companyId), [...byInvoice.keys()])).map(invoice => ({
     invoice,
     receipts: byInvoice.get(invoice.id) ?? [],
   }));
@@ -74,7 +65,7 @@ async function collectedIn(month: Month, companyId: string): Promise<Collected[]
 async function boughtIn(month: Month, companyId: string): Promise<Bought[]> {
   const purchases = await bookedOrReversedIn(month, purchasesOf(companyId));
   const documentIds = purchases.flatMap(purchase => purchase.documentId ?? []);
-  const documents = await withIds(documentsOf(companyId), documentIds);
+  const documents = await recordsNamed(documentsOf(companyId), documentIds);
   const received = documents.filter(document => document.suggestion?.efactura);
   return purchases.map(purchase => ({
     purchase,
@@ -88,7 +79,7 @@ async function paidIn(month: Month, companyId: string): Promise<Purchase[]> {
     .where('kind', '==', 'purchasePayment')
     .where('account', '==', 'payable');
   const purchaseIds = (await datedIn(month, payments, 'date')).map(entry => entry.source.id);
-  return withIds(purchasesOf(companyId), purchaseIds);
+  return recordsNamed(purchasesOf(companyId), purchaseIds);
 }
 
 interface MonthRecords {

@@ -1,15 +1,9 @@
 import type { Query } from 'firebase-admin/firestore';
 import type { Profile } from '../../../src/domain/account/profile';
 import { worksInItsFirm } from '../../../src/domain/companies/access';
+import { companiesWithMember } from '../core/belonging';
 import type { Handler } from '../core/context';
-import {
-  acrossCompanies,
-  companies,
-  companyIdOf,
-  found,
-  recordsOf,
-  users,
-} from '../core/firestore';
+import { acrossCompanies, companyIdOf, found, recordsOf, users } from '../core/firestore';
 import { companiesOpenTo, namesIn } from './reach';
 import { postsOf, type StoredPost } from './records';
 
@@ -17,7 +11,7 @@ const MOST_RECENT = 40;
 
 /** One query for all the clients of the user's firm, and one for each company of their own. */
 async function feedsOf(profile: Profile): Promise<Query<StoredPost>[]> {
-  const own = recordsOf(await companies.where('memberUserIds', 'array-contains', profile.id).get())
+  const own = recordsOf(await companiesWithMember(profile.id).get())
     .filter(company => !worksInItsFirm(profile, company))
     .map(({ id }) => postsOf(id));
   return profile.firmId

@@ -5,8 +5,10 @@ import { addMonths, monthOf } from '../../../src/domain/dates/months';
 import type { Attention } from '../../../src/domain/feed/clients';
 import { readThroughOf } from '../../../src/domain/feed/post';
 import type { Handler } from '../core/context';
-import { companyCollection, found, users } from '../core/firestore';
+import { found, users } from '../core/firestore';
+import { documentsOf } from '../documents/records';
 import { isAttendanceDue } from '../hr/staff';
+import { invoicesOf } from '../invoices/records';
 import { companiesOpenTo } from './reach';
 import { feedMarksOf, postsOf } from './records';
 
@@ -25,8 +27,8 @@ async function countUnread(companyId: string, reader: Profile): Promise<number> 
 }
 
 async function attentionIn(companyId: string, reader: Profile, today: Day): Promise<Attention> {
-  const invoices = companyCollection(companyId, 'invoices');
-  const documents = companyCollection(companyId, 'documents');
+  const invoices = invoicesOf(companyId);
+  const documents = documentsOf(companyId);
   const lastMonth = addMonths(monthOf(today), -1);
   const [unreadPosts, overdueInvoices, documentsToConfirm, isDue] = await Promise.all([
     countUnread(companyId, reader),

@@ -2,10 +2,11 @@ import { FieldValue, type Transaction } from 'firebase-admin/firestore';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Firm } from '../../../src/domain/firms/firm';
 import { isAdmin, isLastAdmin } from '../../../src/domain/firms/team';
+import { accountantsOf, clientsOf } from '../core/belonging';
 import type { Handler } from '../core/context';
 import { db, firms, users } from '../core/firestore';
 import { invitationsWith, revokeAll } from './invitations';
-import { accountantsOf, allowIf, clientsOf, readOwnFirm } from './rights';
+import { allowIf, readOwnFirm } from './rights';
 import { draftsBy, handOverStranded } from './strandedDrafts';
 
 async function worksIn(tx: Transaction, userId: string, firm: Firm): Promise<boolean> {

@@ -1,11 +1,12 @@
 import { AppError } from '../../../src/domain/errors/AppError';
 import { mayBringToFirm, mayPartWays } from '../../../src/domain/firms/team';
+import { clientsOf } from '../core/belonging';
 import type { Handler } from '../core/context';
 import { companies } from '../core/firestore';
 import { type Change, once } from '../core/once';
 import { invitationFor, invitationsWith, revokeAll } from './invitations';
 import { countTry, readInvitation } from './redeem';
-import { allowIf, clientsOf, readStanding } from './rights';
+import { allowIf, readStanding } from './rights';
 import { draftsIn, handOverStranded } from './strandedDrafts';
 
 /** Somebody else invites to the company from now on, so its open invitations end. */

@@ -3,7 +3,6 @@ import { daily } from '../core/daily';
 
 export const firms = callable('firms');
 
-export const expireInvitations = daily('02:30', async now => {
-  const { deleteExpiredInvitations } = await import('./invitations');
-  await deleteExpiredInvitations(now);
-});
+export const expireInvitations = daily('02:30', async now =>
+  (await import('./invitations')).deleteExpiredInvitations(now),
+);

@@ -1,5 +1,4 @@
-import type { Query, Transaction } from 'firebase-admin/firestore';
-import type { Profile } from '../../../src/domain/account/profile';
+import type { Transaction } from 'firebase-admin/firestore';
 import type { Company } from '../../../src/domain/companies/company';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Firm } from '../../../src/domain/firms/firm';
@@ -12,14 +11,6 @@ export function allowIf(isAllowed: boolean): asserts isAllowed {
   if (!isAllowed) {
     throw new AppError('common.forbidden');
   }
-}
-
-export function accountantsOf(firmId: string): Query<Profile> {
-  return users.where('firmId', '==', firmId);
-}
-
-export function clientsOf(firmId: string): Query<Company> {
-  return companies.where('firmId', '==', firmId);
 }
 
 export async function readOwnFirm(tx: Transaction, userId: string): Promise<Firm> {

@@ -5,10 +5,11 @@ import type { Instant } from '../../../src/domain/dates/days';
 import { FIRM_INVITATION_KINDS, type OpenInvitation } from '../../../src/domain/firms/invitation';
 import { isAdmin, mayInvite, type Teammate } from '../../../src/domain/firms/team';
 import { profilesOf } from '../companies/people';
+import { accountantsOf } from '../core/belonging';
 import type { Handler } from '../core/context';
 import { db, recordsOf } from '../core/firestore';
 import { type Invitation, invitationsWith, isOpen } from './invitations';
-import { accountantsOf, readOwnFirm, readStanding } from './rights';
+import { readOwnFirm, readStanding } from './rights';
 
 const READ_ONLY = { readOnly: true } as const;
 

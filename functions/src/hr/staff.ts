@@ -6,8 +6,9 @@ import {
   type EmployeeWithFile,
   spanOfMonths,
 } from '../../../src/domain/hr/employee';
-import { db, found, recordsOf } from '../core/firestore';
+import { found, recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
+import { readAll } from '../core/readAll';
 import {
   attendanceMonthsOf,
   employedDuring,
@@ -20,15 +21,6 @@ export type EmployeeMonth = EmployeeWithFile & Attendance;
 
 function read<T>(document: DocumentReference<T>, tx?: Transaction): Promise<DocumentSnapshot<T>> {
   return tx ? tx.get(document) : document.get();
-}
-
-/** `getAll` refuses an empty list, and forgets the records' type. */
-export async function readAll<T>(
-  documents: DocumentReference<T>[],
-): Promise<DocumentSnapshot<T>[]> {
-  const snapshots =
-    documents.length > 0 ? await db.getAll(...(documents as DocumentReference[])) : [];
-  return snapshots as DocumentSnapshot<T>[];
 }
 
 export async function readEmployee(

@@ -7,9 +7,8 @@ import type { Opening } from '../../../src/domain/invoices/opening';
 import { invoicePosting } from '../../../src/domain/invoices/postings';
 import { seriesOf } from '../companies/series';
 import type { Handler } from '../core/context';
-import { found } from '../core/firestore';
 import { type Change, once } from '../core/once';
-import { customersOf } from '../customers/records';
+import { readCustomer } from '../customers/records';
 import { post } from '../ledger/post';
 import { issuedOutcome, readHoldersOf } from './numbering';
 import { createInvoice } from './records';
@@ -26,10 +25,10 @@ async function refuseTakenNumber(change: Change, opening: Opening): Promise<void
 
 export const addOpening: Handler<'invoices', 'addOpening'> = (input, context) =>
   once(input, context, async change => {
-    const { tx, company, userId, now } = change;
+    const { company, userId, now } = change;
     refuseIfFuture(input.issueDate, context.today);
     await refuseTakenNumber(change, input);
-    const customer = found(await tx.get(customersOf(company.id).doc(input.customerId)));
+    const customer = await readCustomer(change, input.customerId);
 
     const entered = numbered(composeOpening(input, company, customer), {
       number: input.number,

@@ -3,12 +3,12 @@ import {
   type DocumentReference,
   FieldValue,
 } from 'firebase-admin/firestore';
+import { refuseIfLocked } from '../../../src/domain/ledger/lock';
 import {
   entriesOf,
   type LedgerEntry,
   type Movements,
   type Posting,
-  refuseIfLocked,
 } from '../../../src/domain/ledger/posting';
 import { type MonthlyTotals, totalsOf } from '../../../src/domain/ledger/totals';
 import { companyCollection } from '../core/firestore';

@@ -2,10 +2,12 @@ import { addMonths } from '../../../src/domain/dates/months';
 import type { PayFacts } from '../../../src/domain/payroll/calculation/facts';
 import { historyMonthsOf, payslipOf } from '../../../src/domain/payroll/calculation/payslipOf';
 import { carriedInto } from '../../../src/domain/payroll/entry';
-import type { Payslip } from '../../../src/domain/payroll/payslip';
+import { type Payslip, payslipIdOf } from '../../../src/domain/payroll/payslip';
 import type { PayrollRun } from '../../../src/domain/payroll/run';
-import { type EmployeeMonth, readAll } from '../hr/staff';
-import { closedRunsAmong, payslipDocumentOf } from './records';
+import { recordsNamed } from '../core/firestore';
+import { readAll } from '../core/readAll';
+import type { EmployeeMonth } from '../hr/staff';
+import { closedRunsAmong, payslipDocumentOf, payslipsOf } from './records';
 
 export interface Draft {
   payslip: Payslip;
@@ -21,12 +23,10 @@ export async function withHistory(companyId: string, people: PayFacts[]): Promis
     companyId,
     wanted.map(({ month }) => month),
   );
-  const documents = await readAll(
-    wanted
-      .filter(({ month }) => closed.some(run => run.month === month))
-      .map(({ month, employeeId }) => payslipDocumentOf(companyId, month, employeeId)),
-  );
-  const payslips = documents.flatMap(document => document.data() ?? []);
+  const ids = wanted
+    .filter(({ month }) => closed.some(run => run.month === month))
+    .map(({ month, employeeId }) => payslipIdOf(month, employeeId));
+  const payslips = await recordsNamed(payslipsOf(companyId), ids);
   return people.map(facts => ({
     ...facts,
     history: payslips.filter(({ employeeId }) => employeeId === facts.employee.id),

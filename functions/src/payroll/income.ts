@@ -1,7 +1,8 @@
-import { addMonths, type Month } from '../../../src/domain/dates/months';
+import { type Month, monthsBetween } from '../../../src/domain/dates/months';
 import { type MonthIncome, monthIncomeOf } from '../../../src/domain/payroll/income';
-import { readAll } from '../hr/staff';
-import { closedRunsAmong, payslipDocumentOf } from './records';
+import { payslipIdOf } from '../../../src/domain/payroll/payslip';
+import { recordsNamed } from '../core/firestore';
+import { closedRunsAmong, payslipsOf } from './records';
 
 /** An employee's pay in the closed runs between two months, both included, oldest first. */
 export async function incomeOf(
@@ -10,13 +11,7 @@ export async function incomeOf(
   first: Month,
   last: Month,
 ): Promise<MonthIncome[]> {
-  const months: Month[] = [];
-  for (let month = first; month <= last; month = addMonths(month, 1)) {
-    months.push(month);
-  }
-  const runs = await closedRunsAmong(companyId, months);
-  const payslips = await readAll(
-    runs.map(run => payslipDocumentOf(companyId, run.month, employeeId)),
-  );
-  return payslips.flatMap(payslip => payslip.data() ?? []).map(monthIncomeOf);
+  const runs = await closedRunsAmong(companyId, monthsBetween(first, last));
+  const ids = runs.map(run => payslipIdOf(run.month, employeeId));
+  return (await recordsNamed(payslipsOf(companyId), ids)).map(monthIncomeOf);
 }

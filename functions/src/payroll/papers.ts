@@ -6,7 +6,7 @@ import type { Payslip } from '../../../src/domain/payroll/payslip';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
-import { type Column, spreadsheetOf } from '../core/spreadsheet';
+import { type Column, spreadsheetOf } from '../files/writeSpreadsheet';
 import { closedRunsAmong, payslipsIn } from './records';
 
 const NET_PAY_COLUMNS: Column<Payslip>[] = [

@@ -10,10 +10,9 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import { monthInFigures } from '../../../src/domain/hr/closedMonths';
 import { type Payslip, payslipIdOf } from '../../../src/domain/payroll/payslip';
 import { type Obstacle, obstacleTo, type PayrollRun } from '../../../src/domain/payroll/run';
-import { companyCollection } from '../core/firestore';
+import { companyCollection, recordsNamed } from '../core/firestore';
 import type { Outcome } from '../core/once';
 import { attendanceMonthsOf } from '../hr/collections';
-import { readAll } from '../hr/staff';
 
 export function runsOf(companyId: string): CollectionReference<PayrollRun> {
   return companyCollection(companyId, 'payrollRuns');
@@ -42,8 +41,8 @@ export function aboutRun(month: Month): Outcome<never> {
 }
 
 export async function closedRunsAmong(companyId: string, months: Month[]): Promise<PayrollRun[]> {
-  const runs = await readAll([...new Set(months)].map(month => runsOf(companyId).doc(month)));
-  return runs.flatMap(run => run.data() ?? []).filter(({ status }) => status === 'closed');
+  const runs = await recordsNamed(runsOf(companyId), months);
+  return runs.filter(({ status }) => status === 'closed');
 }
 
 interface Changeable {

@@ -1,6 +1,7 @@
 import { currentSeries } from '../../../src/domain/companies/series';
 import { addDays, type Day, type Instant } from '../../../src/domain/dates/days';
 import { type Invoice, mentionOf } from '../../../src/domain/invoices/invoice';
+import { isLocked } from '../../../src/domain/ledger/lock';
 import {
   type CashReceipt,
   isStanding,
@@ -33,20 +34,14 @@ export async function bookPayment(
   invoice: Invoice,
   payment: Receipt & Payment,
 ): Promise<void> {
-  const {
-    tx,
-    company: { id: companyId, lockedThrough },
-    userId,
-    now,
-  } = change;
+  const { tx, company, userId, now } = change;
   // The books may have been locked since the payment was accepted, and it must not be lost.
-  const date =
-    lockedThrough && payment.date <= lockedThrough ? addDays(lockedThrough, 1) : payment.date;
+  const date = isLocked(company, payment.date) ? addDays(company.lockedThrough, 1) : payment.date;
   const cashReceipt = payment.method === 'cash' ? await issueCashReceipt(change, date) : null;
   bookMoney(change, invoice, { ...payment, date, cashReceipt });
 
   announceAbout(change, invoice, 'receiptRecorded', payment.amount);
-  const line = auditOf(companyId).doc();
+  const line = auditOf(company.id).doc();
   tx.create(line, {
     ...mentionOf(invoice),
     id: line.id,
@@ -73,9 +68,8 @@ export async function bookSlot(companyId: string, receiptId: string, now: Instan
 /** Books the payments that the trigger missed. One that fails does not hold up the rest. */
 export async function sweepPayments(now: Instant): Promise<void> {
   const failures: unknown[] = [];
-  for await (const page of pagesOf(
-    acrossCompanies<Receipt>('receipts').where('bookedAt', '==', null),
-  )) {
+  const unbooked = acrossCompanies<Receipt>('receipts').where('bookedAt', '==', null);
+  for await (const page of pagesOf(unbooked)) {
     for (const { ref } of page.docs) {
       const companyId = companyIdOf(ref);
       await bookSlot(companyId, ref.id, now).catch(error => failures.push(error));

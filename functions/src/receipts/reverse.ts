@@ -1,6 +1,6 @@
 import { AppError } from '../../../src/domain/errors/AppError';
 import { mentionOf } from '../../../src/domain/invoices/invoice';
-import { correctionDay } from '../../../src/domain/ledger/posting';
+import { correctionDay } from '../../../src/domain/ledger/lock';
 import { canBeReversed } from '../../../src/domain/receipts/receipt';
 import type { Handler } from '../core/context';
 import { once } from '../core/once';

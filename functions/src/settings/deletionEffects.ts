@@ -6,9 +6,9 @@ import {
   holdersWithout,
   nextAdmin,
 } from '../../../src/domain/settings/deletion';
+import { accountantsOf } from '../core/belonging';
 import type { Handler } from '../core/context';
 import { companies, firms, found, recordsOf, users } from '../core/firestore';
-import { accountantsOf } from '../firms/rights';
 
 async function effectOnFirm({ id: userId, firmId }: Profile): Promise<DeletionEffect | null> {
   const firm = firmId ? found(await firms.doc(firmId).get()) : null;

@@ -1,6 +1,6 @@
 import { holdersWithout, nextAdmin } from '../../../src/domain/settings/deletion';
-import { companies, db, firms, found, recordsOf, users } from '../core/firestore';
-import { accountantsOf, clientsOf } from '../firms/rights';
+import { accountantsOf, clientsOf, companiesWithMember } from '../core/belonging';
+import { db, firms, found, recordsOf, users } from '../core/firestore';
 
 /** One transaction, so that nobody joins a firm, or brings it a company, as it closes. */
 export function handOverFirm(userId: string): Promise<void> {
@@ -27,7 +27,7 @@ export function handOverFirm(userId: string): Promise<void> {
 
 export function handOverCompanies(userId: string): Promise<void> {
   return db.runTransaction(async tx => {
-    const theirs = await tx.get(companies.where('memberUserIds', 'array-contains', userId));
+    const theirs = await tx.get(companiesWithMember(userId));
     theirs.forEach(company => tx.update(company.ref, holdersWithout(userId, company.data())));
   });
 }

@@ -3,7 +3,6 @@ import { daily } from '../core/daily';
 
 export const settings = callable('settings');
 
-export const deleteAccounts = daily('02:00', async now => {
-  const { deleteDueAccounts } = await import('./deleteAccounts');
-  await deleteDueAccounts(now);
-});
+export const deleteAccounts = daily('02:00', async now =>
+  (await import('./deleteAccounts')).deleteDueAccounts(now),
+);

@@ -1,12 +1,11 @@
-import { addDays, type Day } from '../../../src/domain/dates/days';
+import { addDays, byDate, type Day } from '../../../src/domain/dates/days';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { chunksOf } from '../../../src/domain/lists/groups';
 import { withProposals } from '../../../src/domain/statements/matching/propose';
-import {
-  byDate,
-  type Movement,
-  type NewMovement,
-  type StatementFormat,
+import type {
+  Movement,
+  NewMovement,
+  StatementFormat,
 } from '../../../src/domain/statements/movement';
 import { MOST_DAYS_BETWEEN_FORMATS, withoutRepeats } from '../../../src/domain/statements/repeats';
 import {

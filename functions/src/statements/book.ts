@@ -1,6 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Day } from '../../../src/domain/dates/days';
+import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { AppError } from '../../../src/domain/errors/AppError';
+import { sumOf } from '../../../src/domain/money/bani';
 import { fits, MOST_PARTS, movesTheBooks, partsOf } from '../../../src/domain/statements/match';
 import type { BankPage, BankStatement } from '../../../src/domain/statements/statement';
 import type { CompanyContext, Handler } from '../core/context';
@@ -66,10 +68,10 @@ async function confirm(
 
 /** As many of a page's sure rows as one transaction has room for. */
 function nextSureRows({ rows }: BankPage): MatchedRow[] {
-  let parts = 0;
-  return rows
-    .filter((row): row is MatchedRow => row.state === 'sure')
-    .filter(({ match }) => (parts += partsOf(match).length) <= MOST_PARTS);
+  const sure = rows.filter((row): row is MatchedRow => row.state === 'sure');
+  const partsThrough = (index: number): number =>
+    sumOf(sure.slice(0, index + 1), ({ match }) => partsOf(match).length);
+  return sure.filter((_, index) => partsThrough(index) <= MOST_PARTS);
 }
 
 export const bookSure: Handler<'statements', 'bookSure'> = (input, context) =>
@@ -95,8 +97,8 @@ function refuseUnfit(row: MatchedRow, today: Day): void {
   if (!fits(row.match, row)) {
     throw new AppError('statements.doesNotFit');
   }
-  if (movesTheBooks(row.match) && row.date > today) {
-    throw new AppError('common.futureDate');
+  if (movesTheBooks(row.match)) {
+    refuseIfFuture(row.date, today);
   }
 }
 

@@ -1,7 +1,8 @@
 import type { Company } from '../companies/company';
 import type { Day } from '../dates/days';
 import { lastDayOf, type Month } from '../dates/months';
-import { correctionDay, type Posting } from '../ledger/posting';
+import { correctionDay } from '../ledger/lock';
+import type { Posting } from '../ledger/posting';
 import type { Bani } from '../money/bani';
 
 /**

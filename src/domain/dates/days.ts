@@ -26,3 +26,16 @@ export function addDays(day: Day, count: number): Day {
 export function daysBetween(from: Day, to: Day): number {
   return differenceInCalendarDays(toLocalDate(to), toLocalDate(from));
 }
+
+export function earlierOf(one: Day, other: Day): Day {
+  return one < other ? one : other;
+}
+
+export function laterOf(one: Day, other: Day): Day {
+  return one > other ? one : other;
+}
+
+/** Sorts the oldest first. */
+export function byDate(one: { date: Day }, other: { date: Day }): number {
+  return Number(one.date > other.date) - Number(one.date < other.date);
+}

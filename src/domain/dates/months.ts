@@ -22,6 +22,15 @@ export function addMonths(month: Month, count: number): Month {
   return monthOf(fromLocalDate(addCalendarMonths(toLocalDate(firstDayOf(month)), count)));
 }
 
+/** Both ends included. */
+export function monthsBetween(first: Month, last: Month): Month[] {
+  const months: Month[] = [];
+  for (let month = first; month <= last; month = addMonths(month, 1)) {
+    months.push(month);
+  }
+  return months;
+}
+
 export function daysOf(month: Month): Day[] {
   const start = toLocalDate(firstDayOf(month));
   return eachDayOfInterval({ start, end: lastDayOfMonth(start) }).map(fromLocalDate);

@@ -1,7 +1,7 @@
 import { isWeekend } from 'date-fns/isWeekend';
 import { addDays, type Day, toLocalDate } from './days';
 import { holidaysOf } from './holidays';
-import { addMonths, daysOf, type Month, monthOf } from './months';
+import { daysOf, type Month, monthOf, monthsBetween } from './months';
 
 // Attendance and reports ask for the same month once for each employee.
 const known = new Map<Month, readonly Day[]>();
@@ -23,11 +23,9 @@ export function isWorkingDay(day: Day): boolean {
 
 /** Both ends included. */
 export function workingDaysBetween(from: Day, to: Day): Day[] {
-  const days: Day[] = [];
-  for (let month = monthOf(from); month <= monthOf(to); month = addMonths(month, 1)) {
-    days.push(...workingDaysOf(month));
-  }
-  return days.filter(day => from <= day && day <= to);
+  return monthsBetween(monthOf(from), monthOf(to))
+    .flatMap(workingDaysOf)
+    .filter(day => from <= day && day <= to);
 }
 
 /** The day itself is not counted. A negative count goes back. */

@@ -70,11 +70,6 @@ export function linesOf(shares: VatShare[], description: string, seen: Appearanc
   }));
 }
 
-/** Rows of one day keep their order. */
-export function byDate<Row extends { date: Day }>(rows: Row[]): Row[] {
-  return [...rows].sort((a, b) => Number(a.date > b.date) - Number(a.date < b.date));
-}
-
 /**
  * SAGA's files have no place for income without a paper, for a line without a rate, or for reverse
  * charge on only a part of an invoice.

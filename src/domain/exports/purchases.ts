@@ -1,8 +1,9 @@
 import { isCreditNote, type Purchase } from '../books/purchase';
+import { byDate } from '../dates/days';
 import type { Month } from '../dates/months';
 import type { CompanyDocument } from '../documents/document';
 import { BLANK_PARTY } from '../parties/party';
-import { appearancesIn, byDate, type JournalRow, linesOf, type MoneyRow } from './journal';
+import { appearancesIn, type JournalRow, linesOf, type MoneyRow } from './journal';
 import { vatSharesOf } from './vatShares';
 
 /** A purchase, with the e-Factura that it was booked from. */
@@ -39,7 +40,7 @@ function purchaseRows(month: Month, { purchase, efactura }: Bought): JournalRow[
 }
 
 export function purchaseJournal(month: Month, bought: Bought[]): JournalRow[] {
-  return byDate(bought.flatMap(each => purchaseRows(month, each)));
+  return bought.flatMap(each => purchaseRows(month, each)).sort(byDate);
 }
 
 function paymentRows(month: Month, purchase: Purchase): MoneyRow[] {
@@ -56,5 +57,5 @@ function paymentRows(month: Month, purchase: Purchase): MoneyRow[] {
 
 /** What suppliers were paid in the month, whenever the purchases were made. */
 export function moneyOut(month: Month, purchases: Purchase[]): MoneyRow[] {
-  return byDate(purchases.flatMap(purchase => paymentRows(month, purchase)));
+  return purchases.flatMap(purchase => paymentRows(month, purchase)).sort(byDate);
 }

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { BookEvent } from '../books/event';
 import { formatNumber } from '../companies/series';
+import { byDate } from '../dates/days';
 import type { Month } from '../dates/months';
 import type { Invoice } from '../invoices/invoice';
 import type { InvoiceLine } from '../invoices/lines';
@@ -9,7 +10,6 @@ import { BLANK_PARTY, type Party } from '../parties/party';
 import type { Payment, Receipt } from '../receipts/receipt';
 import {
   appearancesIn,
-  byDate,
   type JournalLine,
   type JournalRow,
   linesOf,
@@ -73,7 +73,9 @@ function incomeRows(month: Month, event: BookEvent): JournalRow[] {
 /** All that moved income or collected VAT in the month. `invoices` are those issued in it. */
 export function salesJournal(month: Month, invoices: Invoice[], events: BookEvent[]): JournalRow[] {
   const sold = invoices.filter(({ type, isOpening }) => type === 'fiscal' && !isOpening);
-  return byDate([...sold.map(invoiceRow), ...events.flatMap(event => incomeRows(month, event))]);
+  return [...sold.map(invoiceRow), ...events.flatMap(event => incomeRows(month, event))].sort(
+    byDate,
+  );
 }
 
 /** An invoice with its receipts of one month, in the order of their slots. */
@@ -126,5 +128,7 @@ export function moneyIn(month: Month, collected: Collected[], events: BookEvent[
   const takings = events
     .filter(event => event.kind === 'tillSales')
     .flatMap(event => takingsRows(month, event));
-  return byDate([...collected.flatMap(receiptRows), ...takings]).filter(row => row.amount !== 0);
+  return [...collected.flatMap(receiptRows), ...takings]
+    .filter(row => row.amount !== 0)
+    .sort(byDate);
 }

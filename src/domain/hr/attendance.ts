@@ -1,4 +1,4 @@
-import type { Day, Instant } from '../dates/days';
+import { type Day, earlierOf, type Instant, laterOf } from '../dates/days';
 import type { Month } from '../dates/months';
 import { isWorkingDay, workingDaysBetween, workingDaysOf } from '../dates/workingDays';
 import {
@@ -80,8 +80,8 @@ export function attendanceOf(employee: Employee, month: Month, stored: Cells = {
 }
 
 function leavesAfter({ hireDate, employedThrough, leaves }: Employee, mark: Mark): Leave[] {
-  const from = mark.from < hireDate ? hireDate : mark.from;
-  const to = mark.to > employedThrough ? employedThrough : mark.to;
+  const from = laterOf(mark.from, hireDate);
+  const to = earlierOf(mark.to, employedThrough);
   const status = leaveStatusOf(mark.code);
   if (status) {
     return withLeave(leaves, { status, from, to });

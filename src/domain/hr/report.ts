@@ -1,5 +1,5 @@
 import type { Day } from '../dates/days';
-import { addMonths, firstDayOf, type Month, monthOf } from '../dates/months';
+import { addMonths, firstDayOf, type Month, monthOf, monthsBetween } from '../dates/months';
 import { workingDaysOf } from '../dates/workingDays';
 import { type Bani, shareOf, sumOf } from '../money/bani';
 import type { Period } from '../reports/periods';
@@ -78,9 +78,7 @@ function addToMonth(
 export function emptyReport(period: Period, status: EmployedStatus | null, today: Day): HrReport {
   const { from, to } = spanOfMonths(period.first, period.last);
   const asOf = from <= today && today < to ? today : to;
-  const months = Array.from({ length: CHARTED_MONTHS }, (_, index) =>
-    addMonths(monthOf(asOf), index + 1 - CHARTED_MONTHS),
-  );
+  const months = monthsBetween(addMonths(monthOf(asOf), 1 - CHARTED_MONTHS), monthOf(asOf));
   return {
     period,
     status,

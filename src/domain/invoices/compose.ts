@@ -42,8 +42,11 @@ export function compose(content: InvoiceContent, company: Company, customer: Par
     supplyDate: checked.supplyDate === checked.issueDate ? null : checked.supplyDate,
     exemptionGround: hasExemptLine(lines) ? checked.exemptionGround : '',
   };
-  if (invoice.grossTotal === 0 || invoice.grossTotal > MAX_BANI) {
-    throw new AppError(invoice.grossTotal === 0 ? 'invoices.zeroTotal' : 'invoices.totalTooLarge');
+  if (invoice.grossTotal === 0) {
+    throw new AppError('invoices.zeroTotal');
+  }
+  if (invoice.grossTotal > MAX_BANI) {
+    throw new AppError('invoices.totalTooLarge');
   }
   if (invoice.type === 'fiscal') {
     refuseUnfitParties(invoice);

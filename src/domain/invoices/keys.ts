@@ -1,5 +1,5 @@
-import type { Day } from '../dates/days';
 import type { Bani } from '../money/bani';
+import { dayKey } from '../records/newestFirst';
 import { searchKeysOf } from '../text/searchKeys';
 import type { Invoice } from './invoice';
 
@@ -15,11 +15,6 @@ export const AMOUNT_STEPS: Bani[] = [1e3, 1e4, 1e5, 1e6, 1e7].flatMap(unit =>
 
 export function stepKey(step: Bani): string {
   return `lei${step / 100}`;
-}
-
-/** How the ids of that day's invoices begin. Later days sort first. */
-export function dayKey(day: Day): string {
-  return String(99_999_999 - Number(day.replace(/-/g, '')));
 }
 
 type Keyed = Pick<

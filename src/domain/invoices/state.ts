@@ -1,6 +1,7 @@
 import type { Company } from '../companies/company';
 import type { Day } from '../dates/days';
 import type { ErrorCode } from '../errors/codes';
+import { isLocked } from '../ledger/lock';
 import type { Bani } from '../money/bani';
 import { isStanding, type Receipt } from '../receipts/receipt';
 import type { Invoice, InvoiceStatus } from './invoice';
@@ -28,7 +29,7 @@ export function canBeCredited(invoice: Invoice): boolean {
 export function obstacleToCancelling(
   invoice: Invoice,
   slots: Receipt[],
-  { lockedThrough }: Pick<Company, 'lockedThrough'>,
+  company: Pick<Company, 'lockedThrough'>,
 ): ErrorCode | null {
   if (invoice.status === 'cancelled' || invoice.status === 'converted') {
     return `invoices.${invoice.status}`;
@@ -42,9 +43,7 @@ export function obstacleToCancelling(
   if (invoice.creditedTotal > 0 || slots.some(isStanding)) {
     return 'invoices.hasReceipts';
   }
-  return lockedThrough !== null && invoice.issueDate <= lockedThrough
-    ? 'invoices.cancelLocked'
-    : null;
+  return isLocked(company, invoice.issueDate) ? 'invoices.cancelLocked' : null;
 }
 
 function statusOf(grossTotal: Bani, { paidTotal, creditedTotal }: Settled): InvoiceStatus {

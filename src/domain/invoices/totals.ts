@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { groupBy } from '../lists/groups';
 import { type Bani, roundToBani, shareOf, sumOf } from '../money/bani';
 import type { InvoiceLine, Line } from './lines';
 
@@ -34,16 +35,11 @@ export function totalOf(lines: readonly Pick<InvoiceLine, 'net' | 'vat'>[]): Tot
 
 /** Highest rate first. */
 export function vatGroupsOf(lines: readonly InvoiceLine[]): VatGroup[] {
-  const groups: Record<string, VatGroup> = {};
-  for (const { vatRate, zeroVatReason, net, vat } of lines) {
-    const group = (groups[`${vatRate} ${zeroVatReason}`] ??= {
-      vatRate,
-      zeroVatReason,
-      net: 0,
-      vat: 0,
-    });
-    group.net += net;
-    group.vat += vat;
-  }
-  return Object.values(groups).sort((a, b) => b.vatRate - a.vatRate);
+  const groups = groupBy(lines, ({ vatRate, zeroVatReason }) => `${vatRate} ${zeroVatReason}`);
+  return [...groups.values()]
+    .map(group => {
+      const { netTotal: net, vatTotal: vat } = totalOf(group);
+      return { vatRate: group[0].vatRate, zeroVatReason: group[0].zeroVatReason, net, vat };
+    })
+    .sort((a, b) => b.vatRate - a.vatRate);
 }

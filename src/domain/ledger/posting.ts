@@ -1,8 +1,5 @@
 import type { EventKind } from '../books/event';
-import type { Company } from '../companies/company';
 import type { Day, Instant } from '../dates/days';
-import { formatDay } from '../dates/format';
-import { AppError } from '../errors/AppError';
 import type { Bani } from '../money/bani';
 import type { RecordRef } from '../records/RecordRef';
 
@@ -83,17 +80,4 @@ export function reversalOf(posting: Posting, date: Day): Posting {
     date,
     movements: Object.fromEntries(opposites),
   };
-}
-
-type Lock = Pick<Company, 'lockedThrough'>;
-
-export function refuseIfLocked({ lockedThrough }: Lock, date: Day): void {
-  if (lockedThrough !== null && date <= lockedThrough) {
-    throw new AppError('common.booksLocked', { date: formatDay(lockedThrough) });
-  }
-}
-
-/** A correction goes on the day that it concerns, unless that day's books are locked. */
-export function correctionDay({ lockedThrough }: Lock, concerned: Day, otherwise: Day): Day {
-  return lockedThrough !== null && concerned <= lockedThrough ? otherwise : concerned;
 }

@@ -35,7 +35,3 @@ export interface BankFile {
   /** A file of daily statements has one for each day and account. */
   closings: Balance[];
 }
-
-export function byDate(one: { date: Day }, other: { date: Day }): number {
-  return Number(one.date > other.date) - Number(one.date < other.date);
-}

@@ -1,15 +1,9 @@
-import type { Day, Instant } from '../dates/days';
+import { byDate, type Day, type Instant } from '../dates/days';
 import { formatDay } from '../dates/format';
 import { type Bani, sumOf } from '../money/bani';
 import type { RecordRef } from '../records/RecordRef';
 import type { Match } from './match';
-import {
-  type Balance,
-  BOOKS_CURRENCY,
-  byDate,
-  type NewMovement,
-  type StatementFormat,
-} from './movement';
+import { type Balance, BOOKS_CURRENCY, type NewMovement, type StatementFormat } from './movement';
 
 export const MOST_STATEMENT_ROWS = 10_000;
 

@@ -1,6 +1,14 @@
 import { intervalToDuration } from 'date-fns/intervalToDuration';
 import { subMonths } from 'date-fns/subMonths';
-import { addDays, type Day, daysBetween, fromLocalDate, toLocalDate } from '../dates/days';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  earlierOf,
+  fromLocalDate,
+  laterOf,
+  toLocalDate,
+} from '../dates/days';
 import { formatDay } from '../dates/format';
 import { firstDayOf } from '../dates/months';
 import { attendanceOf, type AttendanceSheet, countOf } from '../hr/attendance';
@@ -87,7 +95,7 @@ function sickDaysOf(records: EmployeeWithFile, months: number, today: Day): stri
   const end = servedThrough(employee, today);
   const sickLeaves = employee.leaves.filter(({ status }) => status === 'medical_leave');
   const days = sumOf(sickLeaves, ({ from, to }) =>
-    Math.max(0, daysBetween(from > start ? from : start, to < end ? to : end) + 1),
+    Math.max(0, daysBetween(laterOf(from, start), earlierOf(to, end)) + 1),
   );
   return String(days);
 }

@@ -5,7 +5,7 @@ import { useCompany } from '../../context/CompanyContext';
 import { reasonSchema } from '../../domain/books/trail';
 import type { Day } from '../../domain/dates/days';
 import { formatDay } from '../../domain/dates/format';
-import { correctionDay } from '../../domain/ledger/posting';
+import { correctionDay } from '../../domain/ledger/lock';
 import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 

@@ -7,7 +7,7 @@ import { useServices } from '../../context/ServicesContext';
 import { AppError } from '../../domain/errors/AppError';
 import { newId } from '../../domain/identifiers/ids';
 import type { Invoice } from '../../domain/invoices/invoice';
-import { refuseIfLocked } from '../../domain/ledger/posting';
+import { refuseIfLocked } from '../../domain/ledger/lock';
 import type { Payment } from '../../domain/receipts/receipt';
 
 export type Direction = 'payment' | 'refund';

@@ -1,7 +1,7 @@
 import type { CollectionReference, DocumentReference, Transaction } from 'firebase-admin/firestore';
 import { dayInBucharest } from '../../../../src/domain/dates/bucharest';
-import type { Day } from '../../../../src/domain/dates/days';
 import type { CompanyDocument } from '../../../../src/domain/documents/document';
+import { dayKey, instantKey } from '../../../../src/domain/records/newestFirst';
 import { type SearchKeys, searchKeysOf } from '../../../../src/domain/text/searchKeys';
 import { companyCollection } from '../../core/firestore';
 import { searchable } from './words';
@@ -23,14 +23,9 @@ export function entriesOf(companyId: string): CollectionReference<Entry> {
   return companyCollection(companyId, 'documentIndex');
 }
 
-/** Later days sort first. */
-export function positionOfDay(day: Day): string {
-  return String(99_999_999 - Number(day.replaceAll('-', '')));
-}
-
 /** Entries' ids carry their order, since ordering by a field would need an index for each word. */
 export function positionOf({ id, createdAt }: Placed): string {
-  return `${positionOfDay(dayInBucharest(createdAt))}-${9_999_999_999_999 - createdAt}-${id}`;
+  return `${dayKey(dayInBucharest(createdAt))}-${instantKey(createdAt)}-${id}`;
 }
 
 function entryOf(companyId: string, document: Placed, part: number): DocumentReference<Entry> {

@@ -2,12 +2,13 @@ import { FieldPath, Filter, type Query } from 'firebase-admin/firestore';
 import type { Input } from '../../../../src/domain/calls/types';
 import type { CompanyDocument } from '../../../../src/domain/documents/document';
 import type { FoundDocument } from '../../../../src/domain/documents/search';
+import { dayKey } from '../../../../src/domain/records/newestFirst';
 import { matchesSearch, searchTermsOf } from '../../../../src/domain/text/searchKeys';
 import type { Handler } from '../../core/context';
 import { recordsOf } from '../../core/firestore';
 import { documentsOf } from '../records';
 import { readText } from '../texts';
-import { entriesOf, type Entry, positionOfDay } from './entries';
+import { entriesOf, type Entry } from './entries';
 import { searchable, snippetOf } from './words';
 
 export const PAGE_SIZE = 20;
@@ -41,8 +42,8 @@ function entriesFor({
   const conditions = Object.entries(filing)
     .filter(([, value]) => value !== null)
     .map(([field, value]) => Filter.where(field, '==', value));
-  const newest = to ? positionOfDay(to) : '0';
-  const oldest = from ? positionOfDay(from) : '';
+  const newest = to ? dayKey(to) : '0';
+  const oldest = from ? dayKey(from) : '';
   return entriesOf(companyId)
     .where(Filter.and(...conditions, ...havingWords(searchTermsOf(text))))
     .orderBy(FieldPath.documentId())

@@ -1,6 +1,7 @@
+import { byDate } from '../../../../src/domain/dates/days';
 import { groupBy } from '../../../../src/domain/lists/groups';
 import { type Bani, sumOf } from '../../../../src/domain/money/bani';
-import { type Balance, byDate, type Movement } from '../../../../src/domain/statements/movement';
+import type { Balance, Movement } from '../../../../src/domain/statements/movement';
 import { type AmountReader, looksLikeAmount } from '../../files/table/amounts';
 import type { Cell } from '../../files/table/grids';
 import type { BankLine, BankTable } from './tableLayout';

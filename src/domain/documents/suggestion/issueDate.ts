@@ -66,7 +66,7 @@ function datesIn(line: string, lineAbove: string): LabelledDay[] {
     label = cells.at(-1) ?? label;
     from = match.index + match[0].length;
     const [, dayOfMonth, month, monthName, year] = match;
-    const day = toDay(year, monthName ? monthNamed(monthName) : Number(month), dayOfMonth);
+    const day = toDay(year, monthName ? monthBeginning(monthName) : Number(month), dayOfMonth);
     if (day) {
       dates.push({ label, day });
     }
@@ -74,7 +74,7 @@ function datesIn(line: string, lineAbove: string): LabelledDay[] {
   return dates;
 }
 
-function monthNamed(name: string): number {
+function monthBeginning(name: string): number {
   return MONTHS.findIndex(month => new RegExp(month).test(name)) + 1;
 }
 

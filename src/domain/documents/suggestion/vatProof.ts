@@ -67,11 +67,11 @@ function statedVats(gross: Bani, entries: Entry[]): Bani[] {
 }
 
 function isPossible(vat: Bani, gross: Bani): boolean {
-  return vat <= vatWithin(gross, Math.max(...RATES) + 0.1) + ROUNDING;
+  return vat <= unroundedVatWithin(gross, Math.max(...RATES) + 0.1) + ROUNDING;
 }
 
 function missOfRate(vat: Bani, gross: Bani): number {
-  return Math.min(...RATES.map(rate => Math.abs(vat - vatWithin(gross, rate))));
+  return Math.min(...RATES.map(rate => Math.abs(vat - unroundedVatWithin(gross, rate))));
 }
 
 /** Whether these VATs, each at some rate, account for the whole gross amount. */
@@ -86,7 +86,7 @@ function coverTogether(vats: Bani[], gross: Bani): boolean {
   return remainders.some(rest => Math.abs(rest) <= ROUNDING_OF_GROSS);
 }
 
-function vatWithin(gross: Bani, rate: number): number {
+function unroundedVatWithin(gross: Bani, rate: number): number {
   return (gross * rate) / (100 + rate);
 }
 

@@ -1,5 +1,5 @@
 import type { Day } from '../../dates/days';
-import { addMonths, type Month } from '../../dates/months';
+import { addMonths, type Month, monthsBetween } from '../../dates/months';
 import { workingDaysOf } from '../../dates/workingDays';
 import { contractDaysOf } from '../../hr/employee';
 import { termsOn } from '../../hr/terms';
@@ -14,7 +14,7 @@ type Wages = RegularPay &
 
 /** Oldest first. */
 export function monthsBefore(month: Month, count: number): Month[] {
-  return Array.from({ length: count }, (_, index) => addMonths(month, index - count));
+  return monthsBetween(addMonths(month, -count), addMonths(month, -1));
 }
 
 export function vacationBaseMonthsOf(month: Month): Month[] {

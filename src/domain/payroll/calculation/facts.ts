@@ -1,4 +1,4 @@
-import type { Day } from '../../dates/days';
+import { type Day, earlierOf } from '../../dates/days';
 import { lastDayOf, monthOf } from '../../dates/months';
 import { yearOf } from '../../dates/years';
 import { type Attendance, type AttendanceCode, countOf } from '../../hr/attendance';
@@ -67,6 +67,5 @@ export function fullTimeHoursOn(file: PersonnelFile, day: Day): number {
 
 /** The terms on the month's last day under contract. */
 export function closingTermsOf({ employee, file, month }: PayFacts): Terms {
-  const [day] = [lastDayOf(month), employee.employedThrough].sort();
-  return termsOn(file.terms, day);
+  return termsOn(file.terms, earlierOf(lastDayOf(month), employee.employedThrough));
 }

@@ -1,6 +1,6 @@
+import { byDate } from '../../dates/days';
 import { groupBy } from '../../lists/groups';
 import { MOST_PARTS } from '../match';
-import { byDate } from '../movement';
 import type { Clues } from './clues';
 import { goesWith, type OpenPaper } from './openPaper';
 import { isNumeric, phraseFinder, termsOf } from './phrases';

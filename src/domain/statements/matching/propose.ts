@@ -1,5 +1,6 @@
 import type { WageMonth } from '../../books/wages';
 import type { Day } from '../../dates/days';
+import { isLocked } from '../../ledger/lock';
 import { movesTheBooks, type Proposal } from '../match';
 import { BOOKS_CURRENCY } from '../movement';
 import type { BankRow, RowState } from '../statement';
@@ -46,19 +47,15 @@ function rulesOf(books: OpenBooks, recorded: ReturnType<typeof entryRules>): Rul
   ];
 }
 
-function stateOf(
-  row: BankRow,
-  proposal: Proposal | null,
-  { lockedThrough, today }: OpenBooks,
-): RowState {
+function stateOf(row: BankRow, proposal: Proposal | null, books: OpenBooks): RowState {
   const needsPosting = !proposal || movesTheBooks(proposal.match);
   if (row.currency !== BOOKS_CURRENCY) {
     return 'foreign';
   }
-  if (needsPosting && lockedThrough !== null && row.date <= lockedThrough) {
+  if (needsPosting && isLocked(books, row.date)) {
     return 'locked';
   }
-  return proposal?.isSure && !row.mayRepeat && row.date <= today ? 'sure' : 'unsure';
+  return proposal?.isSure && !row.mayRepeat && row.date <= books.today ? 'sure' : 'unsure';
 }
 
 /** Each rule sees all the rows before the next does, so a guess never takes what another row names. */
