@@ -24,23 +24,29 @@ export async function aFunctionsProcess(projectId) {
       'line',
       line => line.includes('"WARNING"') || console.error(line),
     );
-    closers.push(() => child.kill());
+    closers.push(() => child.kill('SIGKILL'));
     await once(child, 'message');
-    running = child;
+    running = child.setMaxListeners(0);
   }
 
-  function restart() {
-    running.kill('SIGKILL');
+  /** SIGTERM stops it between transactions. After SIGKILL, their locks can hold for a minute. */
+  function restart(signal) {
+    running.kill(signal);
     running = null;
     return start();
   }
 
+  function handOver(socket) {
+    if (!running) {
+      return socket.destroy();
+    }
+    // One that is still on its way when the process dies would stay open, unanswered.
+    running.once('exit', () => socket.destroy());
+    running.send('connection', socket, error => error && socket.destroy());
+  }
+
   // The port stays here, so that it outlives a restart.
-  const door = createServer({ pauseOnConnect: true }, socket =>
-    running
-      ? running.send('connection', socket, error => error && socket.destroy())
-      : socket.destroy(),
-  );
+  const door = createServer({ pauseOnConnect: true }, handOver);
   closers.push(() => door.close());
   await Promise.all([start(), once(door.listen(0, LOOPBACK), 'listening')]);
   return { ports: { ...portsFor('test'), functions: door.address().port }, restart };

@@ -4,8 +4,23 @@ const express = require('express');
 const { initializeApp } = require('firebase-admin/app');
 const { getFirestore } = require('firebase-admin/firestore');
 
-getFirestore(initializeApp()).settings({ projectId: process.argv[2] });
+const db = getFirestore(initializeApp());
+db.settings({ projectId: process.argv[2] });
 const functions = require('../../functions');
+
+const transactions = [];
+const runTransaction = db.runTransaction.bind(db);
+db.runTransaction = (...settings) => {
+  transactions.push(runTransaction(...settings));
+  return transactions.at(-1);
+};
+
+/** Drops whatever is under way, but leaves no locks behind. */
+process.on('SIGTERM', async () => {
+  db.runTransaction = () => new Promise(() => {});
+  await Promise.allSettled(transactions);
+  process.exit();
+});
 
 const bodies = { limit: '32mb', verify: (request, _, bytes) => (request.rawBody = bytes) };
 

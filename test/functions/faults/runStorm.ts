@@ -130,10 +130,9 @@ export async function runStorm({ users, projectId, functions, latest }) {
       const { result, refusal } = await play(phone, turn, counts);
       Object.assign(latest, result);
       turns.push({ ...turn, refusal });
-      // Only once a round, since the locks of a killed transaction can hold for a minute.
       if (turns.length % TURNS_A_ROUND === Math.floor(TURNS_A_ROUND / 2)) {
         counts.restarts++;
-        await functions.restart();
+        await functions.restart(ROUNDS > 1 ? 'SIGKILL' : 'SIGTERM');
       }
     }
   }
