@@ -39,7 +39,10 @@ export function customerWithCodeSource(companyId: string, code: FiscalCode): Lis
   };
 }
 
-export function statementSource(companyId: string, customerId: string): ListSource<StatementLine> {
+export function statementLinesSource(
+  companyId: string,
+  customerId: string,
+): ListSource<StatementLine> {
   return {
     path: companyPath(companyId, 'statementLines'),
     where: [['customerId', '==', customerId]],

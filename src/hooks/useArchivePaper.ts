@@ -1,11 +1,11 @@
 import { useCompany } from '../context/CompanyContext';
 import { useServices } from '../context/ServicesContext';
-import { AppError } from '../domain/errors/AppError';
 import { type GeneratedDocument, storedFileOf } from '../domain/templates/archive';
 import type { Routes } from '../navigation/types';
 import { useAppNavigation } from '../navigation/useAppNavigation';
 import { archivePaper, type PaperToArchive } from '../services/archivePaper';
 import { localCopyOf } from '../services/localCopy';
+import { refuseIfOffline } from '../store/sessionStore';
 import { useTask } from './useTask';
 
 export interface Archived {
@@ -26,9 +26,7 @@ export function useArchivePaper(): {
   const task = useTask();
 
   async function archive(make: MakePaper): Promise<Archived> {
-    if (!services.session.getState().online) {
-      throw new AppError('common.offline');
-    }
+    refuseIfOffline(services.session);
     const paper = await archivePaper(services, companyId, await make());
     const file = await localCopyOf(services.device.media, companyId, storedFileOf(paper));
     return { paper, pdf: { title: paper.title, file } };

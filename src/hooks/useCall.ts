@@ -3,8 +3,9 @@ import { call } from '../api/call';
 import { useCompanyIfAny } from '../context/CompanyContext';
 import { useServices } from '../context/ServicesContext';
 import type { Action, Area, Details, Output, Request } from '../domain/calls/types';
-import { AppError, problemOf } from '../domain/errors/AppError';
+import { problemOf } from '../domain/errors/AppError';
 import { newId } from '../domain/identifiers/ids';
+import { refuseIfOffline } from '../store/sessionStore';
 import { useTask } from './useTask';
 
 interface Call<A extends Area, N extends Action<A>> {
@@ -23,9 +24,7 @@ export function useCall<A extends Area, N extends Action<A>>(area: A, action: N)
   const task = useTask();
 
   async function send(details: Details<A, N>): Promise<Output<A, N>> {
-    if (!session.getState().online) {
-      throw new AppError('common.offline');
-    }
+    refuseIfOffline(session);
     requestId.current ??= newId();
     const request = { companyId, requestId: requestId.current, ...details } as Request<A, N>;
     try {

@@ -11,6 +11,10 @@ export function useMoment(instant: Instant): string {
   const today = useToday();
   const language = useLanguage();
   const day = dayInBucharest(instant);
-  const nearDay = [t('common.today'), t('common.yesterday')][daysBetween(day, today)];
-  return `${nearDay ?? formatShortDay(day, today, language)}, ${timeInBucharest(instant)}`;
+  const daysAgo = daysBetween(day, today);
+  const time = timeInBucharest(instant);
+  if (daysAgo === 0 || daysAgo === 1) {
+    return `${t(daysAgo === 0 ? 'common.today' : 'common.yesterday')}, ${time}`;
+  }
+  return `${formatShortDay(day, today, language)}, ${time}`;
 }

@@ -3,11 +3,9 @@ import {
   type BottomTabNavigationOptions,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { Icon, KeyboardSafe, TabBar } from '../components';
-import { useUserScope } from '../context/UserContext';
 import { DocumentsScreen } from '../screens/Documents/DocumentsScreen';
 import { FeedScreen } from '../screens/Feed/FeedScreen';
 import { useUnreadBadge } from '../screens/Feed/useUnread';
@@ -19,7 +17,7 @@ import type { IconName } from '../theme';
 import { CompanyHeader } from './CompanyHeader';
 import { inBoundary } from './ScreenBoundary';
 import type { TabRoutes } from './types';
-import { useOpenRecord } from './useOpenRecord';
+import { useRequestedRecord } from './useRequestedRecord';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -30,19 +28,6 @@ function tab(title: string, focusedIcon: IconName, icon: IconName): BottomTabNav
     title,
     tabBarIcon: ({ focused, ...look }) => <Icon name={focused ? focusedIcon : icon} {...look} />,
   };
-}
-
-/** Shows the record that the company was opened for, such as a notification's subject. */
-function useRequestedRecord(): void {
-  const { choice } = useUserScope();
-  const opening = useStore(choice, state => state.opening);
-  const openRecord = useOpenRecord();
-  useEffect(() => {
-    if (opening) {
-      choice.setState({ opening: null });
-      openRecord(opening);
-    }
-  }, [opening, choice, openRecord]);
 }
 
 export function CompanyTabs(): ReactElement {

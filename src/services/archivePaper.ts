@@ -7,8 +7,6 @@ import type { GeneratedDocument, RegisterEntry } from '../domain/templates/archi
 import type { FilledValue } from '../domain/templates/calls';
 import type { Services } from './Services';
 
-type Means = Pick<Services, 'firebase' | 'device'>;
-
 export interface PaperToArchive extends Pick<
   GeneratedDocument,
   'title' | 'docType' | 'employeeId'
@@ -27,7 +25,7 @@ const ATTEMPTS = 3;
 const OVERTAKEN: ErrorCode[] = ['templates.numberTaken', 'common.alreadySaved'];
 
 async function archiveUnderNextNumber(
-  { firebase, device }: Means,
+  { firebase, device }: Services,
   companyId: string,
   { id, html, landscape, templateId, values = [], ...details }: PaperToArchive,
 ): Promise<GeneratedDocument> {
@@ -54,13 +52,13 @@ async function archiveUnderNextNumber(
 
 /** Prints a paper with the register's next number, and stores it in the company's archive. */
 export async function archivePaper(
-  means: Means,
+  services: Services,
   companyId: string,
   paper: PaperToArchive,
 ): Promise<GeneratedDocument> {
   for (let attempt = 1; attempt <= ATTEMPTS; attempt++) {
     try {
-      return await archiveUnderNextNumber(means, companyId, paper);
+      return await archiveUnderNextNumber(services, companyId, paper);
     } catch (error) {
       if (!OVERTAKEN.includes(problemOf(error).code)) {
         throw error;

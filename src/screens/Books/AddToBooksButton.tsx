@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActionRow, Card, FloatingButton, Section, Sheet } from '../../components';
 import type { EventKind } from '../../domain/books/event';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import { EVENT_GROUPS, EVENT_LOOKS, kindsIn } from './eventLook';
+import { EVENT_GROUPS, EVENT_LOOKS, kindsIn } from './looks';
 
 /** A floating button that asks what to record, and opens its form. */
 export function AddToBooksButton(): ReactElement {

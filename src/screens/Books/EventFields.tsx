@@ -1,30 +1,14 @@
 import type { ReactElement } from 'react';
 import { FormProvider, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  DateField,
-  type Option,
-  Row,
-  SegmentsField,
-  SelectField,
-  TextField,
-} from '../../components';
+import { Card, DateField, Row, SegmentsField, SelectField, TextField } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { EVENT_SHAPES, type EventDetails, hasVat, type TypedEvent } from '../../domain/books/event';
-import type { Day } from '../../domain/dates/days';
-import { formatMonth } from '../../domain/dates/format';
-import { addMonths, type Month, monthOf } from '../../domain/dates/months';
-import type { Language } from '../../domain/text/language';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useOpenDays } from '../../hooks/useOpenDays';
 import { accountOptions } from './accountOptions';
 import { VatRates } from './VatRates';
-
-export function wageMonthOptions(paidOn: Day, language: Language): Option<Month>[] {
-  const lastYear = Array.from({ length: 12 }, (_, back) => addMonths(monthOf(paidOn), -back));
-  return lastYear.map(value => ({ value, label: formatMonth(value, language) }));
-}
+import { wageMonthOptions } from './wageMonthOptions';
 
 interface EventFieldsProps {
   form: UseFormReturn<TypedEvent, unknown, EventDetails>;

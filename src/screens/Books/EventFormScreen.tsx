@@ -9,7 +9,7 @@ import { useSchemaForm } from '../../hooks/useSchemaForm';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { EventFields } from './EventFields';
-import { EVENT_LOOKS } from './eventLook';
+import { EVENT_LOOKS } from './looks';
 
 export function EventFormScreen({ navigation, route }: ScreenProps<'BookEventForm'>): ReactElement {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import { useLiveList } from '../../hooks/useLiveList';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { AddToBooksButton } from './AddToBooksButton';
-import { EVENT_GROUPS, EVENT_LOOKS, type EventGroup, kindsIn } from './eventLook';
+import { EVENT_GROUPS, EVENT_LOOKS, type EventGroup, kindsIn } from './looks';
 
 export function EventsScreen({ navigation }: ScreenProps<'BookEvents'>): ReactElement {
   const { t } = useTranslation();

@@ -12,8 +12,8 @@ import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { DocumentPicture } from '../Documents/DocumentPicture';
-import { PaymentSheet } from './PaymentSheet';
 import { PurchasePayments } from './PurchasePayments';
+import { PurchasePaymentSheet } from './PurchasePaymentSheet';
 import { PurchaseSummary } from './PurchaseSummary';
 import { ReverseSheet } from './ReverseSheet';
 import { TrailSection } from './TrailSection';
@@ -71,7 +71,9 @@ function PurchaseDetail({ purchase }: { purchase: Purchase }): ReactElement {
       {purchase.payments.length > 0 && <PurchasePayments purchase={purchase} nameOf={nameOf} />}
       <TrailSection trail={purchase} nameOf={nameOf} />
 
-      {sheet === 'payment' && <PaymentSheet title={payLabel} purchase={purchase} onClose={close} />}
+      {sheet === 'payment' && (
+        <PurchasePaymentSheet title={payLabel} purchase={purchase} onClose={close} />
+      )}
       {sheet === 'reversal' && (
         <ReverseSheet
           title={t('books.purchase.reverse')}

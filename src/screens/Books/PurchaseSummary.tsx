@@ -11,8 +11,8 @@ import {
 import { formatDay } from '../../domain/dates/format';
 import { formatLei } from '../../domain/money/bani';
 import { useToday } from '../../hooks/useToday';
-import { purchaseBadge } from './purchaseBadge';
 import { RateRows } from './RateRows';
+import { badgeOf } from './wording';
 
 export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElement {
   const { t } = useTranslation();
@@ -22,7 +22,7 @@ export function PurchaseSummary({ purchase }: { purchase: Purchase }): ReactElem
     <Card>
       <Row justify="between" wrap>
         <Amount value={gross} size="large" />
-        <Badge {...purchaseBadge(t, purchase, useToday())} />
+        <Badge {...badgeOf(t, purchase, useToday())} />
       </Row>
       <DetailRow
         label={t(isTillReceipt ? 'books.purchase.tillReceipt' : 'books.purchase.invoice')}

@@ -20,7 +20,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/types';
-import { purchaseBadge } from './purchaseBadge';
+import { badgeOf } from './wording';
 
 const STATUSES = [null, 'open', 'paid', 'reversed'] as const;
 
@@ -88,7 +88,7 @@ function PurchaseCard({
         isPartlyPaid && t('books.purchase.rest', { amount: formatLei(leftToSettle(purchase)) }),
       )}
       amount={purchase.gross}
-      badge={purchaseBadge(t, purchase, today)}
+      badge={badgeOf(t, purchase, today)}
       onPress={onPress}
     />
   );

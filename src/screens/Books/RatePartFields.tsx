@@ -42,24 +42,28 @@ export function RatePartFields({ rate, index, kind }: RatePartFieldsProps): Reac
     typeVat(amountAsTyped(vatWithin(amountSoFar(typed), rate)));
   }
 
-  const inputs = [
-    { field: gross, label: t('books.rates.gross', { rate }), onChange: typeGross },
-    { field: vat, label: t('books.rates.vat', { rate }), onChange: typeVat },
-  ];
   return (
     <Row weights={[1, 1]}>
-      {inputs.slice(0, rate ? 2 : 1).map(({ field: { ref, value, error }, label, onChange }) => (
+      <TextInput
+        ref={gross.ref}
+        kind={kind}
+        suffix="lei"
+        label={t('books.rates.gross', { rate })}
+        value={String(gross.value)}
+        error={gross.error}
+        onChange={typeGross}
+      />
+      {rate !== 0 && (
         <TextInput
-          key={label}
-          ref={ref}
+          ref={vat.ref}
           kind={kind}
           suffix="lei"
-          label={label}
-          value={String(value)}
-          error={error}
-          onChange={onChange}
+          label={t('books.rates.vat', { rate })}
+          value={String(vat.value)}
+          error={vat.error}
+          onChange={typeVat}
         />
-      ))}
+      )}
     </Row>
   );
 }

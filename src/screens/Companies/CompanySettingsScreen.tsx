@@ -27,7 +27,7 @@ export function CompanySettingsScreen({
   const update = useCall('companies', 'update');
   const form = useSchemaForm(settingsFormSchema, settingsAsTyped(useCompany()));
   const leave = useLeaveGuard(form.formState.isDirty);
-  const save = form.handleSubmit(settings =>
+  const submit = form.handleSubmit(settings =>
     update.run(settings, () => {
       toast.success(t('common.saved'));
       leave(navigation.goBack);
@@ -38,7 +38,7 @@ export function CompanySettingsScreen({
     <Screen
       title={t('companies.settings.title')}
       subtitle={t('companies.settings.subtitle')}
-      footer={<Button label={t('common.save')} busy={update.busy} onPress={save} />}
+      footer={<Button label={t('common.save')} busy={update.busy} onPress={submit} />}
     >
       <FormProvider {...form}>
         <PartyFields />

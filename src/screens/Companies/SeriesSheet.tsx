@@ -21,7 +21,7 @@ export function SeriesSheet({ series, onClose }: SeriesSheetProps): ReactElement
     kind: series?.kind ?? 'fiscal',
     nextNumber: String(series?.nextNumber ?? 1),
   });
-  const save = handleSubmit(settings =>
+  const submit = handleSubmit(settings =>
     saving.run({ ...settings, replaces: series?.id ?? null }, onClose),
   );
   const kinds = SERIES_KINDS.map(value => ({ value, label: t(`companies.series.kinds.${value}`) }));
@@ -31,7 +31,7 @@ export function SeriesSheet({ series, onClose }: SeriesSheetProps): ReactElement
       visible
       title={series ? t('companies.series.edit', { name: series.id }) : t('companies.series.add')}
       dirty={formState.isDirty}
-      footer={<Button label={t('companies.series.save')} busy={saving.busy} onPress={save} />}
+      footer={<Button label={t('companies.series.save')} busy={saving.busy} onPress={submit} />}
       onClose={onClose}
     >
       {!series && <SegmentsField control={control} name="kind" options={kinds} />}

@@ -34,7 +34,7 @@ function Editor({ known }: { known: Partial<Customer> }): ReactElement {
   const update = useCall('customers', 'update');
   const form = useSchemaForm(customerFormSchema, customerAsTyped(known));
   const leave = useLeaveGuard(form.formState.isDirty);
-  const save = form.handleSubmit(details =>
+  const submit = form.handleSubmit(details =>
     known.id
       ? update.run({ ...details, customerId: known.id }, () => leave(navigation.goBack))
       : create.run(details, ({ id }) => leave(() => navigation.replace('Customer', { id }))),
@@ -44,7 +44,7 @@ function Editor({ known }: { known: Partial<Customer> }): ReactElement {
     <Screen
       title={t(known.id ? 'customers.edit' : 'customers.add')}
       footer={
-        <Button label={t('customers.save')} busy={create.busy || update.busy} onPress={save} />
+        <Button label={t('customers.save')} busy={create.busy || update.busy} onPress={submit} />
       }
     >
       <CustomerForm form={form} />

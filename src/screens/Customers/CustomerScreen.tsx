@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { customerSource, statementSource } from '../../api/customers';
+import { customerSource, statementLinesSource } from '../../api/customers';
 import {
   Button,
   HeaderButton,
@@ -26,7 +26,7 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
   const { id } = route.params;
   const companyId = useCompany().id;
   const live = useLiveRecord(customerSource(companyId, id));
-  const statement = useLiveList(statementSource(companyId, id));
+  const statement = useLiveList(statementLinesSource(companyId, id));
   const removal = useCall('customers', 'remove');
   const confirm = useConfirm();
   const toast = useToast();
@@ -34,13 +34,13 @@ export function CustomerScreen({ navigation, route }: ScreenProps<'Customer'>): 
 
   // Not in the menu, which goes with the record, possibly before the reply comes.
   async function remove(name: string): Promise<void> {
-    const isSure = await confirm({
+    const isConfirmed = await confirm({
       title: t('customers.remove.title'),
       message: t('customers.remove.message', { name }),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isSure) {
+    if (isConfirmed) {
       await removal.run({ customerId: id }, () => {
         toast.success(t('customers.remove.done'));
         navigation.goBack();

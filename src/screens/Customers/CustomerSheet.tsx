@@ -22,7 +22,7 @@ export function CustomerSheet({ canAdd, onPick, onClose }: CustomerSheetProps): 
   const create = useCall('customers', 'create');
   const form = useSchemaForm(customerFormSchema, customerAsTyped({}));
   const { isDirty } = form.formState;
-  const save = form.handleSubmit(details => create.run(details, onPick));
+  const submit = form.handleSubmit(details => create.run(details, onPick));
 
   function startAdding(): void {
     form.reset(customerAsTyped(knownFromSearch(search)));
@@ -34,7 +34,7 @@ export function CustomerSheet({ canAdd, onPick, onClose }: CustomerSheetProps): 
       visible
       title={t('customers.add')}
       dirty={isDirty}
-      footer={<Button label={t('customers.save')} busy={create.busy} onPress={save} />}
+      footer={<Button label={t('customers.save')} busy={create.busy} onPress={submit} />}
       onClose={() => setAdding(false)}
     >
       <CustomerForm form={form} />

@@ -9,8 +9,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { useAppTheme } from '../../theme';
-import { badgeOf, kindOf } from './labels';
 import { Thumbnail, thumbnailUri } from './Thumbnail';
+import { badgeOf, kindOf } from './wording';
 
 export function DocumentCard({ document }: { document: FoundDocument }): ReactElement {
   const { t } = useTranslation();

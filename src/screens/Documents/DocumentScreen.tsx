@@ -13,7 +13,7 @@ import { Preview } from './detail/Preview';
 import { ReadFigures } from './detail/ReadFigures';
 import { StatusNotice } from './detail/StatusNotice';
 import { SuggestionCard } from './detail/SuggestionCard';
-import { kindOf } from './labels';
+import { kindOf } from './wording';
 
 export function DocumentScreen({ route }: ScreenProps<'Document'>): ReactElement {
   const { t } = useTranslation();

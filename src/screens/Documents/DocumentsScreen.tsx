@@ -10,7 +10,7 @@ import { SourceSheet } from './upload/SourceSheet';
 import { UploadCard } from './upload/UploadCard';
 import { UploadSheet } from './upload/UploadSheet';
 import { useUploads } from './upload/useUploads';
-import { useDocumentsToConfirm } from './useDocumentsToConfirm';
+import { useDocumentsAttention } from './useDocumentsAttention';
 
 export function DocumentsScreen(): ReactElement {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function DocumentsScreen(): ReactElement {
   const [picked, setPicked] = useState<PickedFile[] | null>(null);
   const { documents, isSearch } = useDocuments(typed, filters);
   const { waiting } = useUploads();
-  const [toConfirm] = useDocumentsToConfirm();
+  const [toConfirm] = useDocumentsAttention();
   const add = { label: t('documents.add'), onPress: () => setChoosing(true) };
 
   const header = [

@@ -12,7 +12,7 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useToday } from '../../hooks/useToday';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
-import { badgeOf } from '../Documents/labels';
+import { badgeOf } from '../Documents/wording';
 import { BatchSheet } from './BatchSheet';
 import { useReceiveFiles } from './useReceiveFiles';
 

@@ -4,11 +4,11 @@ import { useCompany } from '../../context/CompanyContext';
 import { useServices } from '../../context/ServicesContext';
 import type { LocalFile } from '../../device/Device';
 import type { Arrival } from '../../domain/efactura/calls';
-import { AppError, type Problem, problemOf } from '../../domain/errors/AppError';
+import { type Problem, problemOf } from '../../domain/errors/AppError';
 import { newId } from '../../domain/identifiers/ids';
-import { useOnline } from '../../hooks/useOnline';
 import { useTask } from '../../hooks/useTask';
 import { readToSend } from '../../services/readToSend';
+import { refuseIfOffline } from '../../store/sessionStore';
 
 export type FileResult = Arrival | { outcome: 'refused'; name: string; problem: Problem };
 
@@ -26,9 +26,8 @@ interface Receiving {
 
 /** Has the user pick files, and sends them one by one. A refused file does not stop the rest. */
 export function useReceiveFiles(): Receiving {
-  const { firebase, device } = useServices();
+  const { firebase, device, session } = useServices();
   const companyId = useCompany().id;
-  const online = useOnline();
   const task = useTask();
   const [batch, setBatch] = useState<Batch | null>(null);
 
@@ -42,9 +41,7 @@ export function useReceiveFiles(): Receiving {
   }
 
   async function pickAndSend(): Promise<void> {
-    if (!online) {
-      throw new AppError('common.offline');
-    }
+    refuseIfOffline(session);
     const files = await device.pickers.pickFiles({ accept: 'any', multiple: true });
     const results: FileResult[] = [];
     const show = (): void => setBatch({ total: files.length, results: [...results] });

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BareInput, FieldOutline, IconButton, Row, Text } from '../../components';
 import { newId } from '../../domain/identifiers/ids';
-import { Suggestions } from './Suggestions';
+import { MentionSuggestions } from './MentionSuggestions';
 import type { Draft } from './useDraft';
 import { useQueueChange } from './useFeedChanges';
 
@@ -16,7 +16,7 @@ export function CommentBox({ postId, draft }: { postId: string; draft: Draft }):
     queue({ type: 'comment', postId, commentId: newId(), text }, () => setTyped(''));
   return (
     <>
-      <Suggestions draft={draft} />
+      <MentionSuggestions draft={draft} />
       <Row weights={[1, 0]} align="end">
         <FieldOutline corners="md" focused={focused} invalid={!!error}>
           <BareInput

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, TextInput } from '../../components';
-import { Suggestions } from './Suggestions';
+import { MentionSuggestions } from './MentionSuggestions';
 import type { Draft } from './useDraft';
 
 export function DraftField({ label, draft }: { label: string; draft: Draft }): ReactElement {
@@ -17,7 +17,7 @@ export function DraftField({ label, draft }: { label: string; draft: Draft }): R
         value={draft.typed}
         onChange={draft.setTyped}
       />
-      <Suggestions draft={draft} />
+      <MentionSuggestions draft={draft} />
     </Column>
   );
 }

@@ -32,13 +32,13 @@ export function OwnWritingMenu({
   const kind = writing?.commentId ? 'comment' : 'message';
 
   async function remove({ postId, commentId }: Place): Promise<void> {
-    const isSure = await confirm({
+    const isConfirmed = await confirm({
       title: t(`feed.own.${kind}.question`),
       message: t(`feed.own.${kind}.warning`),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (isSure) {
+    if (isConfirmed) {
       await queue({ type: 'remove', postId, commentId }, () => onRemoved?.({ postId, commentId }));
     }
   }

@@ -33,6 +33,11 @@ export function useAskedAction(): Asked {
       confirmLabel: label,
       destructive,
     };
-    return { label, icon, destructive, onPress: async () => (await confirm(question)) && run() };
+    async function askThenRun(): Promise<void> {
+      if (await confirm(question)) {
+        run();
+      }
+    }
+    return { label, icon, destructive, onPress: askThenRun };
   };
 }

@@ -28,13 +28,13 @@ export function EmployeeScreen({ route, navigation }: ScreenProps<'Employee'>): 
   const isFileOutOfReach = !liveFile.value && liveFile.problem?.code === 'common.offline';
 
   async function remove({ name }: Employee): Promise<void> {
-    const confirmed = await confirm({
+    const isConfirmed = await confirm({
       title: t('hr.employee.removeQuestion', { name }),
       message: t('hr.employee.removeWarning'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (confirmed) {
+    if (isConfirmed) {
       removal.run({ employeeId: id }, navigation.goBack);
     }
   }

@@ -8,7 +8,7 @@ import { useCall } from '../../hooks/useCall';
 import { usePickFile } from '../../hooks/usePickFile';
 import type { ScreenProps } from '../../navigation/types';
 import { Instructions } from './Instructions';
-import { Preview } from './Preview';
+import { RowsPreview } from './RowsPreview';
 
 export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): ReactElement {
   const { t } = useTranslation();
@@ -52,7 +52,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<'Import'>): Reac
         </>
       }
     >
-      {read ? <Preview rows={read.rows} /> : <Instructions list={list} />}
+      {read ? <RowsPreview rows={read.rows} /> : <Instructions list={list} />}
     </Screen>
   );
 }

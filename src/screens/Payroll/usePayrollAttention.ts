@@ -7,7 +7,7 @@ import { useLastMonth } from '../../hooks/useLastMonth';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { AttentionItem } from '../Reports/AttentionItem';
-import { usePaymentStatus } from './useRunBadge';
+import { usePaymentStatus } from './usePaymentStatus';
 
 /** The dashboard's row, for as long as last month's run is closed and not paid in full. */
 export function usePayrollAttention(): AttentionItem[] {

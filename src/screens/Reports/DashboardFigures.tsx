@@ -21,7 +21,7 @@ import { dotted } from '../../domain/text/dotted';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { radii, TOUCH_TARGET } from '../../theme';
-import { METRIC_LOOKS, toneOf } from './metricLook';
+import { METRIC_LOOKS, toneOf } from './looks';
 
 const UNDER_PROFIT: Metric[] = ['income', 'expenses'];
 const TILE_ROWS: Metric[][] = [

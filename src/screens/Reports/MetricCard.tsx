@@ -19,7 +19,7 @@ import { chartPointsOf, formatChange, type MetricReport } from '../../domain/rep
 import { dotted } from '../../domain/text/dotted';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useToday } from '../../hooks/useToday';
-import { METRIC_LOOKS, toneOf } from './metricLook';
+import { METRIC_LOOKS, toneOf } from './looks';
 
 interface MetricCardProps {
   report: MetricReport;

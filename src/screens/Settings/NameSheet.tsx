@@ -17,9 +17,12 @@ export function NameSheet({ onClose }: { onClose(): void }): ReactElement {
   const { id, displayName } = useProfile();
   const write = useWrite();
   const { control, handleSubmit, formState } = useSchemaForm(schema, { displayName });
-  const submit = handleSubmit(
-    change => write(() => updateProfile(firebase, id, change)) && onClose(),
-  );
+  const submit = handleSubmit(change => {
+    const hasStarted = write(() => updateProfile(firebase, id, change));
+    if (hasStarted) {
+      onClose();
+    }
+  });
 
   return (
     <Sheet

@@ -14,12 +14,12 @@ export function useSignOut(): () => Promise<void> {
   const unsent = useDeletionRequest() ? 'account.unsentIsDeleted' : 'settings.signOut.unsent';
   return async () => {
     const count = outbox.getState().items.length;
-    const agreed = await confirm({
+    const isConfirmed = await confirm({
       title: t('settings.signOut.question'),
       message: count > 0 ? t(unsent, { count }) : t('settings.signOut.means'),
       confirmLabel: t('account.signOut'),
     });
-    if (agreed) {
+    if (isConfirmed) {
       await signOut(firebase);
     }
   };

@@ -29,7 +29,7 @@ export function useBookSure({ id: statementId, revision, counts }: BankStatement
     while (left > 0) {
       setProgress({ done: total - left, total });
       const request = { companyId, statementId, revision, requestId: newId() };
-      ({ left } = await call(firebase, 'statements', 'bookSure', request));
+      left = (await call(firebase, 'statements', 'bookSure', request)).left;
     }
   }
 

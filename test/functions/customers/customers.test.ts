@@ -1,5 +1,9 @@
 import { customersOf } from '../../../functions/src/customers/records';
-import { customerSearchSource, customersSource, statementSource } from '../../../src/api/customers';
+import {
+  customerSearchSource,
+  customersSource,
+  statementLinesSource,
+} from '../../../src/api/customers';
 import { readList } from '../../../src/api/read';
 import { withRunningBalance } from '../../../src/domain/customers/statement';
 import { aClientOf } from '../../support/clients';
@@ -99,7 +103,7 @@ test('the statement follows receipts, stornos and cancellations, and ignores pro
   await owner.call('invoices', 'cancel', { invoiceId: (await anInvoice(owner)).id });
 
   const lines = withRunningBalance(
-    await read(statementSource(owner.companyId, invoice.customerId)),
+    await read(statementLinesSource(owner.companyId, invoice.customerId)),
     (await stored(invoice.customerId)).balance,
   );
   expect(lines.reverse().map(line => [line.kind, line.amount, line.balanceAfter])).toEqual([

@@ -8,7 +8,7 @@ import {
   periodAround,
 } from '../../../src/domain/reports/periods';
 import { formatChange, reportOn } from '../../../src/domain/reports/report';
-import { toneOf } from '../../../src/screens/Reports/metricLook';
+import { toneOf } from '../../../src/screens/Reports/looks';
 
 const TOTALS = {
   '2025-12': { income: 900_00, expense: 1000_00, bank: 500_00, vat_in: 70_00 },

@@ -7,7 +7,7 @@ import {
   filingOf,
   suggestedFiling,
 } from '../../../domain/documents/document';
-import { categoryOptions, typeOptions } from '../labels';
+import { categoryOptions, typeOptions } from '../wording';
 
 export interface FilingFieldsProps {
   document: CompanyDocument;

@@ -1,17 +1,15 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import { Badge, Card, Column, IconTile } from '../../../components';
-import { useCompany } from '../../../context/CompanyContext';
 import { useDevice } from '../../../context/ServicesContext';
 import type { CompanyDocument } from '../../../domain/documents/document';
-import { fileKey, fileNameOf } from '../../../domain/documents/files';
-import { useOnline } from '../../../hooks/useOnline';
 import { useStoredFile } from '../../../hooks/useStoredFile';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { spacing, useAppTheme } from '../../../theme';
 import { ReceivedGlimpse } from '../../Efactura/ReceivedGlimpse';
 import { thumbnailUri } from '../Thumbnail';
+import { useLocalCopy } from './useLocalCopy';
 
 interface PreviewProps {
   document: CompanyDocument;
@@ -62,27 +60,6 @@ function Glimpse({ document }: { document: CompanyDocument }): ReactElement {
       <IconTile icon="file-document-outline" tone="neutral" size="large" />
     </Column>
   );
-}
-
-/** Null while the file cannot be had. Opening it then tells the user why. */
-function useLocalCopy(document: CompanyDocument): string | null {
-  const { media } = useDevice();
-  const online = useOnline();
-  const key = fileKey(useCompany().id, document.fileId);
-  const name = fileNameOf(document);
-  const [uri, setUri] = useState<string | null>(null);
-
-  useEffect(() => {
-    let isWanted = true;
-    media
-      .getUrl(key, name)
-      .catch(() => null)
-      .then(copy => isWanted && setUri(copy));
-    return () => {
-      isWanted = false;
-    };
-  }, [media, key, name, online]);
-  return uri;
 }
 
 const styles = StyleSheet.create({

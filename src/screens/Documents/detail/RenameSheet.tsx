@@ -14,14 +14,14 @@ export function RenameSheet({ document, onClose }: RenameSheetProps): ReactEleme
   const { t } = useTranslation();
   const rename = useCall('documents', 'rename');
   const { control, handleSubmit, formState } = useSchemaForm(namingSchema, { name: document.name });
-  const save = handleSubmit(({ name }) => rename.run({ documentId: document.id, name }, onClose));
+  const submit = handleSubmit(({ name }) => rename.run({ documentId: document.id, name }, onClose));
   return (
     <Sheet
       visible
       title={t('documents.detail.rename')}
       dirty={formState.isDirty}
       onClose={onClose}
-      footer={<Button label={t('common.save')} busy={rename.busy} onPress={save} />}
+      footer={<Button label={t('common.save')} busy={rename.busy} onPress={submit} />}
     >
       <Card>
         <TextField
@@ -29,7 +29,7 @@ export function RenameSheet({ document, onClose }: RenameSheetProps): ReactEleme
           control={control}
           name="name"
           label={t('documents.detail.name')}
-          onSubmit={save}
+          onSubmit={submit}
         />
       </Card>
     </Sheet>

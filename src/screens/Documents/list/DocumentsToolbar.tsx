@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, SearchBox, Toolbar } from '../../../components';
 import type { DocumentFilters } from '../../../domain/documents/search';
-import { categoryOptions } from '../labels';
+import { categoryOptions } from '../wording';
 import { FilterSheet } from './FilterSheet';
 import { countSheetFilters, inCategory } from './filters';
 

@@ -9,7 +9,7 @@ import {
   SelectInput,
 } from '../../../components';
 import { type DocumentFilters, USUAL_FILTERS } from '../../../domain/documents/search';
-import { typeOptions } from '../labels';
+import { typeOptions } from '../wording';
 
 interface FilterSheetProps {
   filters: DocumentFilters;

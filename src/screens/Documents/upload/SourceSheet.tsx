@@ -47,11 +47,12 @@ export function SourceSheet({ multiple, onPicked, ...sheet }: SourceSheetProps):
     return picked;
   }
 
-  const from = (pick: () => Promise<LocalFile[]>) => (): Promise<void> =>
-    task.run(
+  function pickWith(pick: () => Promise<LocalFile[]>): Promise<void> {
+    return task.run(
       () => pick().catch(fallBackIfDenied).then(examineAll),
       picked => picked.length > 0 && onPicked(picked),
     );
+  }
 
   return (
     <ActionSheet
@@ -61,18 +62,18 @@ export function SourceSheet({ multiple, onPicked, ...sheet }: SourceSheetProps):
           icon: 'camera-outline',
           label: t('documents.source.camera'),
           subtitle: t('documents.source.cameraHint'),
-          onPress: from(pickers.takePhoto),
+          onPress: () => pickWith(pickers.takePhoto),
         },
         {
           icon: 'image-multiple-outline',
           label: t('documents.source.gallery'),
-          onPress: from(pickers.pickPhotos),
+          onPress: () => pickWith(pickers.pickPhotos),
         },
         {
           icon: 'folder-outline',
           label: t('documents.source.files'),
           subtitle: t('documents.source.limits', { megabytes: MAX_MEGABYTES, pages: MAX_PAGES }),
-          onPress: from(pickFiles),
+          onPress: () => pickWith(pickFiles),
         },
       ]}
     />

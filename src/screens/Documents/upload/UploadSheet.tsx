@@ -15,8 +15,8 @@ import type { DocumentCategory } from '../../../domain/documents/suggestion/type
 import { useTask } from '../../../hooks/useTask';
 import { describeProblem } from '../../../i18n/describeProblem';
 import type { PickedFile } from '../../../services/uploads';
-import { categoryOptions } from '../labels';
 import { FileThumbnail } from '../Thumbnail';
+import { categoryOptions } from '../wording';
 import { useUploads } from './useUploads';
 
 interface UploadSheetProps {

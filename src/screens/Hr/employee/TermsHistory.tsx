@@ -21,13 +21,13 @@ export function TermsHistory({ file }: { file: PersonnelFile }): ReactElement {
   }
 
   async function undo({ from }: Terms): Promise<void> {
-    const confirmed = await confirm({
+    const isConfirmed = await confirm({
       title: t('hr.employee.removeTermsQuestion', { date: formatDay(from) }),
       message: t('hr.employee.removeTermsWarning'),
       confirmLabel: t('hr.employee.removeTerms'),
       destructive: true,
     });
-    if (confirmed) {
+    if (isConfirmed) {
       removal.run({ employeeId: file.id, from });
     }
   }

@@ -15,11 +15,7 @@ import {
 } from '../../../domain/hr/schemas';
 import { amountAsTyped } from '../../../domain/money/bani';
 import { typedAmount } from '../../../domain/money/schemas';
-
-/** A blank counts as zero. */
-export function typedCount(rule: z.ZodNumber): z.ZodType<number, string> {
-  return z.string().transform(Number).pipe(rule);
-}
+import { typedCount } from './typedCount';
 
 export const formSchema = z.object({
   details: z

@@ -4,7 +4,7 @@ import { useCompany } from '../../../context/CompanyContext';
 import { readableLines } from '../../../domain/invoices/typedLine';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { TotalRows } from '../TotalRows';
-import type { InvoiceControl } from './InvoiceForm';
+import type { InvoiceControl } from './types';
 
 export function FormTotals({ control }: { control: InvoiceControl }): ReactElement {
   const { vatPayer } = useCompany();

@@ -11,7 +11,7 @@ import { FirstNumberNotice } from '../FirstNumberNotice';
 import { useSeriesChoice } from '../useSeriesChoice';
 import { AddressNotices } from './AddressNotices';
 import { changeDates } from './changeDates';
-import type { InvoiceForm } from './InvoiceForm';
+import type { InvoiceForm } from './types';
 
 const LETTERS_BESIDE_DATES = 3;
 

@@ -19,8 +19,8 @@ import type { Item } from '../../../domain/invoices/item';
 import { lineFromItem, readableLines } from '../../../domain/invoices/typedLine';
 import { UNITS } from '../../../domain/invoices/units';
 import { isRateInForce, VAT_RATES, ZERO_VAT_REASONS } from '../../../domain/invoices/vat';
-import type { InvoiceForm } from './InvoiceForm';
 import { ItemSuggestions } from './ItemSuggestions';
+import type { InvoiceForm } from './types';
 
 const RATE_OPTIONS = VAT_RATES.map(value => ({ value, label: `${value}%` }));
 

@@ -5,7 +5,7 @@ import { ActionRow, Amount, Badge, Icon, Row } from '../../../components';
 import { useCompany } from '../../../context/CompanyContext';
 import { readableLines } from '../../../domain/invoices/typedLine';
 import { describeLine } from '../wording';
-import type { InvoiceControl } from './InvoiceForm';
+import type { InvoiceControl } from './types';
 
 interface LineSummaryProps {
   control: InvoiceControl;

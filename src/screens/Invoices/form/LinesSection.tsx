@@ -6,9 +6,9 @@ import { useCompany } from '../../../context/CompanyContext';
 import { MAX_LINES } from '../../../domain/invoices/lines';
 import { blankLine } from '../../../domain/invoices/typedLine';
 import { standardVatRate } from '../../../domain/invoices/vat';
-import type { InvoiceForm } from './InvoiceForm';
 import { LineEditor } from './LineEditor';
 import { LineSummary } from './LineSummary';
+import type { InvoiceForm } from './types';
 
 interface LinesSectionProps {
   form: InvoiceForm;

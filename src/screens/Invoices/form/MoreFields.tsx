@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, DateInput, Section, TextField, useField } from '../../../components';
 import { hasExemptLine } from '../../../domain/invoices/content';
 import { changeDates } from './changeDates';
-import type { InvoiceForm } from './InvoiceForm';
+import type { InvoiceForm } from './types';
 
 export function MoreFields({ form }: { form: InvoiceForm }): ReactElement {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import { AS_IF_TYPED } from '../../../components';
 import { movedTo } from '../../../domain/invoices/compose';
 import type { TypedInvoice } from '../../../domain/invoices/typedInvoice';
 import { rateAfterMove } from '../../../domain/invoices/vat';
-import type { InvoiceForm } from './InvoiceForm';
+import type { InvoiceForm } from './types';
 
 /** The due date keeps the payment term, and the standard rate of VAT follows the supply date. */
 export function changeDates(

@@ -6,7 +6,7 @@ import { newId } from '../../../domain/identifiers/ids';
 import { type Draft, type DraftChange, draftOf } from '../../../domain/invoices/draft';
 import { useOutbox } from '../../../hooks/useOutbox';
 import { useTask } from '../../../hooks/useTask';
-import type { InvoiceForm } from './InvoiceForm';
+import type { InvoiceForm } from './types';
 
 interface DraftActions {
   /** Somebody else's draft is saved as a copy. */

@@ -12,7 +12,7 @@ import {
 import type { Payslip } from '../../../domain/payroll/payslip';
 import { objectOf } from '../../../domain/records/objectOf';
 import { blankOr, requiredText } from '../../../domain/text/schemas';
-import { typedCount } from '../../Hr/form/formValues';
+import { typedCount } from '../../Hr/form/typedCount';
 
 const rules = entrySchema.shape;
 const amount = typedAmount(unsignedAmountSchema);

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Button, Section, Text } from '../../../components';
 import type { PayrollRun } from '../../../domain/payroll/run';
 import { payslipsPaper, sheetPaper } from '../papers';
-import { useNetPaySpreadsheet, useRunPaper } from './useRunPapers';
+import { useNetPaySpreadsheet } from './useNetPaySpreadsheet';
+import { useRunPaper } from './useRunPaper';
 
 export function PapersSection({ run }: { run: PayrollRun }): ReactElement {
   const { t } = useTranslation();

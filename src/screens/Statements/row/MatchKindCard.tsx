@@ -6,7 +6,7 @@ import { choicesFor } from '../../../domain/statements/choices';
 import type { Match } from '../../../domain/statements/match';
 import type { BankRow } from '../../../domain/statements/statement';
 import { useLanguage } from '../../../hooks/useLanguage';
-import { wageMonthOptions } from '../../Books/EventFields';
+import { wageMonthOptions } from '../../Books/wageMonthOptions';
 import { hintOfMatch, nameOfMatch } from '../wording';
 
 interface MatchKindCardProps {

@@ -28,24 +28,24 @@ export function OwnerMenu({ template, copy }: OwnerMenuProps): ReactElement {
   }
 
   async function share(): Promise<void> {
-    const confirmed = await confirm({
+    const isConfirmed = await confirm({
       title: t('templates.sharing.question'),
       message: t('templates.sharing.warning'),
       confirmLabel: t('templates.sharing.confirm'),
     });
-    if (confirmed) {
+    if (isConfirmed) {
       changeSharing(true);
     }
   }
 
   async function remove(): Promise<void> {
-    const confirmed = await confirm({
+    const isConfirmed = await confirm({
       title: t('templates.deleteQuestion'),
       message: t('templates.deleteWarning'),
       confirmLabel: t('common.delete'),
       destructive: true,
     });
-    if (confirmed) {
+    if (isConfirmed) {
       task.run(() => deleteTemplate(firebase, template.id), navigation.goBack);
     }
   }

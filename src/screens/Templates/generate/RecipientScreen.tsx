@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components';
 import type { ScreenProps } from '../../../navigation/types';
-import { EmployeeChoices } from '../../Hr/EmployeePicker';
+import { EmployeeChoices } from '../../Hr/EmployeeChoices';
 
 export function RecipientScreen({ route, navigation }: ScreenProps<'Recipient'>): ReactElement {
   const { template } = route.params;

@@ -4,7 +4,7 @@ import { finishMention } from '../../domain/feed/mentions';
 import type { Draft } from './useDraft';
 
 /** The people to choose from while a mention is being typed. */
-export function Suggestions({ draft }: { draft: Draft }): ReactElement | null {
+export function MentionSuggestions({ draft }: { draft: Draft }): ReactElement | null {
   if (draft.suggestions.length === 0) {
     return null;
   }

@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import type { AttentionItem } from '../Reports/AttentionItem';
 
 /** One row that counts the documents to confirm, or none. */
-export function useDocumentsToConfirm(): AttentionItem[] {
+export function useDocumentsAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { items, hasMore } = useLiveList(toConfirmSource(useCompany().id));

@@ -4,13 +4,16 @@ import { payableAmountSchema } from '../../domain/books/purchaseSchemas';
 import { useCall } from '../../hooks/useCall';
 import { PaySheet } from './PaySheet';
 
-interface PaymentSheetProps {
+interface PurchasePaymentSheetProps {
   title: string;
   purchase: Purchase;
   onClose(): void;
 }
 
-export function PaymentSheet({ purchase, ...sheet }: PaymentSheetProps): ReactElement {
+export function PurchasePaymentSheet({
+  purchase,
+  ...sheet
+}: PurchasePaymentSheetProps): ReactElement {
   const pay = useCall('books', 'payPurchase');
   return (
     <PaySheet

@@ -6,13 +6,10 @@ import { useServices } from '../../../context/ServicesContext';
 import { PAYSLIPS_PER_PAPER } from '../../../domain/payroll/calls';
 import type { PayrollRun } from '../../../domain/payroll/run';
 import { useArchivePaper } from '../../../hooks/useArchivePaper';
-import { useTask } from '../../../hooks/useTask';
 import { archivePaper, type PaperToArchive } from '../../../services/archivePaper';
 import type { RunPaper } from '../papers';
 
-const XLSX = 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet';
-
-interface PaperButton {
+export interface PaperButton {
   busy: boolean;
   onPress(): void;
 }
@@ -42,18 +39,4 @@ export function useRunPaper(run: PayrollRun, paperOf: RunPaper): PaperButton {
   }
 
   return { busy: archive.busy, onPress: () => archive.run(archiveParts) };
-}
-
-export function useNetPaySpreadsheet({ month }: PayrollRun): PaperButton {
-  const { firebase, device } = useServices();
-  const companyId = useCompany().id;
-  const task = useTask();
-
-  async function share(): Promise<void> {
-    const { base64 } = await call(firebase, 'payroll', 'netPaySpreadsheet', { companyId, month });
-    const name = `Salarii ${month}.xlsx`;
-    await device.shareFile(await device.files.writeBase64({ name, mime: XLSX, base64 }));
-  }
-
-  return { busy: task.busy, onPress: () => task.run(share) };
 }

@@ -19,7 +19,7 @@ const LOADED = {
   loadMore(): void {},
 } as const;
 
-export function Preview({ rows }: { rows: PreviewRow[] }): ReactElement {
+export function RowsPreview({ rows }: { rows: PreviewRow[] }): ReactElement {
   const { t } = useTranslation();
   const [wanted, setWanted] = useState<Verdict | null>(null);
   const groups = groupBy(rows, row => row.verdict);

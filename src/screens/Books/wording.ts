@@ -31,7 +31,7 @@ function standingOf(purchase: Purchase, today: Day): keyof typeof TONES {
   return standingPayments(purchase).length > 0 ? 'partlyPaid' : 'unpaid';
 }
 
-export function purchaseBadge(t: TFunction, purchase: Purchase, today: Day): BadgeProps {
+export function badgeOf(t: TFunction, purchase: Purchase, today: Day): BadgeProps {
   const standing = standingOf(purchase, today);
   return { label: t(`books.purchase.statuses.${standing}`), tone: TONES[standing] };
 }
