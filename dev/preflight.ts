@@ -2,7 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { createServer } from 'node:net';
 import { LOOPBACK, type Ports } from './ports';
 
-/** A problem with this machine's set-up, which its message explains in full. */
+/** A problem with the developer's set-up, which its message explains in full. */
 export class SetupError extends Error {}
 
 const PREREQUISITES = [

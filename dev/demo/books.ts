@@ -22,7 +22,7 @@ import { type Bani, shareOf, sumOf } from '../../src/domain/money/bani';
 import { valueOf } from '../../src/domain/reports/metrics';
 import { formatPeriod, lastDaySoFar, periodAround } from '../../src/domain/reports/periods';
 import { type ChangeBy, inBulk } from '../bulk';
-import type { Client, Demo, Trade } from './cast';
+import { type Client, type Demo, type Trade, TRADES } from './cast';
 import { type Dice, seededDice } from './invented';
 import { buyFrom } from './purchases';
 import { SUPPLIERS } from './suppliers';
@@ -53,7 +53,7 @@ export async function addBooks(demo: Demo): Promise<void> {
   const { firstDay, today } = demo;
   const months = monthsBetween(monthOf(firstDay), monthOf(today));
   await Promise.all(
-    (['workshop', 'shop', 'studio'] as const).map(async (trade, index) => {
+    TRADES.map(async (trade, index) => {
       const { companyId } = demo[trade].owner;
       const books = { ...demo[trade], trade, months, today, dice: seededDice(index + 40) };
       for (const stage of STAGES) {

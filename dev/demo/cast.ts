@@ -12,7 +12,8 @@ export interface Client {
   accountant: Actor;
 }
 
-export type Trade = 'workshop' | 'shop' | 'studio';
+export const TRADES = ['workshop', 'shop', 'studio'] as const;
+export type Trade = (typeof TRADES)[number];
 
 /** An accounting firm's three clients, with a history from `firstDay` up to `today`. */
 export interface Demo extends Record<Trade, Client> {

@@ -1,12 +1,13 @@
 import { composeIBAN } from 'ibantools';
-import { companies, found, recordsOf } from '../../functions/src/core/firestore';
+import { recordsOf } from '../../functions/src/core/firestore';
 import { customersOf } from '../../functions/src/customers/records';
 import { firstSeriesOf } from '../../src/domain/companies/series';
 import type { Customer, CustomerDetails } from '../../src/domain/customers/customer';
 import type { County } from '../../src/domain/parties/counties';
 import { wordsOf } from '../../src/domain/text/fold';
 import type { Actor } from '../actors';
-import type { Demo, Trade } from './cast';
+import { companyOf } from '../changes';
+import { type Demo, type Trade, TRADES } from './cast';
 import { inventedFiscalCode } from './invented';
 
 export const DEMO_SERIES: Record<Trade, string> = { workshop: 'GOR', shop: 'MER', studio: 'PEN' };
@@ -80,7 +81,7 @@ function detailsOf([name, kind, street, city, county]: Row, serial: number): Cus
 
 async function setUp(user: Actor, trade: Trade): Promise<void> {
   const { serial, banks, ...settings } = SETTINGS[trade];
-  const company = found(await companies.doc(user.companyId).get());
+  const company = await companyOf(user);
   const bankAccounts = banks.map(bank => ({ iban: inventedIban(bank, serial), bank: BANKS[bank] }));
   await user.call('companies', 'update', { ...company, ...settings, bankAccounts });
   await user.call('companies', 'saveSeries', {
@@ -96,8 +97,7 @@ async function setUp(user: Actor, trade: Trade): Promise<void> {
 
 /** Completes each company's settings, and gives it its customers. */
 export async function addCustomers(demo: Demo): Promise<void> {
-  const trades = Object.keys(SETTINGS) as Trade[];
-  await Promise.all(trades.map(trade => setUp(demo[trade].owner.on(demo.firstDay), trade)));
+  await Promise.all(TRADES.map(trade => setUp(demo[trade].owner.on(demo.firstDay), trade)));
 }
 
 export async function demoCustomersOf({ companyId }: Actor): Promise<Customer[]> {

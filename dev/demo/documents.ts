@@ -1,4 +1,3 @@
-import { companies, found } from '../../functions/src/core/firestore';
 import { addReadyDocument } from '../../functions/src/documents/addReadyDocument';
 import { openPdf } from '../../functions/src/documents/reading/pdf';
 import { toSharp } from '../../functions/src/documents/reading/picture';
@@ -7,7 +6,8 @@ import type { Company } from '../../src/domain/companies/company';
 import { addDays } from '../../src/domain/dates/days';
 import { type CompanyDocument, filingOf } from '../../src/domain/documents/document';
 import type { Actor } from '../actors';
-import type { Demo, Trade } from './cast';
+import { companyOf } from '../changes';
+import { type Demo, type Trade, TRADES } from './cast';
 import * as papers from './papers';
 import { textPdf } from './textPdf';
 
@@ -63,7 +63,7 @@ async function upload(
 
 async function addPapers(demo: Demo, trade: Trade): Promise<void> {
   const { owner, accountant } = demo[trade];
-  const company = found(await companies.doc(owner.companyId).get());
+  const company = await companyOf(owner);
 
   async function file(name: string, daysIn: number, lines: string[]): Promise<void> {
     const day = addDays(demo.firstDay, daysIn);
@@ -90,5 +90,5 @@ async function addPapers(demo: Demo, trade: Trade): Promise<void> {
 }
 
 export async function addDocuments(demo: Demo): Promise<void> {
-  await Promise.all((['workshop', 'shop', 'studio'] as const).map(trade => addPapers(demo, trade)));
+  await Promise.all(TRADES.map(trade => addPapers(demo, trade)));
 }

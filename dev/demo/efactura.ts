@@ -1,4 +1,4 @@
-import { companies, found, recordsOf } from '../../functions/src/core/firestore';
+import { recordsOf } from '../../functions/src/core/firestore';
 import { writeInvoice } from '../../functions/src/efactura/ubl/writeInvoice';
 import { invoicesOf } from '../../functions/src/invoices/records';
 import type { Company } from '../../src/domain/companies/company';
@@ -9,6 +9,7 @@ import type { InvoiceContent } from '../../src/domain/invoices/content';
 import type { Line } from '../../src/domain/invoices/lines';
 import { standardVatRate } from '../../src/domain/invoices/vat';
 import type { Actor } from '../actors';
+import { companyOf } from '../changes';
 import type { Demo } from './cast';
 import { inventedFiscalCode } from './invented';
 
@@ -59,7 +60,7 @@ async function submitPastInvoices(accountant: Actor, today: Day): Promise<void> 
 }
 
 async function receiveInvoice(accountant: Actor, issueDate: Day): Promise<void> {
-  const buyer = found(await companies.doc(accountant.companyId).get());
+  const buyer = await companyOf(accountant);
   const content: InvoiceContent = {
     type: 'fiscal',
     customerId: buyer.id,

@@ -10,7 +10,7 @@ import { receiptsOf } from '../../functions/src/receipts/records';
 import type { Day, Instant } from '../../src/domain/dates/days';
 import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { commentAs, mention, postAs, reactAs } from '../posts';
-import type { Client, Demo, Trade } from './cast';
+import { type Client, type Demo, TRADES } from './cast';
 import { type Conversation, CONVERSATIONS } from './conversations';
 
 const BETWEEN_TURNS = 17 * 60_000;
@@ -60,7 +60,7 @@ export async function addFeed(demo: Demo): Promise<void> {
   for (const workingDaysAgo of [25, 15, 8, 4, 2]) {
     await sendReminders(instantOf(demo.today, workingDaysAgo, '08:00'));
   }
-  for (const trade of Object.keys(CONVERSATIONS) as Trade[]) {
+  for (const trade of TRADES) {
     const { companyId } = demo[trade].owner;
     await Promise.all(CONVERSATIONS[trade].map(each => talk(demo[trade], each, demo.today)));
     await tellOfLastReceipt(companyId);

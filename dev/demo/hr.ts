@@ -13,7 +13,7 @@ import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { contractDaysOf } from '../../src/domain/hr/employee';
 import { type EmployeeDetails, NO_EDIT, USUAL_TERMS } from '../../src/domain/hr/schemas';
 import type { Actor } from '../actors';
-import type { Demo, Trade } from './cast';
+import { type Demo, type Trade, TRADES } from './cast';
 import { inventedCnp } from './inventedCnp';
 import { type DemoDate, type DemoEmployee, STAFF } from './staff';
 
@@ -99,6 +99,6 @@ async function addStaff(demo: Demo, trade: Trade): Promise<void> {
 
 /** Every past month is closed, and the current one is open. */
 export async function addHr(demo: Demo): Promise<void> {
-  await Promise.all([addStaff(demo, 'workshop'), addStaff(demo, 'shop'), addStaff(demo, 'studio')]);
+  await Promise.all(TRADES.map(trade => addStaff(demo, trade)));
   await refreshStatuses(Date.now());
 }

@@ -1,4 +1,4 @@
-import { companies, companyCollection, found } from '../../functions/src/core/firestore';
+import { companyCollection } from '../../functions/src/core/firestore';
 import type { Customer } from '../../src/domain/customers/customer';
 import { addDays, type Day, daysBetween } from '../../src/domain/dates/days';
 import type { Issued } from '../../src/domain/invoices/calls';
@@ -7,7 +7,8 @@ import type { InvoiceContent } from '../../src/domain/invoices/content';
 import { type Draft, draftOf } from '../../src/domain/invoices/draft';
 import { blankInvoice } from '../../src/domain/invoices/typedInvoice';
 import { lineAsTyped } from '../../src/domain/invoices/typedLine';
-import type { Demo, Trade } from './cast';
+import { companyOf } from '../changes';
+import { type Demo, type Trade, TRADES } from './cast';
 import { DEMO_SERIES, demoCustomersOf } from './customers';
 import { seededDice } from './invented';
 import { addOldSales } from './oldSales';
@@ -29,15 +30,12 @@ const RECENT_DAYS = 75;
 const ONE_HOUR = 3_600_000;
 
 async function sell(demo: Demo, trade: Trade): Promise<void> {
-  const {
-    firstDay,
-    today,
-    [trade]: { owner },
-  } = demo;
+  const { firstDay, today } = demo;
+  const { owner } = demo[trade];
   const { dates, lei } = RHYTHMS[trade];
   const series = DEMO_SERIES[trade];
   const dice = seededDice(lei);
-  const company = found(await companies.doc(owner.companyId).get());
+  const company = await companyOf(owner);
   const customers = await demoCustomersOf(owner);
   let sales = 0;
   const nextCustomer = (): Customer => customers[sales++ % customers.length];
@@ -98,5 +96,5 @@ async function sell(demo: Demo, trade: Trade): Promise<void> {
 }
 
 export async function addInvoices(demo: Demo): Promise<void> {
-  await Promise.all((Object.keys(RHYTHMS) as Trade[]).map(trade => sell(demo, trade)));
+  await Promise.all(TRADES.map(trade => sell(demo, trade)));
 }

@@ -14,7 +14,7 @@ import { proposedCertificates } from '../../src/domain/payroll/entry';
 import { isLawConfirmed, legalValuesOf } from '../../src/domain/payroll/law';
 import type { PayrollRun } from '../../src/domain/payroll/run';
 import type { Actor } from '../actors';
-import type { Client, Demo } from './cast';
+import { type Client, type Demo, TRADES } from './cast';
 
 /** Medical leave is an ordinary illness, and whoever leaves has taken all their vacation. */
 async function fillGaps(accountant: Actor, month: Month): Promise<void> {
@@ -71,5 +71,5 @@ async function addRuns({ firstDay, today }: Demo, { owner, accountant }: Client)
 
 /** Every past month's run is closed, and all but the last are paid. */
 export async function addPayroll(demo: Demo): Promise<void> {
-  await Promise.all([demo.workshop, demo.shop, demo.studio].map(client => addRuns(demo, client)));
+  await Promise.all(TRADES.map(trade => addRuns(demo, demo[trade])));
 }

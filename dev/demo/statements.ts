@@ -1,12 +1,13 @@
 import Papa from 'papaparse';
 import { purchasesOf } from '../../functions/src/books/purchases';
-import { companies, found, recordsOf } from '../../functions/src/core/firestore';
+import { recordsOf } from '../../functions/src/core/firestore';
 import { invoicesOf } from '../../functions/src/invoices/records';
 import { receiptsOf } from '../../functions/src/receipts/records';
 import { readBankBalance } from '../../functions/src/statements/openBooks';
 import { leftToSettle } from '../../src/domain/books/purchase';
 import { addDays, byDate, type Day } from '../../src/domain/dates/days';
 import { type Bani, baniToLei, shareOf, sumOf } from '../../src/domain/money/bani';
+import { companyOf } from '../changes';
 import type { Demo } from './cast';
 
 interface Line {
@@ -60,7 +61,7 @@ export async function addStatements({ workshop: { owner }, today }: Demo): Promi
   ];
   const lines = [...(await enteredByHand(companyId, since)), ...unbooked].sort(byDate);
   const closing = (await readBankBalance(companyId, today)) + sumOf(unbooked, line => line.amount);
-  const { bankAccounts } = found(await companies.doc(companyId).get());
+  const { bankAccounts } = await companyOf(owner);
 
   const csv = Papa.unparse([
     ['Cod IBAN', bankAccounts[0].iban],

@@ -1,6 +1,7 @@
 import type { Files, LocalFile } from '../device/Device';
+import { MEGABYTE } from '../domain/documents/files';
 import { AppError } from '../domain/errors/AppError';
-import { MEGABYTE, MOST_FILE_MEGABYTES, type SentFile } from '../domain/imports/sentFile';
+import { MOST_FILE_MEGABYTES, type SentFile } from '../domain/imports/sentFile';
 
 /** Reads a picked file for sending in a call, and discards the picker's copy. */
 export async function readToSend(files: Files, file: LocalFile): Promise<SentFile> {

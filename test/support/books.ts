@@ -1,8 +1,8 @@
+import { changeAs } from '../../dev/changes';
 import { inventedFiscalCode } from '../../dev/demo/invented';
 import { eventsOf } from '../../functions/src/books/events';
 import { purchasesOf } from '../../functions/src/books/purchases';
 import { bookPayrollCost, readWageMonth } from '../../functions/src/books/wages';
-import { companies, db, found } from '../../functions/src/core/firestore';
 import { totalsDocumentOf } from '../../functions/src/ledger/post';
 import { EVENT_SHAPES } from '../../src/domain/books/event';
 import { dayInBucharest } from '../../src/domain/dates/bucharest';
@@ -76,9 +76,7 @@ export function reverseEvent(actor, { id }) {
 
 /** Does to the books what closing a month's payroll does or, given null, reopening it. */
 export function setPayrollCost(actor, month, cost) {
-  return db.runTransaction(async tx => {
-    const company = found(await tx.get(companies.doc(actor.companyId)));
-    const change = { tx, company, userId: actor.userId, now: actor.now() };
+  return changeAs(actor, async change => {
     bookPayrollCost(change, await readWageMonth(change, month), cost);
   });
 }

@@ -1,5 +1,5 @@
+import { companyOf } from '../../dev/changes';
 import { textPdf } from '../../dev/demo/textPdf';
-import { companies } from '../../functions/src/core/firestore';
 import { addReadyDocument } from '../../functions/src/documents/addReadyDocument';
 import { storeFile } from '../../functions/src/documents/media/storeFile';
 import { documentsOf } from '../../functions/src/documents/records';
@@ -14,7 +14,7 @@ export const LEASE_PDF = textPdf([
 
 /** A document that needs no reading. */
 export async function aDocument(user, { name = 'Hârtie', text = '', ...suggestion } = {}) {
-  const company = (await companies.doc(user.companyId).get()).data();
+  const company = await companyOf(user);
   return addReadyDocument(
     { company, userId: user.userId, now: user.now() },
     {

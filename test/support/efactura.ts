@@ -1,5 +1,6 @@
 import { zipSync } from 'fflate';
 import { inventedFiscalCode } from '../../dev/demo/invented';
+import { sent } from './bankFiles';
 
 const UBL = 'urn:oasis:names:specification:ubl:schema:xsd';
 
@@ -70,6 +71,6 @@ export function agencyZip(xml) {
 }
 
 export function receive(actor, contents = supplierXml()) {
-  const file = { name: 'factura', base64: Buffer.from(contents).toString('base64') };
+  const file = sent(Buffer.from(contents), 'factura');
   return actor.call('efactura', 'receive', { file });
 }

@@ -1,12 +1,10 @@
 import { Timestamp } from 'firebase-admin/firestore';
-import { companies, users } from '../../functions/src/core/firestore';
+import { users } from '../../functions/src/core/firestore';
 import { deletionRequests } from '../../functions/src/settings/deletionRequests';
 
 export const DAY_MS = 24 * 3_600_000;
 
 export const profileOf = async ({ userId }) => (await users.doc(userId).get()).data();
-
-export const companyOf = async ({ companyId }) => (await companies.doc(companyId).get()).data();
 
 export const deletionRequestOf = async ({ userId }) =>
   (await deletionRequests.doc(userId).get()).data();

@@ -1,6 +1,7 @@
 import { db } from '../../functions/src/core/firestore';
 import { employeesOf, personnelFilesOf } from '../../functions/src/hr/collections';
 import { employeeMonthPages, readEmployee } from '../../functions/src/hr/staff';
+import { monthOf } from '../../src/domain/dates/months';
 import { NO_EDIT } from '../../src/domain/hr/schemas';
 import { employeeRecords, newEmployee } from './employees';
 
@@ -35,7 +36,7 @@ export function editEmployee(user, { id }, edit) {
 
 export function markDays(user, { id }, code, from, to = from) {
   const marks = [{ employeeId: id, from, to, code }];
-  return user.call('hr', 'markDays', { month: from.slice(0, 7), marks });
+  return user.call('hr', 'markDays', { month: monthOf(from), marks });
 }
 
 /** Marks every blank working day as worked, and closes the month. */

@@ -1,7 +1,6 @@
 import { zipSync } from 'fflate';
-import { fileNameOf, type StoredFile } from '../../../src/domain/documents/files';
+import { fileNameOf, MEGABYTE, type StoredFile } from '../../../src/domain/documents/files';
 import { newId } from '../../../src/domain/identifiers/ids';
-import { MEGABYTE } from '../../../src/domain/imports/sentFile';
 import { wordsOf } from '../../../src/domain/text/fold';
 import type { CompanyContext } from '../core/context';
 import { storeFile } from '../documents/media/storeFile';

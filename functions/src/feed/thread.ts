@@ -30,7 +30,7 @@ export async function summariseThread(company: Company, postId: string): Promise
       tx.get(comments.orderBy('createdAt', 'desc').limit(1)),
       tx.get(reactionsOf(company.id, postId)),
     ]);
-    const [last] = [...recordsOf(newest), post];
+    const last = recordsOf(newest).at(0) ?? post;
     tx.update(reference, {
       commentCount: counted.data().count,
       reactions: Object.fromEntries(recordsOf(reactions).map(each => [each.authorId, each.kind])),

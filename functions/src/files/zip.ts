@@ -1,6 +1,6 @@
 import { Unzip, UnzipInflate } from 'fflate';
+import { MEGABYTE } from '../../../src/domain/documents/files';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { MEGABYTE } from '../../../src/domain/imports/sentFile';
 
 const MOST_UNPACKED_MEGABYTES = 40;
 const MOST_FILES = 1000;

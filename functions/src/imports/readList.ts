@@ -30,10 +30,11 @@ export async function readList<Column extends string, Item>(
 ): Promise<ListRow<Item>[]> {
   const table = await readTable(bytes, list.layout);
   const rows = table.rows.filter(({ all }) => !TOTAL.test(String(all.find(Boolean))));
-  if (rows.length === 0 || rows.length > MOST_LIST_ROWS) {
-    throw new AppError(rows.length === 0 ? 'imports.noRows' : 'imports.tooManyRows', {
-      max: MOST_LIST_ROWS,
-    });
+  if (rows.length === 0) {
+    throw new AppError('imports.noRows');
+  }
+  if (rows.length > MOST_LIST_ROWS) {
+    throw new AppError('imports.tooManyRows', { max: MOST_LIST_ROWS });
   }
   const read = list.readerOf(rows);
   const firstLines = new Map<string, number>();

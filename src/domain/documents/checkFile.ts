@@ -1,4 +1,5 @@
 import { AppError } from '../errors/AppError';
+import { MEGABYTE } from './files';
 import { type ByteText, type FileType, fileTypeOf } from './fileType';
 import { MAX_MEGABYTES, MAX_MEGAPIXELS, MAX_PAGES } from './limits';
 
@@ -6,7 +7,7 @@ import { MAX_MEGABYTES, MAX_MEGAPIXELS, MAX_PAGES } from './limits';
 const JPEG_FRAMES = ['\xc0', '\xc1', '\xc2'];
 
 export function checkSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_MEGABYTES * 1024 * 1024) {
+  if (sizeBytes > MAX_MEGABYTES * MEGABYTE) {
     throw new AppError('documents.tooLarge', { max: MAX_MEGABYTES });
   }
 }

@@ -1,3 +1,5 @@
+export const MEGABYTE = 1024 * 1024;
+
 /** A file in a company's media storage, as the record that holds it describes it. */
 export interface StoredFile {
   fileId: string;

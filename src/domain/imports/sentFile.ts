@@ -1,8 +1,7 @@
 import { z } from 'zod';
+import { MEGABYTE } from '../documents/files';
 import { message } from '../errors/validation';
 import { requiredText } from '../text/schemas';
-
-export const MEGABYTE = 1024 * 1024;
 
 /** As base64 it is a third larger, which is well within the 32 MB that a call can carry. */
 export const MOST_FILE_MEGABYTES = 10;

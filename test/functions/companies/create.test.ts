@@ -1,12 +1,11 @@
-import { firms, users } from '../../../functions/src/core/firestore';
+import { firms } from '../../../functions/src/core/firestore';
+import { profileOf } from '../../support/firms';
 import {
   anAccountant,
   anAccountantAndClient,
   anEntrepreneur,
   companyDetails,
 } from '../../support/people';
-
-const profileOf = async user => (await users.doc(user.userId).get()).data();
 
 test('signing up as an accountant founds a firm with that user as its admin', async () => {
   const accountant = await anAccountant();

@@ -1,5 +1,5 @@
+import { companyOf } from '../../../dev/changes';
 import { seriesOf } from '../../../functions/src/companies/series';
-import { companies } from '../../../functions/src/core/firestore';
 import { aCustomer } from '../../support/customers';
 import { anInvoice } from '../../support/invoices';
 import { anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
@@ -16,14 +16,13 @@ function saveSeries(user, series) {
   return user.call('companies', 'saveSeries', { ...usual, ...series });
 }
 
-const stored = async user => (await companies.doc(user.companyId).get()).data();
 const seriesNames = async user => (await seriesOf(user.companyId).get()).docs.map(({ id }) => id);
 
 test('settings change the company’s details and never who belongs to it', async () => {
   const owner = await anOwner();
   const settings = { shareCapital: 20_000, bankAccounts: [ACCOUNT], paymentTermDays: 0 };
   await update(owner, { ...settings, firmId: 'other', memberUserIds: [] });
-  expect(await stored(owner)).toMatchObject({
+  expect(await companyOf(owner)).toMatchObject({
     ...settings,
     firmId: null,
     memberUserIds: [owner.userId],

@@ -1,7 +1,7 @@
 import { companyCollection } from '../../../functions/src/core/firestore';
 import { addReadyDocument } from '../../../functions/src/documents/addReadyDocument';
 import { sweepLooseFiles } from '../../../functions/src/documents/media/removeFile';
-import { MEGABYTE } from '../../../src/domain/imports/sentFile';
+import { MEGABYTE } from '../../../src/domain/documents/files';
 import { receive, supplierXml } from '../../support/efactura';
 import { unpacked } from '../../support/exports';
 import { anInvoice } from '../../support/invoices';

@@ -1,9 +1,10 @@
+import { companyOf } from '../../../dev/changes';
 import { auditOf } from '../../../functions/src/core/once';
 import {
   deleteExpiredInvitations,
   invitationsWith,
 } from '../../../functions/src/firms/invitations';
-import { aCodeFrom, companyOf, DAY_MS, hasAccess, outcomeOf } from '../../support/firms';
+import { aCodeFrom, DAY_MS, hasAccess, outcomeOf } from '../../support/firms';
 import {
   aColleagueOf,
   aMemberOf,

@@ -1,7 +1,8 @@
+import { companyOf } from '../../../dev/changes';
 import { addColleague } from '../../../dev/invitations';
 import { firms } from '../../../functions/src/core/firestore';
 import { draftsIn } from '../../../functions/src/firms/strandedDrafts';
-import { aCodeFrom, companyOf, hasAccess, outcomeOf, profileOf } from '../../support/firms';
+import { aCodeFrom, hasAccess, outcomeOf, profileOf } from '../../support/firms';
 import {
   aColleagueOf,
   aMemberOf,

@@ -1,4 +1,5 @@
-import { companies, db, found } from '../../../functions/src/core/firestore';
+import { changeAs } from '../../../dev/changes';
+import { companies } from '../../../functions/src/core/firestore';
 import { invoicesOf } from '../../../functions/src/invoices/records';
 import { bookSlot, sweepPayments } from '../../../functions/src/receipts/book';
 import { readSettlement, receiptsOf } from '../../../functions/src/receipts/records';
@@ -139,9 +140,7 @@ test('a new series of cash receipts takes over from the one in use', async () =>
 
 test('one transaction settles several invoices, and one of them twice', async () => {
   const other = await anInvoice(owner);
-  await db.runTransaction(async tx => {
-    const company = found(await tx.get(companies.doc(owner.companyId)));
-    const change = { tx, company, userId: owner.userId, now: owner.now() };
+  await changeAs(owner, async change => {
     const [first, second] = await Promise.all(
       [invoice, other].map(({ id }) => readSettlement(change, id)),
     );

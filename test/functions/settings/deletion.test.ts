@@ -1,4 +1,5 @@
 import { getAuth } from 'firebase-admin/auth';
+import { companyOf } from '../../../dev/changes';
 import { addMember } from '../../../dev/invitations';
 import { companies, db, firms } from '../../../functions/src/core/firestore';
 import { draftsIn } from '../../../functions/src/firms/strandedDrafts';
@@ -7,7 +8,6 @@ import { newId } from '../../../src/domain/identifiers/ids';
 import {
   aCodeFrom,
   askedForDeletion,
-  companyOf,
   deletionRequestOf,
   outcomeOf,
   profileOf,

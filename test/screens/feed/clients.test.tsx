@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { companyOf } from '../../../dev/changes';
 import { companies, db } from '../../../functions/src/core/firestore';
 import { createCache } from '../../../src/services/cache';
 import { fill, press, see, startApp } from '../../support/app';
 import { aClientOf } from '../../support/clients';
 import { postAs } from '../../support/feed';
-import { companyOf } from '../../support/firms';
 import { anAccountantAndClient, anAccountantWithCompany } from '../../support/people';
 
 test('a client that needs attention is found beyond the first pages of companies', async () => {

@@ -1,5 +1,6 @@
+import { MEGABYTE } from '../../../../src/domain/documents/files';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { MEGABYTE, MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
+import { MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
 import type { BankFile } from '../../../../src/domain/statements/movement';
 import { MOST_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
 import { textOf } from '../../files/bytes';

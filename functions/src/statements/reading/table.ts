@@ -1,10 +1,6 @@
 import { AppError } from '../../../../src/domain/errors/AppError';
 import type { Bani } from '../../../../src/domain/money/bani';
-import {
-  type BankFile,
-  BOOKS_CURRENCY,
-  type Movement,
-} from '../../../../src/domain/statements/movement';
+import type { BankFile, Movement } from '../../../../src/domain/statements/movement';
 import { haveRowInCommon } from '../../../../src/domain/statements/repeats';
 import { fold } from '../../../../src/domain/text/fold';
 import {
@@ -13,9 +9,9 @@ import {
   isBlank,
   looksLikeAmount,
 } from '../../files/table/amounts';
-import { cellError } from '../../files/table/cellError';
-import { dayReader, looksLikeDay } from '../../files/table/days';
+import { dayReader } from '../../files/table/days';
 import { tablesIn } from '../../files/table/readTable';
+import { accountOf, ownCurrencyOf, refuseSecondAccount } from './tableAccount';
 import { closingsOf, statedClosing } from './tableClosings';
 import { entriesOf, type Entry } from './tableEntries';
 import { BANK_LAYOUT, type BankTable } from './tableLayout';
@@ -31,52 +27,8 @@ const MONEY_COLUMNS = [
   'opening',
 ] as const;
 
-const CODE = '(RON|LEI|EUR|USD|GBP|CHF|HUF|PLN|CZK|BGN|MDL|SEK|NOK|DKK|CAD|JPY)';
-const STATED_CURRENCY = [
-  `\\b(?:valut|moned|currency)[^|:]{0,12}?[\\s|:]+${CODE}O?\\b`, // Moneda contului: EUR
-  `[|(]${CODE}[|)]`, // alone in a cell, or Debit (EUR)
-  `(?:\\d|debit|sum[aă]|amount) ${CODE}\\b`, // after the IBAN, a balance or a heading
-  `\\bRO\\d\\dBTRL${CODE}`, // inside BT's IBANs
-].map(pattern => new RegExp(pattern, 'i'));
-
-const ACCOUNT_LABEL = /^(num[aă]r cont|nr\.? cont|cod iban|cont iban|iban|cont)\b/i;
-
 const DEBIT = /^(d|db|dr|debit)$/;
 const OUTGOING = /^(plat[ai]|iesir|cheltui|cumparar|retrager|comision|debitar|out\b|expense)/;
-
-function currencyNamed(code: string): string {
-  return code.toUpperCase().replace('LEI', BOOKS_CURRENCY);
-}
-
-function ownCurrencyOf({ cells: { currency }, line }: Entry): string | null {
-  // `Valuta` can also head the value date.
-  if (isBlank(currency) || looksLikeDay(currency)) {
-    return null;
-  }
-  const code = /^([a-z]{3})o?\.?$/i.exec(String(currency));
-  if (!code) {
-    throw cellError('statements.unknownCurrency', currency, line);
-  }
-  return currencyNamed(code[1]);
-}
-
-/** What the title and the header say of all the rows. A file that names no currency is in lei. */
-function accountOf({ above, headings }: BankTable): Pick<Movement, 'account' | 'currency'> {
-  const title = `|${[...above.flat(), ...Object.values(headings)].join('|')}|`;
-  const code = STATED_CURRENCY.map(pattern => pattern.exec(title)?.[1]).find(Boolean);
-  return { account: ibanIn(title), currency: currencyNamed(code ?? BOOKS_CURRENCY) };
-}
-
-/** The rows under a second title would pass for the first account's, and in its currency. */
-function refuseSecondAccount({ rows }: BankTable, account: string | null): void {
-  const labelled = rows.filter(
-    ({ all, cells }) => ACCOUNT_LABEL.test(String(all[0])) && !looksLikeDay(cells.date),
-  );
-  const other = labelled.find(({ all }) => (ibanIn(all.join('|')) ?? account) !== account);
-  if (account !== null && other) {
-    throw new AppError('statements.secondAccount', { line: other.line });
-  }
-}
 
 function signedAmountReader(entries: Entry[], read: AmountReader): (entry: Entry) => Bani {
   // Some banks put a minus on every debit. With the others, a minus takes a debit back.
