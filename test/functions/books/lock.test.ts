@@ -8,9 +8,13 @@ async function inMarch() {
 
 const lock = (actor, through) => actor.call('books', 'lock', { through });
 
-test('only the accountant locks the books, and only for days that have passed', async () => {
-  const { accountant, client } = await inMarch();
+test('only the accountant locks the books', async () => {
+  const { client } = await inMarch();
   await expect(lock(client, '2026-01-31')).rejects.toThrow('common.accountantOnly');
+});
+
+test('the books are locked only for days that have passed', async () => {
+  const { accountant } = await inMarch();
   await expect(lock(accountant, '2026-03-10')).rejects.toThrow('books.lockNotPast');
 });
 

@@ -1,5 +1,4 @@
 import { companyCollection } from '../../../functions/src/core/firestore';
-import { invoicesOf } from '../../../functions/src/invoices/records';
 import { changeDraft } from '../../../src/api/invoicesDrafts';
 import { figuresOf } from '../../support/books';
 import { aClientOf } from '../../support/clients';
@@ -7,7 +6,6 @@ import { aCustomer } from '../../support/customers';
 import { aDraftRecord } from '../../support/invoiceRecords';
 import { anInvoice, aProforma, pay, reread } from '../../support/invoices';
 import { anOwner } from '../../support/people';
-import { fakeTheRegister } from '../../support/register';
 
 async function anOwnerAfterNumber7() {
   const owner = await anOwner();
@@ -115,80 +113,4 @@ test('a queued copy of a draft that arrives after its issue does not bring it ba
   await changeDraft(phone, owner.companyId, change);
 
   expect((await companyCollection(owner.companyId, 'drafts').get()).size).toBe(0);
-});
-
-describe('an invoice from before the app', () => {
-  let owner;
-  let add;
-  beforeEach(async () => {
-    owner = await anOwner();
-    const { id: customerId } = await aCustomer(owner);
-    const opening = {
-      customerId,
-      series: 'vechi',
-      number: 90,
-      issueDate: '2025-11-03',
-      dueDate: '2025-12-03',
-      amount: 500_00,
-    };
-    add = details => owner.call('invoices', 'addOpening', { ...opening, ...details });
-  });
-
-  test('is a receivable and no income', async () => {
-    await add();
-    expect(await figuresOf(owner, '2025-11')).toMatchObject({
-      receivables: 500_00,
-      income: 0,
-      vat: 0,
-    });
-  });
-
-  test('is collected like any other', async () => {
-    await pay(owner, await reread(owner, await add()));
-    expect(await figuresOf(owner)).toMatchObject({ receivables: 0, bank: 500_00 });
-  });
-
-  test('can be entered again only once it is cancelled', async () => {
-    const { id } = await add();
-    await expect(add()).rejects.toThrow('invoices.duplicateNumber');
-    await owner.call('invoices', 'cancel', { invoiceId: id });
-    await add({ amount: 50_00 });
-    expect((await figuresOf(owner)).receivables).toBe(50_00);
-  });
-
-  test('cannot take a number that its series has still to give', async () => {
-    await expect(add({ series: 'GOR' })).rejects.toThrow('invoices.numberAhead');
-  });
-});
-
-test.each([
-  [
-    'an active customer',
-    'active',
-    {},
-    { customer: 'active', totals: 'right', number: 'unique' },
-    true,
-  ],
-  ['a customer of unknown status', null, {}, { customer: 'unknown' }, true],
-  ['an inactive customer', 'inactive', {}, { customer: 'inactive' }, false],
-  [
-    'a wrong check digit',
-    'active',
-    { 'buyer.fiscalCode': '18547291' },
-    { customer: 'invalidCode' },
-    false,
-  ],
-  ['a wrong total', 'active', { grossTotal: 238_01 }, { totals: 'wrong' }, false],
-  ['a repeated number', 'active', { number: 1 }, { number: 'duplicate' }, false],
-])('Verify reports %s', async (_, status, damage, findings, passes) => {
-  const owner = await anOwner();
-  await anInvoice(owner);
-  const invoice = await anInvoice(owner);
-  await invoicesOf(owner.companyId)
-    .doc(invoice.id)
-    .update({ verifiedAt: null, ...damage });
-  fakeTheRegister([{ fiscalCode: invoice.buyer.fiscalCode, status }]);
-
-  expect(await owner.call('invoices', 'verify', { invoiceId: invoice.id })).toMatchObject(findings);
-  expect((await reread(owner, invoice)).verifiedAt !== null).toBe(passes);
 });

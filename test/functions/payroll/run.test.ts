@@ -28,7 +28,7 @@ async function anEmployer(facts = {}) {
   return { owner, employee: await anEmployee(owner, { grossSalary: 8000_00, ...facts }) };
 }
 
-test('closing posts the employer’s cost once, however often it is sent, and reopening takes it back', async () => {
+test('closing posts the employer’s cost once, however often it is sent', async () => {
   const { owner } = await anEmployer();
   await anOpenRun(owner, month);
   const request = {
@@ -41,7 +41,11 @@ test('closing posts the employer’s cost once, however often it is sent, and re
   await owner.call('payroll', 'close', request);
   await expect(closeRun(owner, month)).rejects.toThrow('payroll.closed');
   expect(await figuresOf(owner, month)).toMatchObject({ expenses: 8180_00, payable: 8180_00 });
+});
 
+test('reopening takes the employer’s cost back', async () => {
+  const { owner } = await anEmployer();
+  await aClosedRun(owner, month);
   await owner.call('payroll', 'reopen', { month });
   expect(await figuresOf(owner, month)).toMatchObject({ expenses: 0, payable: 0 });
 });
@@ -82,11 +86,15 @@ test('the feed and the audit trail name the month, and nobody’s pay', async ()
   expect(lines).toMatchObject(Array(3).fill({ subject, label: '11.2026', reply: null }));
 });
 
-test('a run needs closed attendance, and a closed run keeps it closed', async () => {
+test('a run needs closed attendance', async () => {
   const { owner } = await anEmployer();
   await expect(owner.call('payroll', 'calculate', { month })).rejects.toThrow(
     'payroll.attendanceOpen',
   );
+});
+
+test('a closed run keeps its attendance closed', async () => {
+  const { owner } = await anEmployer();
   await aClosedRun(owner, month);
   await expect(owner.call('hr', 'reopenMonth', { month })).rejects.toThrow(
     'payroll.holdsAttendance',

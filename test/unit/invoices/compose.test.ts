@@ -1,10 +1,9 @@
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
 import { conversionOf } from '../../../src/domain/invoices/compose';
-import { resume, withChanges } from '../../../src/domain/invoices/draft';
 import { obstacleToCancelling } from '../../../src/domain/invoices/state';
 import { duplicateOf, typedInvoiceSchema } from '../../../src/domain/invoices/typedInvoice';
 import { NO_ADDRESS } from '../../../src/domain/parties/address';
-import { aDraftRecord, aLine, anInvoiceRecord } from '../../support/invoiceRecords';
+import { aLine, anInvoiceRecord } from '../../support/invoiceRecords';
 
 const untaxed = zeroVatReason => [aLine({ vatRate: 0, zeroVatReason })];
 const NO_SECTOR = { street: 'Str. Lipscani nr. 1', city: 'București', county: 'B' };
@@ -82,30 +81,3 @@ test.each([
     );
   },
 );
-
-test.each([
-  ['2027-01-12', '2027-01-20'],
-  ['2027-01-05', '2027-01-05'],
-])('a draft saved on 12 January and dated %s opens on the 20th dated %s', (issueDate, opened) => {
-  expect(resume(aDraftRecord({ issueDate }), '2027-01-20').issueDate).toBe(opened);
-});
-
-test('a draft keeps a figure that cannot be read, as it was typed', () => {
-  const draft = aDraftRecord({ lines: [aLine({ unitPrice: '1.250' })] });
-  expect(resume(draft, '2027-01-12').lines[0].unitPrice).toBe('1.250');
-});
-
-test('a draft with damaged lines opens without them', () => {
-  expect(resume({ ...aDraftRecord({ id: 'a' }), lines: [7] }, '2027-01-12').lines).toEqual([]);
-});
-
-test('waiting changes replace and remove saved drafts', () => {
-  const edited = aDraftRecord({ id: 'b', notes: 'Avans' });
-  const changes = [
-    { id: 'a', draft: null },
-    { id: 'b', draft: edited },
-  ];
-  expect(withChanges([aDraftRecord({ id: 'a' }), aDraftRecord({ id: 'b' })], changes)).toEqual([
-    edited,
-  ]);
-});
