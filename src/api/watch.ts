@@ -27,33 +27,45 @@ export type StopWatching = () => void;
 
 const WITH_METADATA = { includeMetadataChanges: true };
 
+/** The record as a list of one, where the rules let a query find it. */
+function asList<T>({ db }: Firebase, source: RecordSource<T>): ListSource<T> | null {
+  const { id, parent } = doc(db, source.path);
+  const isNested = parent.parent !== null;
+  return isNested || source.listedBy
+    ? { ...source, path: parent.path, where: [source.listedBy ?? ['__name__', '==', id]] }
+    : null;
+}
+
 /**
- * Where the rules allow it, a record is watched as a list of one. It costs the same, and in the
- * emulator a listener on a missing document can miss its creation, which a query never does.
+ * A missing record is awaited with a query, since in the emulator a listener on a document can miss
+ * its creation. One that exists is not, since there every query scans the whole database.
  */
 export function watchRecord<T>(
   firebase: Firebase,
   source: RecordSource<T>,
   watcher: Watcher<T | null>,
 ): StopWatching {
-  const record = doc(firebase.db, source.path);
-  const isNested = record.parent.parent !== null;
-  if (isNested || source.listedBy) {
-    const list: ListSource<T> = {
-      ...source,
-      path: record.parent.path,
-      where: [source.listedBy ?? ['__name__', '==', record.id]],
-    };
-    return watchList(firebase, list, 1, {
-      ...watcher,
-      onValue: ([only]) => watcher.onValue(only ?? null),
-    });
+  function onValue(record: T | null): void {
+    const list = record === null && asList(firebase, source);
+    if (list) {
+      stop();
+      stop = watchList(firebase, list, 1, {
+        ...watcher,
+        onValue: ([only]) => watcher.onValue(only ?? null),
+      });
+    } else {
+      watcher.onValue(record);
+    }
   }
-  return onSnapshot(
-    record,
+
+  let stop = onSnapshot(
+    doc(firebase.db, source.path),
     WITH_METADATA,
-    observer(watcher, snapshot => (snapshot.exists() ? recordOf<T>(snapshot) : null)),
+    observer({ ...watcher, onValue }, snapshot =>
+      snapshot.exists() ? recordOf<T>(snapshot) : null,
+    ),
   );
+  return () => stop();
 }
 
 export function watchList<T>(
