@@ -1,4 +1,4 @@
-import { DocumentReference, Query } from 'firebase-admin/firestore';
+import { Firestore, Query } from 'firebase-admin/firestore';
 import { PAGE_SIZE } from '../../../functions/src/documents/search/search';
 import { aDocument, namesFound, searchPage } from '../../support/documents';
 import { anOwner } from '../../support/people';
@@ -11,10 +11,10 @@ async function addMany(owner, count, text) {
 
 async function recordsReadBy(work) {
   const queries = jest.spyOn(Query.prototype, 'get');
-  const gets = jest.spyOn(DocumentReference.prototype, 'get');
+  const gets = jest.spyOn(Firestore.prototype, 'getAll');
   await work();
   const pages = await Promise.all(queries.mock.results.map(({ value }) => value));
-  const count = pages.reduce((sum, page) => sum + page.size, gets.mock.calls.length);
+  const count = pages.reduce((sum, page) => sum + page.size, gets.mock.calls.flat().length);
   jest.restoreAllMocks();
   return count;
 }
