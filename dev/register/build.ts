@@ -20,7 +20,7 @@ export interface OfficialFiles {
   asOf: Day;
 }
 
-export interface BuildReport {
+interface BuildReport {
   tallies: Tally[];
   companies: number;
 }

@@ -5,7 +5,7 @@ import { type Listing, merged } from './merge';
 
 const LINES_A_WRITE = 100;
 
-export interface ShardWriter {
+interface ShardWriter {
   add(listing: Listing): void;
   /** Returns how many companies the shards hold. */
   finish(): number;

@@ -1,7 +1,7 @@
 import type { RegisterEntry, Remark } from '../../src/domain/register/entry';
 import { readTable, type Tally } from './table';
 
-export type Standing = Pick<RegisterEntry, 'status' | 'remark'>;
+type Standing = Pick<RegisterEntry, 'status' | 'remark'>;
 
 function inactive(remark: Remark): Standing {
   return { status: 'inactive', remark };

@@ -4,7 +4,7 @@ import { Readable } from 'node:stream';
 
 /** The official files quote nothing, and names hold `"` and `,`, so they are not CSV. */
 const SEPARATORS = ['^', '|'];
-const MOST_LINES_ABOVE_HEADER = 20;
+const MAX_LINES_ABOVE_HEADER = 20;
 const WITH_COMMA_BELOW: Record<string, string> = { ş: 'ș', Ş: 'Ș', ţ: 'ț', Ţ: 'Ț' };
 
 export interface TextFile {
@@ -78,7 +78,7 @@ export async function readTable<Column extends string>(
     }
     if (!readRow) {
       readRow = rowReader(line, columns);
-      if (++linesAboveHeader > MOST_LINES_ABOVE_HEADER) {
+      if (++linesAboveHeader > MAX_LINES_ABOVE_HEADER) {
         break;
       }
       continue;

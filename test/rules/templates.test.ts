@@ -11,7 +11,7 @@ import {
 import { queryOf } from '../../src/api/sources';
 import { communityTemplatesSource, ownTemplatesSource } from '../../src/api/templates';
 import { TEMPLATE_TYPES } from '../../src/domain/templates/docTypes';
-import { LONGEST_BODY, LONGEST_TITLE } from '../../src/domain/templates/limits';
+import { MAX_BODY_LENGTH, MAX_TITLE_LENGTH } from '../../src/domain/templates/limits';
 import { searchKeysOf } from '../../src/domain/text/searchKeys';
 import { as, EVERYONE, given, isAllowed, whoMay } from '../support/rules';
 
@@ -80,7 +80,7 @@ test('a checked template cannot be edited and stay checked', async () => {
 });
 
 test('the rules take every type and length that the app does', async () => {
-  const longest = { title: 'ș'.repeat(LONGEST_TITLE), bodyHtml: 'ș'.repeat(LONGEST_BODY) };
+  const longest = { title: 'ș'.repeat(MAX_TITLE_LENGTH), bodyHtml: 'ș'.repeat(MAX_BODY_LENGTH) };
   const db = as('member');
   const saves = TEMPLATE_TYPES.map(docType => isAllowed(save(db, { ...longest, docType })));
   expect(await Promise.all(saves)).not.toContain(false);
@@ -92,7 +92,7 @@ test.each([
   ['an author’s name', { authorName: 'Ana Pop' }],
   ['a payroll type', { docType: 'payslip' }],
   ['no title', { title: '' }],
-  ['too long a text', { bodyHtml: 'a'.repeat(LONGEST_BODY + 1) }],
+  ['too long a text', { bodyHtml: 'a'.repeat(MAX_BODY_LENGTH + 1) }],
   ['a text hidden among its search keys', { searchKeys: { a: 'text' } }],
   ['an outsize search key', { searchKeys: { ['a'.repeat(1201)]: true } }],
   ['a date that would keep it on top', { updatedAt: new Date('2099-01-01') }],

@@ -9,7 +9,7 @@ import { LOOPBACK, portsFor } from '../../dev/ports';
  * firm, and `signedOut` is nobody.
  */
 export const INSIDERS = ['owner', 'member', 'accountant'];
-export const STRANGERS = ['outsider', 'rival', 'signedOut'];
+const STRANGERS = ['outsider', 'rival', 'signedOut'];
 export const EVERYONE = [...INSIDERS, ...STRANGERS];
 
 const profile = (role, firmId) => ({

@@ -22,10 +22,7 @@ function aboutEvent({ id, date }: BookEvent): Outcome<never> {
 }
 
 /** All that has to be read before an event is booked. */
-export async function readWagesOf(
-  change: Change,
-  { wageMonth }: EventDetails,
-): Promise<WageMonth | null> {
+async function readWagesOf(change: Change, { wageMonth }: EventDetails): Promise<WageMonth | null> {
   return wageMonth === null ? null : readWageMonth(change, wageMonth);
 }
 

@@ -12,7 +12,7 @@ import { aboutPurchase, readPurchase, savePurchase } from './purchases';
 import { newTrail, refuseIfReversed } from './trail';
 
 /** They are kept inside the purchase's record, which has to stay small. */
-const MOST_PAYMENTS = 120;
+const MAX_PAYMENTS = 120;
 
 export const payPurchase: Handler<'books', 'payPurchase'> = (input, context) =>
   once(input, context, async change => {
@@ -24,8 +24,8 @@ export const payPurchase: Handler<'books', 'payPurchase'> = (input, context) =>
 export function bookPayment(change: Change, purchase: Purchase, details: PaymentDetails): Purchase {
   refuseIfReversed(purchase);
   parseOrRefuse(payableAmountSchema(purchase), details.amount);
-  if (purchase.payments.length >= MOST_PAYMENTS) {
-    throw new AppError('books.tooManyPayments', { max: MOST_PAYMENTS });
+  if (purchase.payments.length >= MAX_PAYMENTS) {
+    throw new AppError('books.tooManyPayments', { max: MAX_PAYMENTS });
   }
   const number = purchase.payments.length + 1;
   const payment = { ...details, ...newTrail(change, details.date), number };

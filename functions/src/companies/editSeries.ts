@@ -1,5 +1,5 @@
 import { isUsed, type Series, SERIES_KINDS } from '../../../src/domain/companies/series';
-import { MOST_SERIES } from '../../../src/domain/companies/settings';
+import { MAX_SERIES } from '../../../src/domain/companies/settings';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
@@ -18,8 +18,8 @@ export const saveSeries: Handler<'companies', 'saveSeries'> = (input, context) =
     if (others.some(({ id }) => id === name)) {
       throw new AppError('companies.seriesExists', { series: name });
     }
-    if (others.length >= MOST_SERIES) {
-      throw new AppError('common.tooMany', { max: MOST_SERIES });
+    if (others.length >= MAX_SERIES) {
+      throw new AppError('common.tooMany', { max: MAX_SERIES });
     }
     refuseMissingKind([...others, series]);
     await refuseTakenNumbers(change, series);

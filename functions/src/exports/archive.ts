@@ -6,8 +6,8 @@ import type { CompanyContext } from '../core/context';
 import { storeFile } from '../documents/media/storeFile';
 
 /** A stored file is served in one response, which has to stay under 32 MB. */
-export const MOST_MEGABYTES = 25;
-export const MOST_BYTES = MOST_MEGABYTES * MEGABYTE;
+export const MAX_MEGABYTES = 25;
+export const MAX_BYTES = MAX_MEGABYTES * MEGABYTE;
 
 /** Files by their paths. */
 export type Folder = Record<string, Buffer>;

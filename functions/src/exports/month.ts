@@ -10,7 +10,7 @@ import { sumOf } from '../../../src/domain/money/bani';
 import type { Handler } from '../core/context';
 import { readFile } from '../documents/media/readFile';
 import { writeInvoice } from '../efactura/ubl/writeInvoice';
-import { type Folder, MOST_BYTES, nameInArchive, storeArchive, zip } from './archive';
+import { type Folder, MAX_BYTES, nameInArchive, storeArchive, zip } from './archive';
 import { purchasesSheet, salesSheet } from './journalSheet';
 import { monthTooLarge, readMonth } from './monthRecords';
 import { sagaFolder } from './saga';
@@ -21,7 +21,7 @@ function issuedFolder(invoices: Invoice[]): Folder {
 }
 
 async function receivedFolder(companyId: string, documents: CompanyDocument[]): Promise<Folder> {
-  if (sumOf(documents, document => document.sizeBytes) > MOST_BYTES) {
+  if (sumOf(documents, document => document.sizeBytes) > MAX_BYTES) {
     throw monthTooLarge();
   }
   const files = documents.map(async document => [
@@ -54,7 +54,7 @@ export const exportMonth: Handler<'exports', 'month'> = async ({ month }, contex
     ...issuedFolder(issued),
     ...(await receivedFolder(company.id, received)),
   });
-  if (archive.length > MOST_BYTES) {
+  if (archive.length > MAX_BYTES) {
     throw monthTooLarge();
   }
   return {

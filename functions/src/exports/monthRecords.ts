@@ -15,21 +15,21 @@ import { documentsOf } from '../documents/records';
 import { invoicesOf } from '../invoices/records';
 import { ledgerOf } from '../ledger/post';
 import { receiptsOf } from '../receipts/records';
-import { MOST_MEGABYTES } from './archive';
+import { MAX_MEGABYTES } from './archive';
 
-const MOST_OF_A_KIND = 5000;
+const MAX_OF_A_KIND = 5000;
 
 export function monthTooLarge(): AppError {
-  return new AppError('exports.monthTooLarge', { max: MOST_OF_A_KIND, megabytes: MOST_MEGABYTES });
+  return new AppError('exports.monthTooLarge', { max: MAX_OF_A_KIND, megabytes: MAX_MEGABYTES });
 }
 
 async function datedIn<T>(month: Month, query: Query<T>, field: string): Promise<T[]> {
   const snapshot = await query
     .where(field, '>=', firstDayOf(month))
     .where(field, '<=', lastDayOf(month))
-    .limit(MOST_OF_A_KIND + 1)
+    .limit(MAX_OF_A_KIND + 1)
     .get();
-  if (snapshot.size > MOST_OF_A_KIND) {
+  if (snapshot.size > MAX_OF_A_KIND) {
     throw monthTooLarge();
   }
   return recordsOf(snapshot);

@@ -3,21 +3,21 @@ import { groupBy } from '../../../src/domain/lists/groups';
 import { profilesOf } from '../companies/people';
 import type { Handler } from '../core/context';
 import { jsonLine, type Piece, piecesAfter } from './allRecords';
-import { type Folder, MOST_BYTES, storeArchive, zip } from './archive';
+import { type Folder, MAX_BYTES, storeArchive, zip } from './archive';
 
 /** Leaves time to zip and store the part before the phone stops waiting. */
-const MOST_READING_MS = 45_000;
+const MAX_READING_MS = 45_000;
 
 /** Takes at least one piece, so that an export always moves on. */
 async function fillPart(
   pieces: AsyncIterable<Piece>,
 ): Promise<{ taken: Piece[]; isLast: boolean }> {
-  const deadline = Date.now() + MOST_READING_MS;
+  const deadline = Date.now() + MAX_READING_MS;
   const taken: Piece[] = [];
   let sizeBytes = 0;
   for await (const piece of pieces) {
     sizeBytes += piece.bytes.length;
-    if (taken.length > 0 && (sizeBytes > MOST_BYTES || Date.now() > deadline)) {
+    if (taken.length > 0 && (sizeBytes > MAX_BYTES || Date.now() > deadline)) {
       return { taken, isLast: false };
     }
     taken.push(piece);

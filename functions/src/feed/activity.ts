@@ -7,7 +7,7 @@ import { acrossCompanies, companyIdOf, found, recordsOf, users } from '../core/f
 import { companiesOpenTo, namesIn } from './reach';
 import { postsOf, type StoredPost } from './records';
 
-const MOST_RECENT = 40;
+const MAX_POSTS = 40;
 
 /** One query for all the clients of the user's firm, and one for each company of their own. */
 async function feedsOf(profile: Profile): Promise<Query<StoredPost>[]> {
@@ -22,15 +22,13 @@ async function feedsOf(profile: Profile): Promise<Query<StoredPost>[]> {
 export const activity: Handler<'feed', 'activity'> = async (_, { userId }) => {
   const profile = found(await users.doc(userId).get());
   const pages = await Promise.all(
-    (await feedsOf(profile)).map(feed =>
-      feed.orderBy('createdAt', 'desc').limit(MOST_RECENT).get(),
-    ),
+    (await feedsOf(profile)).map(feed => feed.orderBy('createdAt', 'desc').limit(MAX_POSTS).get()),
   );
   const newest = pages
     .flatMap(page => page.docs)
     .map(document => ({ ...document.data(), companyId: companyIdOf(document.ref) }))
     .sort((a, b) => b.createdAt.toMillis() - a.createdAt.toMillis())
-    .slice(0, MOST_RECENT);
+    .slice(0, MAX_POSTS);
   const open = await companiesOpenTo(
     profile,
     newest.map(post => post.companyId),

@@ -2,13 +2,13 @@ import { Unzip, UnzipInflate } from 'fflate';
 import { MEGABYTE } from '../../../src/domain/documents/files';
 import { AppError } from '../../../src/domain/errors/AppError';
 
-const MOST_UNPACKED_MEGABYTES = 40;
-const MOST_FILES = 1000;
+const MAX_UNPACKED_MEGABYTES = 40;
+const MAX_FILES = 1000;
 
 /** A slice unpacks to at most a thousand times its size, so the limit is never passed by much. */
 const SLICE_BYTES = 8 * 1024;
 
-export interface ZippedFile {
+interface ZippedFile {
   name: string;
   bytes: Buffer;
 }
@@ -43,10 +43,10 @@ export function unzip(archive: Buffer): ZippedFile[] {
     } catch {
       throw new AppError('imports.brokenZip');
     }
-    if (unpackedBytes > MOST_UNPACKED_MEGABYTES * MEGABYTE || files.length > MOST_FILES) {
+    if (unpackedBytes > MAX_UNPACKED_MEGABYTES * MEGABYTE || files.length > MAX_FILES) {
       throw new AppError('imports.unpacksTooLarge', {
-        max: MOST_UNPACKED_MEGABYTES,
-        files: MOST_FILES,
+        max: MAX_UNPACKED_MEGABYTES,
+        files: MAX_FILES,
       });
     }
   }

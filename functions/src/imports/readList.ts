@@ -1,12 +1,12 @@
 import { AppError, problemOf } from '../../../src/domain/errors/AppError';
-import { MOST_LIST_ROWS, type PreviewRow } from '../../../src/domain/imports/list';
+import { MAX_LIST_ROWS, type PreviewRow } from '../../../src/domain/imports/list';
 import { readTable, refuseIfTooWide } from '../files/table/readTable';
 import type { List } from './List';
 
-const LONGEST_NAME = 200;
+const MAX_NAME_LENGTH = 200;
 const TOTAL = /^(sub|grand )?total( general)?:?$/i;
 
-export interface ListRow<Item> extends Pick<PreviewRow, 'line' | 'name' | 'refusal'> {
+interface ListRow<Item> extends Pick<PreviewRow, 'line' | 'name' | 'refusal'> {
   /** Null when the row is refused. */
   item: Item | null;
 }
@@ -33,14 +33,14 @@ export async function readList<Column extends string, Item>(
   if (rows.length === 0) {
     throw new AppError('imports.noRows');
   }
-  if (rows.length > MOST_LIST_ROWS) {
-    throw new AppError('imports.tooManyRows', { max: MOST_LIST_ROWS });
+  if (rows.length > MAX_LIST_ROWS) {
+    throw new AppError('imports.tooManyRows', { max: MAX_LIST_ROWS });
   }
   const read = list.readerOf(rows);
   const firstLines = new Map<string, number>();
 
   return rows.map(row => {
-    const shown = { line: row.line, name: list.nameIn(row).slice(0, LONGEST_NAME) };
+    const shown = { line: row.line, name: list.nameIn(row).slice(0, MAX_NAME_LENGTH) };
     try {
       refuseIfTooWide(row);
       const item = read(row);

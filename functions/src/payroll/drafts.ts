@@ -9,7 +9,7 @@ import { readAll } from '../core/readAll';
 import type { EmployeeMonth } from '../hr/staff';
 import { closedRunsAmong, payslipDocumentOf, payslipsOf } from './records';
 
-export interface Draft {
+interface Draft {
   payslip: Payslip;
   stored: Payslip | undefined;
 }

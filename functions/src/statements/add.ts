@@ -7,7 +7,7 @@ import type {
   NewMovement,
   StatementFormat,
 } from '../../../src/domain/statements/movement';
-import { MOST_DAYS_BETWEEN_FORMATS, withoutRepeats } from '../../../src/domain/statements/repeats';
+import { MAX_DAYS_BETWEEN_FORMATS, withoutRepeats } from '../../../src/domain/statements/repeats';
 import {
   type BankPage,
   type BankRow,
@@ -41,8 +41,8 @@ function spanOf(rows: Movement[]): { from: Day; to: Day } {
 async function readPagesAround({ tx, company }: Change, rows: Movement[]): Promise<BankPage[]> {
   const { from, to } = spanOf(rows);
   const overlapping = bankPagesOf(company.id)
-    .where('to', '>=', addDays(from, -MOST_DAYS_BETWEEN_FORMATS))
-    .where('from', '<=', addDays(to, MOST_DAYS_BETWEEN_FORMATS))
+    .where('to', '>=', addDays(from, -MAX_DAYS_BETWEEN_FORMATS))
+    .where('from', '<=', addDays(to, MAX_DAYS_BETWEEN_FORMATS))
     .orderBy('to');
   return recordsOf(await tx.get(overlapping));
 }

@@ -3,7 +3,7 @@ import type { Day } from '../../../src/domain/dates/days';
 import { refuseIfFuture } from '../../../src/domain/dates/refuseIfFuture';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { sumOf } from '../../../src/domain/money/bani';
-import { fits, MOST_PARTS, movesTheBooks, partsOf } from '../../../src/domain/statements/match';
+import { fits, MAX_PARTS, movesTheBooks, partsOf } from '../../../src/domain/statements/match';
 import type { BankPage, BankStatement } from '../../../src/domain/statements/statement';
 import type { CompanyContext, Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
@@ -71,7 +71,7 @@ function nextSureRows({ rows }: BankPage): MatchedRow[] {
   const sure = rows.filter((row): row is MatchedRow => row.state === 'sure');
   const partsThrough = (index: number): number =>
     sumOf(sure.slice(0, index + 1), ({ match }) => partsOf(match).length);
-  return sure.filter((_, index) => partsThrough(index) <= MOST_PARTS);
+  return sure.filter((_, index) => partsThrough(index) <= MAX_PARTS);
 }
 
 export const bookSure: Handler<'statements', 'bookSure'> = (input, context) =>

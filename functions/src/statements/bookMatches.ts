@@ -20,7 +20,7 @@ import { readSettlement } from '../receipts/records';
 import { recordBankPayment } from '../receipts/settle';
 import { claimOn, claimsOnPosting, moveClaims, readOpenEntry } from './claims';
 
-const LONGEST_NOTE = 60;
+const MAX_NOTE_LENGTH = 60;
 
 export type MatchedRow = BankRow & { match: Match };
 
@@ -104,7 +104,7 @@ function noteOf(kind: EventKind, { text, partyName }: BankRow): string {
   if (kind === 'overpaymentReceived' || kind === 'overpaymentReturned') {
     return partyName;
   }
-  return kind === 'feePaid' && partyName === '' ? text.slice(0, LONGEST_NOTE) : '';
+  return kind === 'feePaid' && partyName === '' ? text.slice(0, MAX_NOTE_LENGTH) : '';
 }
 
 /** The money of a row that goes to no paper or entry. */
@@ -118,7 +118,7 @@ function eventOf(row: MatchedRow): BankEvent | null {
   if (amount === 0) {
     return null;
   }
-  const note = partsOf(match)[0].label.slice(0, LONGEST_NOTE);
+  const note = partsOf(match)[0].label.slice(0, MAX_NOTE_LENGTH);
   return { kind: 'overpaymentReceived', date, wageMonth: null, amount, note };
 }
 

@@ -7,7 +7,7 @@ import type { LedgerEntry } from '../../../src/domain/ledger/posting';
 import { type Bani, sumOf } from '../../../src/domain/money/bani';
 import { valueOf } from '../../../src/domain/reports/metrics';
 import { periodAround } from '../../../src/domain/reports/periods';
-import { MOST_DAYS_OFF } from '../../../src/domain/statements/matching/entryRules';
+import { MAX_DAYS_OFF } from '../../../src/domain/statements/matching/entryRules';
 import { openEntriesOf, type OpenEntry } from '../../../src/domain/statements/matching/openEntries';
 import {
   INVOICE_FIELDS,
@@ -54,8 +54,8 @@ async function readInvoices(companyId: string): Promise<OpenPaper[]> {
 }
 
 async function readEntries(companyId: string, rows: Movement[], today: Day): Promise<OpenEntry[]> {
-  const from = addDays(rows[0].date, -MOST_DAYS_OFF);
-  const to = addDays(rows[rows.length - 1].date, MOST_DAYS_OFF);
+  const from = addDays(rows[0].date, -MAX_DAYS_OFF);
+  const to = addDays(rows[rows.length - 1].date, MAX_DAYS_OFF);
   const [entries, reversals, claims] = await Promise.all([
     readBetween(bankEntriesOf(companyId), from, to),
     readBetween(bankEntriesOf(companyId).where('isReversal', '==', true), from, today),

@@ -7,7 +7,7 @@ import { idSchema } from '../identifiers/schemas';
  */
 export type Access = 'user' | 'member' | 'accountant';
 
-export interface CallDefinition {
+interface CallDefinition {
   access: Access;
   input: z.ZodType;
   /** Gives the reply its type; replies are not parsed. */

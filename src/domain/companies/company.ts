@@ -10,7 +10,7 @@ export const companyIdentitySchema = partySchema.extend({ fiscalCode: fiscalCode
 
 export type CompanyIdentity = z.infer<typeof companyIdentitySchema>;
 
-export interface BankAccount {
+interface BankAccount {
   iban: string;
   bank: string;
 }

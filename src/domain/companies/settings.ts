@@ -6,12 +6,12 @@ import { optionalText, requiredText } from '../text/schemas';
 import { companyIdentitySchema } from './company';
 import { SERIES_KINDS } from './series';
 
-export const MOST_BANK_ACCOUNTS = 5;
-export const MOST_SERIES = 50;
+export const MAX_BANK_ACCOUNTS = 5;
+export const MAX_SERIES = 50;
 
 const bankAccountsSchema = z
   .array(z.object({ iban: ibanSchema, bank: optionalText(60) }))
-  .max(MOST_BANK_ACCOUNTS)
+  .max(MAX_BANK_ACCOUNTS)
   .superRefine((accounts, context) => {
     const ibans = accounts.map(({ iban }) => iban);
     const repeat = ibans.findIndex((iban, index) => ibans.indexOf(iban) < index);

@@ -4,7 +4,7 @@ import { idSchema } from '../identifiers/schemas';
 import { type SentFile, sentFileSchema } from '../imports/sentFile';
 import type { ReceivedInvoice } from './received';
 
-export const MOST_MARKED_AT_ONCE = 100;
+export const MAX_MARKED_AT_ONCE = 100;
 
 /** What became of a supplier's file. */
 export interface Arrival {
@@ -22,7 +22,7 @@ export const efacturaCalls = {
   },
   markSubmitted: {
     access: 'member',
-    input: companyChange.extend({ invoiceIds: z.array(idSchema).min(1).max(MOST_MARKED_AT_ONCE) }),
+    input: companyChange.extend({ invoiceIds: z.array(idSchema).min(1).max(MAX_MARKED_AT_ONCE) }),
     output: z.void(),
   },
   unmarkSubmitted: {

@@ -22,7 +22,7 @@ const bookmarkSchema = z.object({
 
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 
-export interface ExportPart {
+interface ExportPart {
   file: StoredFile;
   /** Null on the last part. */
   bookmark: Bookmark | null;

@@ -38,7 +38,7 @@ export interface MoneyRow {
 }
 
 /** A record, or its reversal, in a month's books. */
-export interface Appearance {
+interface Appearance {
   id: string;
   date: Day;
   remark: string;

@@ -11,7 +11,7 @@ const NAME_GOES_ON = /^[\p{L}\d-]/u;
 
 type Named = Pick<Person, 'id' | 'displayName'>;
 
-export type Passage = { text: string } | { userId: string };
+type Passage = { text: string } | { userId: string };
 
 export function passagesOf(stored: string): Passage[] {
   return stored

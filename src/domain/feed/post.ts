@@ -25,7 +25,7 @@ export interface Comment {
 }
 
 /** What the server copies onto a post from its thread, so that a page of posts needs nothing else. */
-export interface ThreadSummary {
+interface ThreadSummary {
   commentCount: number;
   /** By user id. */
   reactions: Record<string, ReactionKind>;

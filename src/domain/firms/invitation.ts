@@ -11,7 +11,7 @@ export type Destination =
   | { kind: (typeof FIRM_INVITATION_KINDS)[number]; firmId: string }
   | { kind: 'member'; companyId: string; firmId: string | null };
 
-export type InvitationKind = Destination['kind'];
+type InvitationKind = Destination['kind'];
 
 /** The only time that the code itself is seen. */
 export interface NewInvitation {

@@ -16,7 +16,7 @@ import { termsOn } from './terms';
 
 const CHARTED_MONTHS = 12;
 
-export interface MonthFigures {
+interface MonthFigures {
   month: Month;
   salaryCost: Bani;
   headcount: number;

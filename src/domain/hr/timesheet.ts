@@ -24,7 +24,7 @@ export const ROMANIAN_MEANINGS: Record<AttendanceCode, string> = {
   A: 'absent',
 };
 
-export type Shift = Pick<Terms, 'startTime' | 'hoursPerDay'>;
+type Shift = Pick<Terms, 'startTime' | 'hoursPerDay'>;
 
 export interface TimesheetRow {
   name: string;

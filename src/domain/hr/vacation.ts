@@ -7,7 +7,7 @@ import { statusOn } from './status';
 import { termsOn } from './terms';
 
 /** In working days. */
-export interface VacationBalance {
+interface VacationBalance {
   year: number;
   carried: number;
   earned: number;

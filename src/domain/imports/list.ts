@@ -3,7 +3,7 @@ import type { Problem } from '../errors/AppError';
 export const LISTS = ['customers', 'employees'] as const;
 export type ListName = (typeof LISTS)[number];
 
-export const MOST_LIST_ROWS = 5000;
+export const MAX_LIST_ROWS = 5000;
 
 /** A row is `known` when the company already has that customer or employee. */
 export const VERDICTS = ['new', 'refused', 'known'] as const;

@@ -17,7 +17,7 @@ export type InvoiceStatus =
 
 export type Seller = CompanyIdentity & Pick<Company, 'shareCapital' | 'bankAccounts'>;
 
-export type InvoiceRef = Pick<Invoice, 'id' | 'fullNumber' | 'issueDate'>;
+type InvoiceRef = Pick<Invoice, 'id' | 'fullNumber' | 'issueDate'>;
 
 /** A numbered invoice, proforma or storno. Its parties and lines stay as they were at issue. */
 export interface Invoice extends Totals {

@@ -29,7 +29,7 @@ const typedFiguresSchema = z.object({
 export const typedLineSchema = lineSchema.extend(typedFiguresSchema.shape);
 
 /** A line as the form holds it, with its figures as they were typed. */
-export type TypedLine = z.input<typeof typedLineSchema>;
+type TypedLine = z.input<typeof typedLineSchema>;
 
 export function blankLine(vatRate: VatRate): TypedLine {
   return {

@@ -7,10 +7,10 @@ import type { Span } from '../hr/employee';
 import { endsAfterStart, wholeNumber } from '../hr/schemas';
 import { unsignedAmountSchema as amount } from '../money/schemas';
 
-export const MOST_CERTIFICATES = 6;
+export const MAX_CERTIFICATES = 6;
 
 /** Labour Code art. 123(2). */
-const LEAST_OVERTIME_PERCENT = 75;
+const MIN_OVERTIME_PERCENT = 75;
 
 /** An illness can last 18 months, and its base lies in the six before them. */
 const INCOME_MONTHS_KEPT = 24;
@@ -60,13 +60,13 @@ export const entrySchema = z.object({
   permanentExtras: amount,
   bonus: amount,
   overtimeHours: wholeNumber(0, 200).nullable(),
-  overtimePercent: wholeNumber(LEAST_OVERTIME_PERCENT, 500),
+  overtimePercent: wholeNumber(MIN_OVERTIME_PERCENT, 500),
   unusedVacationDays: wholeNumber(0, 200).nullable(),
   advance: amount,
   withheld: amount,
   certificates: z
     .array(certificateSchema)
-    .max(MOST_CERTIFICATES)
+    .max(MAX_CERTIFICATES)
     .superRefine((certificates, context) =>
       certificates.forEach((certificate, index) => {
         if (certificates.slice(0, index).some(other => overlap(other, certificate))) {
@@ -76,7 +76,7 @@ export const entrySchema = z.object({
       }),
     ),
   /** For the months of a sick pay's base that have no closed run. */
-  priorIncome: z.array(priorIncomeSchema).max(INCOME_MONTHS_KEPT + 6 * MOST_CERTIFICATES),
+  priorIncome: z.array(priorIncomeSchema).max(INCOME_MONTHS_KEPT + 6 * MAX_CERTIFICATES),
   /** Takes the calculation's place in a case that it does not cover. */
   manual: manualFiguresSchema.nullable(),
 });
@@ -89,7 +89,7 @@ export const BLANK_ENTRY: Entry = {
   permanentExtras: 0,
   bonus: 0,
   overtimeHours: null,
-  overtimePercent: LEAST_OVERTIME_PERCENT,
+  overtimePercent: MIN_OVERTIME_PERCENT,
   unusedVacationDays: null,
   advance: 0,
   withheld: 0,

@@ -8,7 +8,7 @@ import { FIRST_TABLED_MONTH, isLawConfirmed, type LegalValues } from './law';
 import { FIGURES, type Figures, type Payslip } from './payslip';
 
 /** What a run's payslips add up to. */
-export interface Tally {
+interface Tally {
   figures: Figures;
   headcount: number;
   withGaps: number;

@@ -20,7 +20,7 @@ const CASH_LAWS: CashLaw[] = [
   },
 ];
 
-export interface CeilingBreach {
+interface CeilingBreach {
   /** The ceiling holds for one customer's day, and for one invoice, which may not be split. */
   scope: 'day' | 'invoice';
   ceiling: Bani;

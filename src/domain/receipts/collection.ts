@@ -25,7 +25,7 @@ const AGES = [
   { age: 'over90', from: 91, to: Infinity },
 ] as const;
 
-export interface AgeGroup extends OpenInvoices {
+interface AgeGroup extends OpenInvoices {
   age: (typeof AGES)[number]['age'];
 }
 

@@ -11,10 +11,7 @@ export interface Settlement {
   slots: Receipt[];
 }
 
-export type SlotEntry = Pick<
-  Receipt,
-  'kind' | 'requestId' | 'authorId' | 'date' | 'amount' | 'method'
->;
+type SlotEntry = Pick<Receipt, 'kind' | 'requestId' | 'authorId' | 'date' | 'amount' | 'method'>;
 
 function slotId(invoiceId: string, slot: number): string {
   return `${invoiceId}-${slot}`;

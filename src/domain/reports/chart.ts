@@ -9,13 +9,13 @@ export type ChartPoint = {
 export type ChartUnit = 'money' | 'count';
 
 const SMALLEST_STEP = { money: 100, count: 1 };
-const MOST_STEPS = 4;
+const MAX_STEPS = 4;
 
 /** Round marks for a chart's upright axis, lowest first. They cover zero and every point. */
 export function axisMarksOf(points: ChartPoint[], unit: ChartUnit): number[] {
   const values = points.map(point => point.value);
   const [lowest, highest] = [Math.min(0, ...values), Math.max(0, ...values)];
-  const roughStep = Math.max((highest - lowest) / MOST_STEPS, SMALLEST_STEP[unit]);
+  const roughStep = Math.max((highest - lowest) / MAX_STEPS, SMALLEST_STEP[unit]);
   const power = 10 ** Math.floor(Math.log10(roughStep));
   const step = power * ([1, 2, 5].find(times => times * power >= roughStep) ?? 10);
   const first = Math.floor(lowest / step);

@@ -21,16 +21,14 @@ export interface MetricReport extends Reading {
   history: Reading[];
 }
 
-const LONGEST_HISTORY = { month: 12, quarter: 8, year: 5 };
-const SHORTEST_HISTORY = 2;
+const MAX_PERIODS = { month: 12, quarter: 8, year: 5 };
+const MIN_PERIODS = 2;
 
 /** Leaves out the periods before the books began, which would read as a run of zeros. */
 function periodsUpTo(period: Period, totals: MonthlyTotals): Period[] {
   const [firstMonth = period.first] = Object.keys(totals).sort();
-  return Array.from({ length: LONGEST_HISTORY[period.kind] }, (_, back) =>
-    addPeriods(period, -back),
-  )
-    .filter(({ last }, back) => back < SHORTEST_HISTORY || last >= firstMonth)
+  return Array.from({ length: MAX_PERIODS[period.kind] }, (_, back) => addPeriods(period, -back))
+    .filter(({ last }, back) => back < MIN_PERIODS || last >= firstMonth)
     .reverse();
 }
 

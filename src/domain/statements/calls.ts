@@ -4,10 +4,10 @@ import { idSchema } from '../identifiers/schemas';
 import { sentFileSchema } from '../imports/sentFile';
 import type { Bani } from '../money/bani';
 import { matchSchema } from './match';
-import { MOST_STATEMENT_ROWS } from './statement';
+import { MAX_STATEMENT_ROWS } from './statement';
 
 const statementChange = companyChange.extend({ statementId: idSchema });
-const rowIndex = z.int().min(0).max(MOST_STATEMENT_ROWS);
+const rowIndex = z.int().min(0).max(MAX_STATEMENT_ROWS);
 
 /** That of the statement which the user was looking at. */
 const revision = z.int();

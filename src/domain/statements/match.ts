@@ -7,7 +7,7 @@ import { positiveAmountSchema } from '../money/schemas';
 import { optionalText } from '../text/schemas';
 import type { Movement } from './movement';
 
-export const MOST_PARTS = 50;
+export const MAX_PARTS = 50;
 
 const partSchema = z.object({
   id: idSchema,
@@ -22,7 +22,7 @@ export const matchSchema = z.discriminatedUnion('kind', [
   z.object({
     /** What is `recorded` is in the books already, and its parts are ledger entries. */
     kind: z.enum(['invoices', 'purchases', 'recorded']),
-    parts: z.array(partSchema).max(MOST_PARTS),
+    parts: z.array(partSchema).max(MAX_PARTS),
     /** What the invoices leave of the row is owed back to the customer. */
     isOverpaid: z.boolean().optional(),
   }),

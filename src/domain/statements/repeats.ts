@@ -4,7 +4,7 @@ import { nearestFinder } from './nearInTime';
 import type { BankPage } from './statement';
 
 /** One format dates a card payment when it was made, and another when it was settled. */
-export const MOST_DAYS_BETWEEN_FORMATS = 4;
+export const MAX_DAYS_BETWEEN_FORMATS = 4;
 
 type Known = Movement & Pick<BankPage, 'statementId' | 'format'>;
 
@@ -62,7 +62,7 @@ export function withoutRepeats({ format, movements }: BankFile, pages: BankPage[
   const fresh = movements.filter(row => !twins.has(row));
 
   pair(byAmount, 0);
-  pair(byAmount, MOST_DAYS_BETWEEN_FORMATS, (_, known) => known.format !== format);
+  pair(byAmount, MAX_DAYS_BETWEEN_FORMATS, (_, known) => known.format !== format);
   return {
     fresh: fresh.map(row => ({ ...row, mayRepeat: twins.has(row) })),
     earlierId: firstTwin?.statementId ?? null,

@@ -5,7 +5,7 @@ import type { RecordRef } from '../records/RecordRef';
 import type { Match } from './match';
 import { type Balance, BOOKS_CURRENCY, type NewMovement, type StatementFormat } from './movement';
 
-export const MOST_STATEMENT_ROWS = 10_000;
+export const MAX_STATEMENT_ROWS = 10_000;
 
 /** As many as one transaction books. */
 export const ROWS_PER_PAGE = 50;

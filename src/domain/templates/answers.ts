@@ -6,13 +6,13 @@ import { defaultMessage, message } from '../errors/validation';
 import { formatAmount } from '../money/bani';
 import { typedAmount, unsignedAmountSchema } from '../money/schemas';
 import { requiredText } from '../text/schemas';
-import { LONGEST_VALUE } from './limits';
+import { MAX_VALUE_LENGTH } from './limits';
 import { kindOf, type PlaceholderKind } from './placeholders';
 
 /** By placeholder. A map, because an author may name a placeholder `constructor`. */
 export type Texts = ReadonlyMap<string, string>;
 
-const words = requiredText(LONGEST_VALUE);
+const words = requiredText(MAX_VALUE_LENGTH);
 
 /** Each reads what was typed, and gives what is printed. */
 const READERS: Partial<Record<PlaceholderKind, z.ZodType<string, string>>> = {

@@ -1,13 +1,13 @@
 import { AppError } from '../errors/AppError';
 import type { Html } from '../papers/html';
-import { LONGEST_BODY, LONGEST_KEY, MOST_PLACEHOLDERS } from './limits';
+import { MAX_BODY_LENGTH, MAX_KEY_LENGTH, MAX_PLACEHOLDERS } from './limits';
 import { keyOf } from './placeholders';
 import { sanitise } from './sanitise';
 
 // Bold, italic or underline may start or end anywhere in a placeholder, even between its braces.
 const MARK = '</?(?:b|strong|i|em|u)\\b[^>]*>';
 const PLACEHOLDER = new RegExp(
-  `\\{(?:${MARK})*\\{((?:[^{}<]|${MARK}){1,${LONGEST_KEY}})\\}(?:${MARK})*\\}`,
+  `\\{(?:${MARK})*\\{((?:[^{}<]|${MARK}){1,${MAX_KEY_LENGTH}})\\}(?:${MARK})*\\}`,
   'g',
 );
 const TAG = /<[^>]*>/g;
@@ -46,11 +46,11 @@ export function bodyToStore(edited: string): string {
   if (textOf(bodyHtml).trim() === '') {
     throw new AppError('templates.emptyBody');
   }
-  if (bodyHtml.length > LONGEST_BODY) {
-    throw new AppError('templates.bodyTooLong', { excess: bodyHtml.length - LONGEST_BODY });
+  if (bodyHtml.length > MAX_BODY_LENGTH) {
+    throw new AppError('templates.bodyTooLong', { excess: bodyHtml.length - MAX_BODY_LENGTH });
   }
-  if (placeholdersIn(bodyHtml).length > MOST_PLACEHOLDERS) {
-    throw new AppError('templates.tooManyPlaceholders', { max: MOST_PLACEHOLDERS });
+  if (placeholdersIn(bodyHtml).length > MAX_PLACEHOLDERS) {
+    throw new AppError('templates.tooManyPlaceholders', { max: MAX_PLACEHOLDERS });
   }
   return bodyHtml;
 }

@@ -6,10 +6,13 @@ import { requiredText } from '../text/schemas';
 import type { GeneratedDocument, RegisterEntry } from './archive';
 import { DOC_TYPES } from './docTypes';
 import { INCOME_PERIODS } from './incomeFacts';
-import { LONGEST_KEY, LONGEST_TITLE, LONGEST_VALUE, MOST_PLACEHOLDERS } from './limits';
+import { MAX_KEY_LENGTH, MAX_PLACEHOLDERS, MAX_TITLE_LENGTH, MAX_VALUE_LENGTH } from './limits';
 import type { Facts } from './placeholders';
 
-const filledValue = z.object({ key: requiredText(LONGEST_KEY), text: requiredText(LONGEST_VALUE) });
+const filledValue = z.object({
+  key: requiredText(MAX_KEY_LENGTH),
+  text: requiredText(MAX_VALUE_LENGTH),
+});
 
 export type FilledValue = z.infer<typeof filledValue>;
 
@@ -37,11 +40,11 @@ export const templatesCalls = {
       /** As printed in the file. */
       entry: z.object({ number: z.int().positive(), date: daySchema }),
       fileId: idSchema,
-      title: requiredText(LONGEST_TITLE),
+      title: requiredText(MAX_TITLE_LENGTH),
       docType: z.enum(DOC_TYPES),
       templateId: idSchema.nullable(),
       employeeId: idSchema.nullable(),
-      values: z.array(filledValue).max(MOST_PLACEHOLDERS),
+      values: z.array(filledValue).max(MAX_PLACEHOLDERS),
     }),
     output: z.custom<GeneratedDocument>(),
   },

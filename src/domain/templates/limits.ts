@@ -1,7 +1,7 @@
 // firestore.rules repeats the first two.
-export const LONGEST_TITLE = 100;
-export const LONGEST_BODY = 30_000;
+export const MAX_TITLE_LENGTH = 100;
+export const MAX_BODY_LENGTH = 30_000;
 
-export const MOST_PLACEHOLDERS = 100;
-export const LONGEST_KEY = 200;
-export const LONGEST_VALUE = 4000;
+export const MAX_PLACEHOLDERS = 100;
+export const MAX_KEY_LENGTH = 200;
+export const MAX_VALUE_LENGTH = 4000;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { requiredText } from '../text/schemas';
 import { TEMPLATE_TYPES } from './docTypes';
-import { LONGEST_TITLE } from './limits';
+import { MAX_TITLE_LENGTH } from './limits';
 
 export const templateNamingSchema = z.object({
-  title: requiredText(LONGEST_TITLE),
+  title: requiredText(MAX_TITLE_LENGTH),
   docType: z.enum(TEMPLATE_TYPES),
 });
 

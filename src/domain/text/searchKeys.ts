@@ -6,13 +6,13 @@ import { wordsOf } from './fold';
  */
 export type SearchKeys = Record<string, true>;
 
-const LONGEST_KEY = 12;
-const MOST_TERMS = 6;
+const MAX_KEY_LENGTH = 12;
+const MAX_TERMS = 6;
 
 export function searchKeysOf(...texts: string[]): SearchKeys {
   const keys: SearchKeys = {};
   for (const word of wordsOf(texts.join(' '))) {
-    for (let length = 1; length <= Math.min(word.length, LONGEST_KEY); length++) {
+    for (let length = 1; length <= Math.min(word.length, MAX_KEY_LENGTH); length++) {
       keys[word.slice(0, length)] = true;
     }
   }
@@ -21,8 +21,8 @@ export function searchKeysOf(...texts: string[]): SearchKeys {
 
 /** The keys that a record needs, all of them, to match what was typed. */
 export function searchTermsOf(typed: string): string[] {
-  const terms = wordsOf(typed).map(word => word.slice(0, LONGEST_KEY));
-  return [...new Set(terms)].slice(0, MOST_TERMS);
+  const terms = wordsOf(typed).map(word => word.slice(0, MAX_KEY_LENGTH));
+  return [...new Set(terms)].slice(0, MAX_TERMS);
 }
 
 /** The same match, for a list that is already on the phone. */

@@ -3,7 +3,7 @@ import { useFieldArray, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, IconButton, Row, Section, TextField } from '../../components';
 import type { TypedSettings } from '../../domain/companies/forms';
-import { MOST_BANK_ACCOUNTS } from '../../domain/companies/settings';
+import { MAX_BANK_ACCOUNTS } from '../../domain/companies/settings';
 
 export function BankAccountFields(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +36,7 @@ export function BankAccountFields(): ReactElement {
           </Row>
         </Card>
       ))}
-      {fields.length < MOST_BANK_ACCOUNTS && (
+      {fields.length < MAX_BANK_ACCOUNTS && (
         <Button
           variant="tonal"
           icon="plus"

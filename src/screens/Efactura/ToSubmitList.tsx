@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toSubmitSource } from '../../api/efactura';
 import { Button, ListCard, Notice, PagedList } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
-import { MOST_MARKED_AT_ONCE } from '../../domain/efactura/calls';
+import { MAX_MARKED_AT_ONCE } from '../../domain/efactura/calls';
 import { deadlineOf } from '../../domain/efactura/submission';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useToday } from '../../hooks/useToday';
@@ -17,7 +17,7 @@ export function ToSubmitList(): ReactElement {
   const openRecord = useOpenRecord();
   const invoices = useLiveList(toSubmitSource(useCompany().id));
   const mark = useMarkSubmitted();
-  const ids = invoices.items.slice(0, MOST_MARKED_AT_ONCE).map(invoice => invoice.id);
+  const ids = invoices.items.slice(0, MAX_MARKED_AT_ONCE).map(invoice => invoice.id);
 
   return (
     <PagedList

@@ -9,7 +9,7 @@ import { wordsOf } from '../../../../src/domain/text/fold';
 import type { Page } from './Page';
 import { type PageReading, readPage } from './readPage';
 
-export interface DocumentReading {
+interface DocumentReading {
   text: string;
   pageCount: number;
   /** The first page, upright, as a JPEG of a few kilobytes. */

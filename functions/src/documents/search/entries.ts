@@ -24,7 +24,7 @@ export function entriesOf(companyId: string): CollectionReference<Entry> {
 }
 
 /** Entries' ids carry their order, since ordering by a field would need an index for each word. */
-export function positionOf({ id, createdAt }: Placed): string {
+function positionOf({ id, createdAt }: Placed): string {
   return `${dayKey(dayInBucharest(createdAt))}-${instantKey(createdAt)}-${id}`;
 }
 

@@ -18,7 +18,7 @@ const NAMESPACES = {
 /** From the UN/EDIFACT lists 1001, 4461 and 5189. */
 const CODES = { commercialInvoice: 380, bankTransfer: 42, discount: 95 };
 
-const LONGEST_ITEM_NAME = 100;
+const MAX_ITEM_NAME_LENGTH = 100;
 
 interface Category {
   id: 'S' | 'E' | 'AE' | 'O';
@@ -68,7 +68,7 @@ function discountOf({ qty, unitPrice, discountPercent, net }: InvoiceLine): XmlT
 
 function lineOf(line: InvoiceLine, position: number, invoice: Invoice): XmlTree {
   const { id, percent } = categoryOf(line, invoice);
-  const name = Array.from(line.description).slice(0, LONGEST_ITEM_NAME).join('');
+  const name = Array.from(line.description).slice(0, MAX_ITEM_NAME_LENGTH).join('');
   return {
     'cbc:ID': position,
     'cbc:InvoicedQuantity': { '@unitCode': line.unit, '#': line.qty },

@@ -2,9 +2,9 @@ import { AppError } from '../../../../src/domain/errors/AppError';
 import type { ErrorCode } from '../../../../src/domain/errors/codes';
 import type { Cell } from './grids';
 
-const LONGEST_QUOTED = 40;
+const MAX_QUOTED_LENGTH = 40;
 
 /** A refusal that names the value and its line. */
 export function cellError(code: ErrorCode, cell: Cell, line: number): AppError {
-  return new AppError(code, { value: String(cell).slice(0, LONGEST_QUOTED), line });
+  return new AppError(code, { value: String(cell).slice(0, MAX_QUOTED_LENGTH), line });
 }

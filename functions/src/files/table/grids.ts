@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { textOf } from '../bytes';
 import { isZip } from '../zip';
-import { MOST_COLUMNS, MOST_LINES, tableTooLarge } from './limits';
+import { MAX_COLUMNS, MAX_LINES, tableTooLarge } from './limits';
 import { sheetsOf } from './workbook';
 
 /** Only a workbook has numbers. A blank is the empty string. */
@@ -17,7 +17,7 @@ export interface Grid {
 const SEPARATORS = [',', ';', '\t', '|'];
 
 /** The parser keeps a report on each stray one, and millions would fill the memory. */
-const MOST_QUOTES = 1_500_000;
+const MAX_QUOTES = 1_500_000;
 
 /** A PDF, and Excel's old format, which is also that of a workbook with a password. */
 const OTHER_FORMATS = ['%PDF', '\xd0\xcf\x11\xe0'];
@@ -38,13 +38,10 @@ function cellOf(value: unknown): Cell {
 }
 
 function gridOf(lines: unknown[][], brokenLine: number | null): Grid {
-  if (
-    lines.length > MOST_LINES ||
-    lines.some(line => line.findLastIndex(Boolean) >= MOST_COLUMNS)
-  ) {
+  if (lines.length > MAX_LINES || lines.some(line => line.findLastIndex(Boolean) >= MAX_COLUMNS)) {
     throw tableTooLarge();
   }
-  return { lines: lines.map(line => line.slice(0, MOST_COLUMNS).map(cellOf)), brokenLine };
+  return { lines: lines.map(line => line.slice(0, MAX_COLUMNS).map(cellOf)), brokenLine };
 }
 
 /** Each way to see the file as a table: a workbook's sheets, or a text split at each separator. */
@@ -60,11 +57,11 @@ export async function* gridsOf(bytes: Buffer): AsyncGenerator<Grid> {
   if (text.trim() === '') {
     throw new AppError('imports.emptyFile');
   }
-  if (text.split('"', MOST_QUOTES + 1).length > MOST_QUOTES) {
+  if (text.split('"', MAX_QUOTES + 1).length > MAX_QUOTES) {
     throw tableTooLarge();
   }
   for (const delimiter of SEPARATORS) {
-    const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MOST_LINES + 1 });
+    const { data, errors } = Papa.parse<string[]>(text, { delimiter, preview: MAX_LINES + 1 });
     const misquoted = new Set(errors.map(({ row }) => row));
     const broken = data.findIndex(
       (cells, row) => misquoted.has(row) && cells.some(cell => cell.includes('\n')),

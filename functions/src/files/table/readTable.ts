@@ -3,7 +3,7 @@ import { wordsOf } from '../../../../src/domain/text/fold';
 import { isZip } from '../zip';
 import { type Cell, type Grid, gridsOf } from './grids';
 
-const MOST_LINES_ABOVE_HEADER = 100;
+const MAX_LINES_ABOVE_HEADER = 100;
 
 /** A page can begin with the lines that continue the last row of the page before. */
 const LINES_TO_FIRST_ROW = 30;
@@ -120,7 +120,7 @@ export async function* tablesIn<Column extends string>(
   const readHeader = headerReader(layout);
   let fewestMissing: Column[][] = layout.needs;
   for await (const grid of gridsOf(bytes)) {
-    const start = grid.lines.slice(0, MOST_LINES_ABOVE_HEADER + 1).findIndex(line => {
+    const start = grid.lines.slice(0, MAX_LINES_ABOVE_HEADER + 1).findIndex(line => {
       const { missing } = readHeader(line);
       fewestMissing = missing.length < fewestMissing.length ? missing : fewestMissing;
       return missing.length === 0;

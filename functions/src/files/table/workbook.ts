@@ -3,7 +3,7 @@ import readWorkbook from 'read-excel-file/universal';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { sumOf } from '../../../../src/domain/money/bani';
 import { unzip } from '../zip';
-import { MOST_COLUMNS, MOST_LINES, tableTooLarge } from './limits';
+import { MAX_COLUMNS, MAX_LINES, tableTooLarge } from './limits';
 
 /** The address of a row or a cell that is not empty. */
 const ADDRESS = /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,200}\s)?r=["']([A-Z]*)(\d+)["'][^<>/]*>/g;
@@ -29,8 +29,8 @@ export async function sheetsOf(bytes: Buffer): Promise<unknown[][][]> {
   const parts = unzip(bytes).filter(({ name }) => /\.(xml|rels)$/.test(name));
   const extents = parts.map(part => extentOf(part.bytes));
   if (
-    sumOf(extents, ({ lines }) => lines) > MOST_LINES ||
-    extents.some(({ columns }) => columns > MOST_COLUMNS)
+    sumOf(extents, ({ lines }) => lines) > MAX_LINES ||
+    extents.some(({ columns }) => columns > MAX_COLUMNS)
   ) {
     throw tableTooLarge();
   }

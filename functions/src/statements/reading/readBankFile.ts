@@ -2,7 +2,7 @@ import { MEGABYTE } from '../../../../src/domain/documents/files';
 import { AppError } from '../../../../src/domain/errors/AppError';
 import { MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
 import type { BankFile } from '../../../../src/domain/statements/movement';
-import { MOST_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
+import { MAX_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
 import { textOf } from '../../files/bytes';
 import { parseXml } from '../../files/xml';
 import { readCamt } from './camt';
@@ -26,8 +26,8 @@ export async function readBankFile(bytes: Buffer): Promise<BankFile> {
     throw new AppError('imports.fileTooLarge', { max: MOST_FILE_MEGABYTES });
   }
   const file = await readAnyFormat(bytes);
-  if (file.movements.length > MOST_STATEMENT_ROWS) {
-    throw new AppError('statements.tooManyRows', { max: MOST_STATEMENT_ROWS });
+  if (file.movements.length > MAX_STATEMENT_ROWS) {
+    throw new AppError('statements.tooManyRows', { max: MAX_STATEMENT_ROWS });
   }
   return file;
 }

@@ -1,8 +1,8 @@
 import type { Movement } from '../../../../src/domain/statements/movement';
 
 // With these, the largest statement still fits the one transaction that stores it.
-const LONGEST_DETAILS = 360;
-const LONGEST_NAME = 70;
+const MAX_DETAILS_LENGTH = 360;
+const MAX_NAME_LENGTH = 70;
 
 function tidy(text: string, longest: number): string {
   return text.replace(/\s+/g, ' ').trim().slice(0, longest);
@@ -21,10 +21,10 @@ export function wording(
   name: string,
   codes: string[],
 ): Pick<Movement, 'text' | 'partyName'> {
-  const partyName = tidy(name, LONGEST_NAME);
-  const said = joinNew(details.map(piece => tidy(piece, LONGEST_DETAILS)));
-  const party = [partyName, ...codes.map(code => tidy(code, LONGEST_NAME))];
-  return { partyName, text: joinNew([tidy(said, LONGEST_DETAILS), ...party]) };
+  const partyName = tidy(name, MAX_NAME_LENGTH);
+  const said = joinNew(details.map(piece => tidy(piece, MAX_DETAILS_LENGTH)));
+  const party = [partyName, ...codes.map(code => tidy(code, MAX_NAME_LENGTH))];
+  return { partyName, text: joinNew([tidy(said, MAX_DETAILS_LENGTH), ...party]) };
 }
 
 /** The first IBAN in a text. A Romanian one may be in groups of four. */

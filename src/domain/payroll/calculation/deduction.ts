@@ -8,7 +8,7 @@ import { atRate } from './rounding';
 const RATES_BY_DEPENDANTS: Rate[] = [20_00, 25_00, 30_00, 35_00, 45_00];
 const STEP: Bani = 50_00;
 const RATE_LOST_PER_STEP: Rate = 50;
-const MOST_OVER_MINIMUM: Bani = 2000_00;
+const MAX_OVER_MINIMUM: Bani = 2000_00;
 const YOUTH_RATE: Rate = 15_00;
 const YOUTH_AGE = 26;
 const PER_SCHOOL_CHILD: Bani = 100_00;
@@ -27,7 +27,7 @@ export function personalDeductionOf(facts: PayFacts, income: Bani): Bani {
   }
   const forChildren = schoolChildren * PER_SCHOOL_CHILD;
   const overMinimum = Math.max(0, income - minimumWage);
-  if (overMinimum > MOST_OVER_MINIMUM) {
+  if (overMinimum > MAX_OVER_MINIMUM) {
     return forChildren;
   }
   const fullRate = RATES_BY_DEPENDANTS[Math.min(dependants, RATES_BY_DEPENDANTS.length - 1)];

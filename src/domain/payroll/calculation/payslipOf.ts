@@ -12,7 +12,7 @@ import { taxesOf } from './taxes';
 type Assessed = Omit<Figures, 'net' | 'advance' | 'withheld' | 'toPay' | 'cam' | 'cost'>;
 
 /** What a payslip keeps from before, beside the facts that it is calculated from. */
-export type Kept = Pick<Payslip, 'previousNet' | 'isEntrySaved' | 'manualBasis'>;
+type Kept = Pick<Payslip, 'previousNet' | 'isEntrySaved' | 'manualBasis'>;
 
 const NOTHING_KEPT: Kept = { previousNet: null, isEntrySaved: false, manualBasis: null };
 

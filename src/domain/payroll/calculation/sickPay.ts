@@ -13,7 +13,7 @@ import { wholeLei } from './rounding';
 
 /** OUG 158/2005 art. 10 and 12. */
 const BASE_MONTHS = 6;
-const MOST_MINIMUM_WAGES = 12;
+const MAX_MINIMUM_WAGES = 12;
 const EMPLOYER_DAYS = 5;
 
 /** Law 141/2025: the rate follows the length of the whole illness. */
@@ -63,7 +63,7 @@ function incomeIn({ history, entry }: PayFacts, month: Month): PriorIncome | und
 
 function cappedIncome({ law }: PayFacts, { month, gross }: PriorIncome): Bani {
   const { minimumWage } = isLawConfirmed(month) ? legalValuesOf(month) : law;
-  return Math.min(gross, MOST_MINIMUM_WAGES * minimumWage);
+  return Math.min(gross, MAX_MINIMUM_WAGES * minimumWage);
 }
 
 /** The employer pays the working days among five calendar days, and the health fund the rest. */

@@ -3,14 +3,14 @@ import { monthOf } from '../../dates/months';
 import type { PostingKind } from '../../ledger/posting';
 import { groupBy } from '../../lists/groups';
 import { type Bani, sumOf } from '../../money/bani';
-import { MOST_PARTS, type Proposal } from '../match';
+import { MAX_PARTS, type Proposal } from '../match';
 import { daysApart, nearestFinder } from '../nearInTime';
 import type { Clues, Rule } from './clues';
 import type { OpenEntry } from './openEntries';
 import { isNumeric, phraseFinder, termsOf } from './phrases';
 
 /** How far from the bank's date an entry is looked for, and how far it can be and still be sure. */
-export const MOST_DAYS_OFF = 20;
+export const MAX_DAYS_OFF = 20;
 const SURE_DAYS_OFF = 5;
 
 /** Recorded as one total, which the bank shows as a row for each employee, tax, terminal or fee. */
@@ -46,7 +46,7 @@ function recordedIn(entries: OpenEntry[]): Recorded[] {
     ofParties,
     entry => `${entry.date} ${entry.amount > 0} ${paperOf(entry).party}`,
   );
-  const together = [...days.values()].filter(({ length }) => length > 1 && length <= MOST_PARTS);
+  const together = [...days.values()].filter(({ length }) => length > 1 && length <= MAX_PARTS);
   return [...entries.map(entry => [entry]), ...together].map(group => ({
     entries: group,
     date: group[0].date,
@@ -75,7 +75,7 @@ function finderBy(
   );
   return row =>
     findPhrases(row.terms)
-      .map(phrase => find(`${row.amount} ${phrase}`, row, MOST_DAYS_OFF, covers(row)))
+      .map(phrase => find(`${row.amount} ${phrase}`, row, MAX_DAYS_OFF, covers(row)))
       .find(Boolean) ?? null;
 }
 
@@ -103,7 +103,7 @@ export function entryRules(open: OpenEntry[]): EntryRules {
   const withNumber = finderBy(all, entry => paperOf(entry).number);
   const withParty = finderBy(all, entry => paperOf(entry).party);
   const withPurpose = (row: Clues): Recorded | null =>
-    ofBoth(`${row.purpose?.kind} ${row.amount}`, row, MOST_DAYS_OFF, covers(row));
+    ofBoth(`${row.purpose?.kind} ${row.amount}`, row, MAX_DAYS_OFF, covers(row));
   const withAmount = (row: Clues): Recorded | null =>
     ofAmount(`${row.amount}`, row, SURE_DAYS_OFF, covers(row));
 
@@ -121,7 +121,7 @@ export function entryRules(open: OpenEntry[]): EntryRules {
       }
       return take(
         row,
-        ofKind(kindKeyOf(wanted, row.date), row, MOST_DAYS_OFF, covers(row)),
+        ofKind(kindKeyOf(wanted, row.date), row, MAX_DAYS_OFF, covers(row)),
         isPlain && kind !== 'feePaid',
       );
     },

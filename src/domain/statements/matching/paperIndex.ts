@@ -1,17 +1,17 @@
 import { byDate } from '../../dates/days';
 import { groupBy } from '../../lists/groups';
-import { MOST_PARTS } from '../match';
+import { MAX_PARTS } from '../match';
 import type { Clues } from './clues';
 import { goesWith, type OpenPaper } from './openPaper';
 import { isNumeric, phraseFinder, termsOf } from './phrases';
 
 /** A shorter run of digits turns up in a bank's text by chance. */
-const SHORTEST_TELLING_NUMBER = 5;
+const MIN_TELLING_DIGITS = 5;
 
 type Lookup = (row: Clues) => OpenPaper[];
 
 /** Each lookup gives papers that the row could settle. */
-export interface PaperIndex {
+interface PaperIndex {
   /** The ids of the parties whose name, fiscal code or IBAN is in the row's text. */
   partiesIn(row: Clues): string[];
   citedInFull: Lookup;
@@ -26,9 +26,7 @@ export interface PaperIndex {
 function isTelling(code: string): boolean {
   const terms = termsOf(code);
   const hasSeries = !terms.every(isNumeric);
-  return terms.some(
-    term => isNumeric(term) && (hasSeries || term.length >= SHORTEST_TELLING_NUMBER),
-  );
+  return terms.some(term => isNumeric(term) && (hasSeries || term.length >= MIN_TELLING_DIGITS));
 }
 
 /** Banks put a person's family name first or last. */
@@ -41,7 +39,7 @@ function payable(row: Clues, groups: (OpenPaper[] | undefined)[]): OpenPaper[] {
   const found = new Set<OpenPaper>();
   for (const group of groups) {
     for (const paper of group ?? []) {
-      if (found.size === MOST_PARTS) {
+      if (found.size === MAX_PARTS) {
         break;
       }
       if (paper.open > 0 && paper.date <= row.date && goesWith(paper, row)) {

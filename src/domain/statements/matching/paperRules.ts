@@ -6,7 +6,7 @@ import { indexPapers } from './paperIndex';
 import { isNumeric, termsOf } from './phrases';
 
 /** Every combination of this many papers is tried. */
-const MOST_COMBINED = 8;
+const MAX_COMBINED = 8;
 
 type PaperRules = Record<
   'byNumber' | 'byPartyAndAmount' | 'byNumberInPart' | 'byParty' | 'asOverpaid' | 'byAmount',
@@ -24,7 +24,7 @@ function oldestAddingUpTo(sum: Bani, papers: OpenPaper[]): OpenPaper[] | null {
 }
 
 function anyAddingUpTo(sum: Bani, papers: OpenPaper[], start = 0): OpenPaper[] | null {
-  if (sum <= 0 || start === Math.min(papers.length, MOST_COMBINED)) {
+  if (sum <= 0 || start === Math.min(papers.length, MAX_COMBINED)) {
     return sum === 0 ? [] : null;
   }
   const others = anyAddingUpTo(sum - papers[start].open, papers, start + 1);

@@ -3,7 +3,7 @@ import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, Section, SwitchField, Text } from '../../../components';
 import { firstDayOf, type Month } from '../../../domain/dates/months';
-import { MOST_CERTIFICATES } from '../../../domain/payroll/entry';
+import { MAX_CERTIFICATES } from '../../../domain/payroll/entry';
 import { SpanFields } from '../../Hr/SpanFields';
 import type { FieldsProps } from './formValues';
 
@@ -21,7 +21,7 @@ export function CertificateFields({
   return (
     <Section
       title={t('payroll.entry.certificates')}
-      action={fields.length < MOST_CERTIFICATES ? add : undefined}
+      action={fields.length < MAX_CERTIFICATES ? add : undefined}
     >
       <Text variant="caption" muted>
         {t('payroll.entry.certificatesHint')}

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { type Action, useToast } from '../../../components';
-import { LONGEST_TITLE } from '../../../domain/templates/limits';
+import { MAX_TITLE_LENGTH } from '../../../domain/templates/limits';
 import type { Template } from '../../../domain/templates/template';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSaveTemplate } from '../useSaveTemplate';
@@ -14,7 +14,7 @@ export function useCopyAction(original: Template): Action & { busy: boolean } {
 
   function copy(): Promise<void> {
     const suffix = ` (${t('templates.copySuffix')})`;
-    const title = original.title.slice(0, LONGEST_TITLE - suffix.length) + suffix;
+    const title = original.title.slice(0, MAX_TITLE_LENGTH - suffix.length) + suffix;
     return save.run({ ...original, title }, template => {
       toast.success(t('templates.copied'));
       navigation.replace('Template', { template });
