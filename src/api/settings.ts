@@ -1,11 +1,4 @@
-import {
-  arrayRemove,
-  arrayUnion,
-  doc,
-  runTransaction,
-  serverTimestamp,
-  updateDoc,
-} from 'firebase/firestore';
+import { arrayRemove, arrayUnion, doc, serverTimestamp, updateDoc } from 'firebase/firestore';
 import type { Profile } from '../domain/account/profile';
 import type { NotificationKind } from '../domain/notifications/kinds';
 import type { AuditLine } from '../domain/records/audit';
@@ -15,6 +8,7 @@ import { companyPath } from './companies';
 import { rethrowAsAppError } from './errors';
 import type { Firebase } from './firebase';
 import type { ListSource, RecordSource } from './sources';
+import { transact } from './transact';
 
 export type ProfileChange = Partial<Pick<Profile, 'displayName' | 'language'>>;
 
@@ -53,16 +47,14 @@ export async function requestDeletion(
 ): Promise<void> {
   await confirmPassword(firebase, password);
   const request = doc(firebase.db, deletionRequestSource(userId).path);
-  await runTransaction(firebase.db, async tx => {
+  await transact(firebase.db, async tx => {
     if (!(await tx.get(request)).exists()) {
       tx.set(request, { userId, createdAt: serverTimestamp(), status: 'pending', startedAt: null });
     }
-  }).catch(rethrowAsAppError);
+  });
 }
 
 export async function withdrawDeletion({ db }: Firebase, userId: string): Promise<void> {
   const request = doc(db, deletionRequestSource(userId).path);
-  await runTransaction(db, async tx => tx.delete(request), { maxAttempts: 1 }).catch(
-    rethrowAsAppError,
-  );
+  await transact(db, async tx => tx.delete(request), { maxAttempts: 1 });
 }

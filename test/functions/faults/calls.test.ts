@@ -66,6 +66,12 @@ async function faultsAmong(requests, check) {
   return faults;
 }
 
+test('a spoiled envelope or company id gets a clear answer', async () => {
+  const request = { action: 'people', input: { companyId: accountant.companyId } };
+  const send = wrong => resultOrRefusal(() => serve('companies', wrong, accountant, Date.now()));
+  expect(await faultsAmong(spoiled(request), send)).toEqual([]);
+});
+
 describe.each(EVERY_CALL)('%s.%s', (area, action, schema) => {
   const requests = count =>
     validRequests(schema, known, count).map(request => ({

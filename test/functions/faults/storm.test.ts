@@ -26,6 +26,7 @@ const LOST_RACES = [
 let owner;
 let postId;
 let turns;
+let counts;
 
 beforeAll(
   async () => {
@@ -41,11 +42,10 @@ beforeAll(
 
     const latest = { customerId, invoiceId, proformaId, purchaseId, postId };
     const functions = await aFunctionsProcess(projectId);
-    const storm = await runStorm({ users, projectId, functions, latest });
-    turns = storm.turns;
+    ({ turns, counts } = await runStorm({ users, projectId, functions, latest }));
     if (ROUNDS > 1) {
       const refused = turns.filter(turn => turn.refusal).length;
-      console.log({ turns: turns.length, refused, ...storm.counts });
+      console.log({ turns: turns.length, refused, ...counts });
     }
   },
   ROUNDS * 10 * 60_000,
@@ -55,6 +55,11 @@ const stored = async name => recordsOf(await companyCollection(owner.companyId, 
 const valuesOf = (records, field) => records.map(record => record[field]);
 const acknowledged = move => turns.filter(turn => turn.move === move && !turn.refusal);
 const inSeries = series => invoice => invoice.series === series && invoice.number;
+
+test('every kind of fault struck, and most requests still went through', () => {
+  expect(Object.values(counts)).not.toContain(0);
+  expect(turns.filter(turn => turn.refusal).length).toBeLessThan(turns.length / 2);
+});
 
 test('a request is refused only because another got there first', () => {
   expect(turns.filter(({ refusal }) => refusal && !LOST_RACES.includes(refusal.code))).toEqual([]);
