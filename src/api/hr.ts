@@ -1,15 +1,11 @@
 import type { Month } from '../domain/dates/months';
+import { spanOfMonths } from '../domain/dates/spans';
 import {
   type AttendanceMonth,
   type AttendanceSheet,
   GRID_PAGE_SIZE,
 } from '../domain/hr/attendance';
-import {
-  type Employee,
-  type EmployeeStatus,
-  type PersonnelFile,
-  spanOfMonths,
-} from '../domain/hr/employee';
+import type { Employee, EmployeeStatus, PersonnelFile } from '../domain/hr/employee';
 import { companyPath } from './companies';
 import { type Condition, type ListSource, matching, type RecordSource } from './sources';
 

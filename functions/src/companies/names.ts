@@ -2,8 +2,9 @@ import { FieldPath } from 'firebase-admin/firestore';
 import { canOpen } from '../../../src/domain/companies/access';
 import type { Company } from '../../../src/domain/companies/company';
 import type { Handler } from '../core/context';
-import { acrossCompanies, companies, companyIdOf, recordsNamed, users } from '../core/firestore';
+import { acrossCompanies, companies, companyIdOf, users } from '../core/firestore';
 import { auditOf } from '../core/once';
+import { recordsNamed } from '../core/readAll';
 
 /** Whether the user changed or wrote anything in the company. */
 async function leftTrace(userId: string, companyId: string): Promise<boolean> {

@@ -3,7 +3,8 @@ import { worksInItsFirm } from '../../../src/domain/companies/access';
 import type { Company } from '../../../src/domain/companies/company';
 import { accountantsOf } from '../core/belonging';
 import type { Handler } from '../core/context';
-import { recordsNamed, recordsOf, users } from '../core/firestore';
+import { recordsOf, users } from '../core/firestore';
+import { recordsNamed } from '../core/readAll';
 
 /** Everyone who can open the company: its members, then its firm's accountants. */
 export async function profilesOf({ memberUserIds, firmId }: Company): Promise<Profile[]> {

@@ -76,13 +76,3 @@ export function found<T>(snapshot: DocumentSnapshot<T>): T {
 export function recordsOf<T>(snapshot: QuerySnapshot<T>): T[] {
   return snapshot.docs.map(document => document.data());
 }
-
-/** The records with these ids, less those that do not exist. */
-export async function recordsNamed<T extends DocumentData>(
-  records: CollectionReference<T>,
-  ids: string[],
-): Promise<T[]> {
-  const references = [...new Set(ids)].map(id => records.doc(id));
-  const documents = references.length > 0 ? await db.getAll(...references) : [];
-  return documents.filter(({ exists }) => exists).map(document => document.data() as T);
-}

@@ -1,7 +1,7 @@
 import type { Element } from '@xmldom/xmldom';
 import type { ReceivedInvoice } from '../../../src/domain/efactura/received';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { elementsAt, parseXml, refuseOversizedXml } from '../files/xml';
+import { elementsAt, isXml, parseXml, refuseOversizedXml } from '../files/xml';
 import { isZip, unzip } from '../files/zip';
 import { isInvoice, readInvoice } from './ubl/readInvoice';
 
@@ -14,8 +14,7 @@ function rootsIn(bytes: Buffer): Element[] {
     refuseOversizedXml(messages.map(message => message.bytes).join(''));
     return messages.map(message => parseXml(message.bytes));
   }
-  const isXml = bytes.toString('utf8', 0, 100).trimStart().startsWith('<');
-  return isXml ? [parseXml(bytes)] : [];
+  return isXml(bytes) ? [parseXml(bytes)] : [];
 }
 
 function refuseRejection(roots: Element[]): void {

@@ -3,7 +3,8 @@ import { canOpen } from '../../../src/domain/companies/access';
 import type { Company } from '../../../src/domain/companies/company';
 import { type Naming, peopleIn } from '../../../src/domain/feed/post';
 import { namesOf } from '../companies/names';
-import { companies, recordsNamed } from '../core/firestore';
+import { companies } from '../core/firestore';
+import { recordsNamed } from '../core/readAll';
 
 /** Those of the companies that the user can open now, by id. */
 export async function companiesOpenTo(

@@ -3,12 +3,16 @@ import { AppError } from '../../../src/domain/errors/AppError';
 import { textOf } from './bytes';
 
 /** Each element or attribute takes most of a kilobyte of memory, once it is parsed. */
-const MOST_NODES = 500_000;
+const MAX_NODES = 500_000;
 
 /** The parser looks for each namespace through all the levels above. */
-const MOST_LEVELS = 1000;
+const MAX_LEVELS = 1000;
 
 const NODE_EDGE = /(<[^/!?])|(<\/|\/>)|=\s?["']/g;
+
+export function isXml(bytes: Buffer): boolean {
+  return bytes.toString('utf8', 0, 100).trimStart().startsWith('<');
+}
 
 export function refuseOversizedXml(text: string): void {
   let nodes = 0;
@@ -16,7 +20,7 @@ export function refuseOversizedXml(text: string): void {
   for (const [, opening, closing] of text.matchAll(NODE_EDGE)) {
     nodes += closing ? 0 : 1;
     level += (opening ? 1 : 0) - (closing ? 1 : 0);
-    if (nodes > MOST_NODES || level > MOST_LEVELS) {
+    if (nodes > MAX_NODES || level > MAX_LEVELS) {
       throw new AppError('imports.xmlTooLarge');
     }
   }

@@ -1,3 +1,4 @@
+import { monthInFigures } from '../../../src/domain/dates/format';
 import { type Month, monthOf } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
 import {
@@ -7,7 +8,6 @@ import {
   type Mark,
   withMark,
 } from '../../../src/domain/hr/attendance';
-import { monthInFigures } from '../../../src/domain/hr/closedMonths';
 import { isEmployedDuring } from '../../../src/domain/hr/employee';
 import type { Handler } from '../core/context';
 import { type Change, once, type Outcome } from '../core/once';

@@ -1,7 +1,8 @@
 import type { CollectionReference, DocumentReference, Query } from 'firebase-admin/firestore';
 import type { Month } from '../../../src/domain/dates/months';
+import type { Span } from '../../../src/domain/dates/spans';
 import type { AttendanceMonth, AttendanceSheet } from '../../../src/domain/hr/attendance';
-import type { Employee, PersonnelFile, Span } from '../../../src/domain/hr/employee';
+import type { Employee, PersonnelFile } from '../../../src/domain/hr/employee';
 import { companyCollection } from '../core/firestore';
 
 export function employeesOf(companyId: string): CollectionReference<Employee> {

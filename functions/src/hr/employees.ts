@@ -1,7 +1,8 @@
+import { monthInFigures } from '../../../src/domain/dates/format';
 import type { AttendanceSheet } from '../../../src/domain/hr/attendance';
 import type { Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { altersMonth, monthInFigures } from '../../../src/domain/hr/closedMonths';
+import { altersMonth } from '../../../src/domain/hr/closedMonths';
 import {
   type Employee,
   type EmployeeWithFile,

@@ -1,4 +1,4 @@
-import { spanOfMonths } from '../../../src/domain/hr/employee';
+import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { addToReport, emptyReport, periodMonthsOf } from '../../../src/domain/hr/report';
 import { totalsOf } from '../../../src/domain/payroll/run';
 import { periodAround } from '../../../src/domain/reports/periods';

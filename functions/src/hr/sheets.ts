@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { Transaction } from 'firebase-admin/firestore';
 import type { Month } from '../../../src/domain/dates/months';
+import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { type Attendance, attendanceOf } from '../../../src/domain/hr/attendance';
 import type { Revisions } from '../../../src/domain/hr/calls';
 import { monthClosedError } from '../../../src/domain/hr/closedMonths';
-import { spanOfMonths } from '../../../src/domain/hr/employee';
 import { standingOn } from '../../../src/domain/hr/status';
 import type { CompanyContext } from '../core/context';
 import { db, found } from '../core/firestore';

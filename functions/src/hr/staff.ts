@@ -1,11 +1,8 @@
 import type { DocumentReference, DocumentSnapshot, Transaction } from 'firebase-admin/firestore';
 import type { Month } from '../../../src/domain/dates/months';
+import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { type Attendance, attendanceOf, isOnTheRoll } from '../../../src/domain/hr/attendance';
-import {
-  type Employee,
-  type EmployeeWithFile,
-  spanOfMonths,
-} from '../../../src/domain/hr/employee';
+import type { Employee, EmployeeWithFile } from '../../../src/domain/hr/employee';
 import { found, recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
 import { readAll } from '../core/readAll';

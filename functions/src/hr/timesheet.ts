@@ -1,4 +1,4 @@
-import { spanOfMonths } from '../../../src/domain/hr/employee';
+import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { TIMESHEET_SIZE, timesheetRowOf } from '../../../src/domain/hr/timesheet';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';

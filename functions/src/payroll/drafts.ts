@@ -4,8 +4,7 @@ import { historyMonthsOf, payslipOf } from '../../../src/domain/payroll/calculat
 import { carriedInto } from '../../../src/domain/payroll/entry';
 import { type Payslip, payslipIdOf } from '../../../src/domain/payroll/payslip';
 import type { PayrollRun } from '../../../src/domain/payroll/run';
-import { recordsNamed } from '../core/firestore';
-import { readAll } from '../core/readAll';
+import { readAll, recordsNamed } from '../core/readAll';
 import type { EmployeeMonth } from '../hr/staff';
 import { closedRunsAmong, payslipDocumentOf, payslipsOf } from './records';
 

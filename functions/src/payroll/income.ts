@@ -1,7 +1,7 @@
 import { type Month, monthsBetween } from '../../../src/domain/dates/months';
 import { type MonthIncome, monthIncomeOf } from '../../../src/domain/payroll/income';
 import { payslipIdOf } from '../../../src/domain/payroll/payslip';
-import { recordsNamed } from '../core/firestore';
+import { recordsNamed } from '../core/readAll';
 import { closedRunsAmong, payslipsOf } from './records';
 
 /** An employee's pay in the closed runs between two months, both included, oldest first. */

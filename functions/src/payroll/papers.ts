@@ -1,6 +1,6 @@
+import { monthInFigures } from '../../../src/domain/dates/format';
 import type { Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { monthInFigures } from '../../../src/domain/hr/closedMonths';
 import { PAYSLIPS_PER_PAPER } from '../../../src/domain/payroll/calls';
 import type { Payslip } from '../../../src/domain/payroll/payslip';
 import type { Handler } from '../core/context';

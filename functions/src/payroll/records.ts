@@ -5,13 +5,14 @@ import type {
   Transaction,
 } from 'firebase-admin/firestore';
 import type { Instant } from '../../../src/domain/dates/days';
+import { monthInFigures } from '../../../src/domain/dates/format';
 import type { Month } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
-import { monthInFigures } from '../../../src/domain/hr/closedMonths';
 import { type Payslip, payslipIdOf } from '../../../src/domain/payroll/payslip';
 import { type Obstacle, obstacleTo, type PayrollRun } from '../../../src/domain/payroll/run';
-import { companyCollection, recordsNamed } from '../core/firestore';
+import { companyCollection } from '../core/firestore';
 import type { Outcome } from '../core/once';
+import { recordsNamed } from '../core/readAll';
 import { attendanceMonthsOf } from '../hr/collections';
 
 export function runsOf(companyId: string): CollectionReference<PayrollRun> {

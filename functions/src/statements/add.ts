@@ -1,4 +1,5 @@
-import { addDays, byDate, type Day } from '../../../src/domain/dates/days';
+import { addDays, byDate } from '../../../src/domain/dates/days';
+import type { Span } from '../../../src/domain/dates/spans';
 import { AppError } from '../../../src/domain/errors/AppError';
 import { chunksOf } from '../../../src/domain/lists/groups';
 import { withProposals } from '../../../src/domain/statements/matching/propose';
@@ -34,7 +35,7 @@ const UNTOUCHED = {
   revision: 0,
 };
 
-function spanOf(rows: Movement[]): { from: Day; to: Day } {
+function spanOf(rows: Movement[]): Span {
   return { from: rows[0].date, to: rows[rows.length - 1].date };
 }
 

@@ -27,3 +27,8 @@ export function formatShortDay(day: Day, today: Day, language: Language): string
 export function formatMonth(month: Month, language: Language): string {
   return formatDayAs(firstDayOf(month), 'LLLL yyyy', language);
 }
+
+/** `12.2026`, which reads the same in both languages. */
+export function monthInFigures(month: Month): string {
+  return `${month.slice(5)}.${month.slice(0, 4)}`;
+}

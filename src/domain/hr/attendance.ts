@@ -1,5 +1,6 @@
 import { type Day, earlierOf, type Instant, laterOf } from '../dates/days';
 import type { Month } from '../dates/months';
+import { isWithin, type Span } from '../dates/spans';
 import { isWorkingDay, workingDaysBetween, workingDaysOf } from '../dates/workingDays';
 import {
   contractDaysOf,
@@ -8,9 +9,8 @@ import {
   type Leave,
   LEAVE_STATUSES,
   type LeaveStatus,
-  type Span,
 } from './employee';
-import { isWithin, leaveOn, withLeave, withoutSpan } from './leaves';
+import { leaveOn, withLeave, withoutSpan } from './leaves';
 
 /** Worked, vacation, medical leave, absent, childcare leave: the order in which taps go round. */
 export const ATTENDANCE_CODES = ['W', 'V', 'ML', 'A', 'CL'] as const;

@@ -1,3 +1,4 @@
+import { monthInFigures } from '../dates/format';
 import { daysOf, type Month } from '../dates/months';
 import { isWorkingDay } from '../dates/workingDays';
 import { AppError } from '../errors/AppError';
@@ -5,11 +6,6 @@ import { type EmployeeWithFile, isEmployedOn } from './employee';
 import { termsSchema } from './schemas';
 import { statusOn } from './status';
 import { termsOn } from './terms';
-
-/** `12.2026`, which reads the same in both languages. */
-export function monthInFigures(month: Month): string {
-  return `${month.slice(5)}.${month.slice(0, 4)}`;
-}
 
 export function monthClosedError(month: Month): AppError {
   return new AppError('hr.monthClosed', { month: monthInFigures(month) });

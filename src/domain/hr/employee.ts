@@ -1,5 +1,6 @@
 import type { Day } from '../dates/days';
-import { firstDayOf, lastDayOf, type Month } from '../dates/months';
+import type { Month } from '../dates/months';
+import type { Span } from '../dates/spans';
 import { workingDaysOf } from '../dates/workingDays';
 import type { Cnp } from '../identifiers/cnp';
 import type { Bani } from '../money/bani';
@@ -13,12 +14,6 @@ export type EmployedStatus = (typeof EMPLOYED_STATUSES)[number];
 
 export const EMPLOYEE_STATUSES = [...EMPLOYED_STATUSES, 'terminated'] as const;
 export type EmployeeStatus = (typeof EMPLOYEE_STATUSES)[number];
-
-/** Calendar days, both ends included. */
-export interface Span {
-  from: Day;
-  to: Day;
-}
 
 export interface Leave extends Span {
   status: LeaveStatus;
@@ -104,10 +99,6 @@ export function isEmployedDuring(
   { from, to }: Span,
 ): boolean {
   return hireDate <= to && (lastDay === null || from <= lastDay);
-}
-
-export function spanOfMonths(first: Month, last: Month = first): Span {
-  return { from: firstDayOf(first), to: lastDayOf(last) };
 }
 
 /** The month's working days on which someone is under contract. */

@@ -1,10 +1,7 @@
 import type { Day } from '../dates/days';
+import { isWithin, type Span } from '../dates/spans';
 import { addWorkingDays } from '../dates/workingDays';
-import type { Leave, Span } from './employee';
-
-export function isWithin({ from, to }: Span, day: Day): boolean {
-  return from <= day && day <= to;
-}
+import type { Leave } from './employee';
 
 export function leaveOn(leaves: readonly Leave[], day: Day): Leave | null {
   return leaves.find(leave => isWithin(leave, day)) ?? null;

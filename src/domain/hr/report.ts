@@ -1,5 +1,6 @@
 import type { Day } from '../dates/days';
 import { addMonths, firstDayOf, type Month, monthOf, monthsBetween } from '../dates/months';
+import { spanOfMonths } from '../dates/spans';
 import { workingDaysOf } from '../dates/workingDays';
 import { type Bani, shareOf, sumOf } from '../money/bani';
 import type { Period } from '../reports/periods';
@@ -9,7 +10,6 @@ import {
   type EmployeeStatus,
   type EmployeeWithFile,
   isEmployedDuring,
-  spanOfMonths,
 } from './employee';
 import { statusOn } from './status';
 import { termsOn } from './terms';

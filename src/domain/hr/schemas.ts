@@ -1,16 +1,17 @@
 import { z } from 'zod';
 import { daysBetween } from '../dates/days';
 import { daySchema } from '../dates/schemas';
+import type { Span } from '../dates/spans';
 import { message } from '../errors/validation';
 import { cnpSchema } from '../identifiers/cnp';
 import { ibanSchema, idSchema } from '../identifiers/schemas';
 import { positiveAmountSchema, unsignedAmountSchema } from '../money/schemas';
 import { blankOr, optionalText, requiredText } from '../text/schemas';
 import { ATTENDANCE_CODES } from './attendance';
-import { type ContractDates, LEAVE_STATUSES, type Span } from './employee';
+import { type ContractDates, LEAVE_STATUSES } from './employee';
 import { wholeCharacters } from '../text/wholeCharacters';
 
-const LONGEST_LEAVE_YEARS = 3;
+const MAX_LEAVE_YEARS = 3;
 
 export function wholeNumber(min: number, max: number): z.ZodNumber {
   return z
@@ -74,9 +75,9 @@ export const USUAL_TERMS = {
 export const leaveSchema = z
   .object({ status: z.enum(LEAVE_STATUSES), from: daySchema, to: daySchema })
   .check(endsAfterStart)
-  .refine(({ from, to }) => daysBetween(from, to) <= LONGEST_LEAVE_YEARS * 366, {
+  .refine(({ from, to }) => daysBetween(from, to) <= MAX_LEAVE_YEARS * 366, {
     path: ['to'],
-    error: message('hr.leaveTooLong', { years: LONGEST_LEAVE_YEARS }),
+    error: message('hr.leaveTooLong', { years: MAX_LEAVE_YEARS }),
     when: ({ issues }) => issues.length === 0,
   });
 

@@ -2,9 +2,10 @@ import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 import { addDays, type Day, fromLocalDate, toLocalDate } from '../dates/days';
 import { formatMonth } from '../dates/format';
 import { type Month, monthOf } from '../dates/months';
+import type { Span } from '../dates/spans';
 import type { Language } from '../text/language';
 import type { Attendance } from './attendance';
-import { contractDaysOf, type Span } from './employee';
+import { contractDaysOf } from './employee';
 
 /** The part of a week that lies in one month, since months are closed one by one. */
 export interface Week extends Span {

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { addMonths, type Month } from '../dates/months';
 import { daySchema, monthSchema } from '../dates/schemas';
+import { overlap, type Span } from '../dates/spans';
 import { workingDaysOf } from '../dates/workingDays';
 import { message } from '../errors/validation';
-import type { Span } from '../hr/employee';
 import { endsAfterStart, wholeNumber } from '../hr/schemas';
 import { unsignedAmountSchema as amount } from '../money/schemas';
 
@@ -14,10 +14,6 @@ const MIN_OVERTIME_PERCENT = 75;
 
 /** An illness can last 18 months, and its base lies in the six before them. */
 const INCOME_MONTHS_KEPT = 24;
-
-export function overlap(first: Span, second: Span): boolean {
-  return first.from <= second.to && second.from <= first.to;
-}
 
 /** One illness: from the first certificate's first day to the last day of its continuations. */
 const certificateSchema = z

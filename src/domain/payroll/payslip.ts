@@ -1,5 +1,5 @@
 import type { Month } from '../dates/months';
-import type { Span } from '../hr/employee';
+import type { Span } from '../dates/spans';
 import type { Cnp } from '../identifiers/cnp';
 import type { Bani } from '../money/bani';
 import type { Entry } from './entry';

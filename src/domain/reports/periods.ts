@@ -1,6 +1,7 @@
 import type { Day } from '../dates/days';
 import { formatDayAs } from '../dates/format';
-import { addMonths, firstDayOf, lastDayOf, type Month } from '../dates/months';
+import { addMonths, firstDayOf, type Month } from '../dates/months';
+import { type Span, spanOfMonths } from '../dates/spans';
 import type { Language } from '../text/language';
 
 export const PERIOD_KINDS = ['month', 'quarter', 'year'] as const;
@@ -27,8 +28,8 @@ export function addPeriods({ kind, first }: Period, count: number): Period {
   return periodAround(addMonths(first, count * MONTHS_IN[kind]), kind);
 }
 
-export function dayRangeOf({ first, last }: Period): { from: Day; to: Day } {
-  return { from: firstDayOf(first), to: lastDayOf(last) };
+export function dayRangeOf({ first, last }: Period): Span {
+  return spanOfMonths(first, last);
 }
 
 export function isOver(period: Period, today: Day): boolean {

@@ -3,7 +3,7 @@ import { filterXSS, type IFilterXSSOptions } from 'xss';
 const ALIGNED = ['style'];
 
 /** The editor's tags are far shorter, and the library takes seconds over one with many attributes. */
-const LONGEST_TAG = 200;
+const MAX_TAG_LENGTH = 200;
 
 /** Only what the editor can make. Of a link, only its words stay. */
 const OPTIONS: IFilterXSSOptions = {
@@ -23,7 +23,7 @@ const OPTIONS: IFilterXSSOptions = {
   },
   css: { whiteList: { 'text-align': /^(left|center|right|justify)$/ } },
   onTag: (tag, markup, { isWhite, isClosing }) =>
-    isWhite && !isClosing && markup.length > LONGEST_TAG ? `<${tag}>` : undefined,
+    isWhite && !isClosing && markup.length > MAX_TAG_LENGTH ? `<${tag}>` : undefined,
   onTagAttr: (_tag, name, value) => (name === 'start' && !/^\d+$/.test(value) ? '' : undefined),
   stripIgnoreTag: true,
   stripIgnoreTagBody: ['script', 'style', 'title'],

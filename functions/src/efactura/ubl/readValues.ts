@@ -12,14 +12,14 @@ import { textAt } from '../../files/xml';
 const DECIMAL = /^[+-]?0*(\d{1,12}(\.\d{0,30})?|\.\d{1,30})$/;
 
 /** The longest name or number that CIUS-RO allows. */
-const LONGEST_TEXT = 200;
+const MAX_TEXT_LENGTH = 200;
 
 export function unreadable(field: string, text: string): AppError {
   return new AppError('efactura.unreadableField', { field, text: text.slice(0, 40) });
 }
 
 export function shortTextAt(parent: Element, path: string): string {
-  return wholeCharacters(textAt(parent, path).replace(/\s+/g, ' ').slice(0, LONGEST_TEXT));
+  return wholeCharacters(textAt(parent, path).replace(/\s+/g, ' ').slice(0, MAX_TEXT_LENGTH));
 }
 
 export function decimalAt(parent: Element, path: string): Decimal {

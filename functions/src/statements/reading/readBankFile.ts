@@ -4,14 +4,10 @@ import { MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
 import type { BankFile } from '../../../../src/domain/statements/movement';
 import { MAX_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
 import { textOf } from '../../files/bytes';
-import { parseXml } from '../../files/xml';
+import { isXml, parseXml } from '../../files/xml';
 import { readCamt } from './camt';
 import { isMt940, readMt940 } from './mt940';
 import { readBankTable } from './table';
-
-function isXml(bytes: Buffer): boolean {
-  return bytes.toString('utf8', 0, 100).trimStart().startsWith('<');
-}
 
 async function readAnyFormat(bytes: Buffer): Promise<BankFile> {
   if (isXml(bytes)) {

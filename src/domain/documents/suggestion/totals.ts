@@ -10,7 +10,7 @@ import {
 import { squash } from './labels';
 import { provenVat, repeatedVat, vatBesideNet } from './vatProof';
 
-export interface Totals {
+interface Totals {
   gross: Bani;
   vat: Bani | null;
 }

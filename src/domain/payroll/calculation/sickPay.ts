@@ -1,10 +1,9 @@
 import { addDays, daysBetween } from '../../dates/days';
 import { addMonths, type Month, monthOf } from '../../dates/months';
+import { isWithin, overlap, type Span } from '../../dates/spans';
 import { addWorkingDays } from '../../dates/workingDays';
-import type { Span } from '../../hr/employee';
-import { isWithin } from '../../hr/leaves';
 import { type Bani, shareOf, sumOf } from '../../money/bani';
-import { type Certificate, overlap, type PriorIncome } from '../entry';
+import type { Certificate, PriorIncome } from '../entry';
 import { isLawConfirmed, legalValuesOf } from '../law';
 import { type Gap, paidDaysOf, type SickPay } from '../payslip';
 import { monthsBefore } from './earnings';

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Card, Row, Section, Text, TextField } from '../../../components';
-import { formatMonth } from '../../../domain/dates/format';
-import { monthInFigures } from '../../../domain/hr/closedMonths';
+import { formatMonth, monthInFigures } from '../../../domain/dates/format';
 import { useLanguage } from '../../../hooks/useLanguage';
 import type { FieldsProps } from './formValues';
 
