@@ -1,6 +1,7 @@
 import { PROJECT_ID } from '../../dev/ports';
 import { db } from '../../functions/src/core/firestore';
 import { newId } from '../../src/domain/identifiers/ids';
+import { scan } from './scan';
 
 /**
  * Gives the test file an empty Firestore project, which shares no locks, triggers or sweeps with
@@ -14,24 +15,8 @@ export function moveToOwnProject() {
 
 /** When each record of the project was last written, by its path. */
 export async function writeTimesIn(projectId) {
-  const root = `projects/${projectId}/databases/(default)/documents`;
-  const response = await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}:runQuery`,
-    {
-      method: 'POST',
-      headers: { Authorization: 'Bearer owner' },
-      body: JSON.stringify({
-        structuredQuery: {
-          from: [{ allDescendants: true }],
-          select: { fields: [{ fieldPath: '__name__' }] },
-        },
-      }),
-    },
-  );
-  const documents = (await response.json()).flatMap(({ document }) => document ?? []);
-  return Object.fromEntries(
-    documents.map(({ name, updateTime }) => [name.slice(root.length + 1), updateTime]),
-  );
+  const documents = await scan(projectId, { select: { fields: [{ fieldPath: '__name__' }] } });
+  return Object.fromEntries(documents.map(({ path, updateTime }) => [path, updateTime]));
 }
 
 /** Every record of the project, by its path. */

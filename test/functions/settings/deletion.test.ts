@@ -22,26 +22,13 @@ import {
   anOwner,
   companyDetails,
 } from '../../support/people';
+import { scan } from '../../support/scan';
 
 const runJob = () => deleteDueAccounts(Date.now());
 
 async function deleteAccountOf(user) {
   await askedForDeletion(user);
   await runJob();
-}
-
-/** Every record at any depth under a document, or in the whole database. The SDK has no such query. */
-async function scan(under = '') {
-  const root = `projects/${db.projectId}/databases/(default)/documents`;
-  const reply = await fetch(
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/v1/${root}${under}:runQuery`,
-    {
-      method: 'POST',
-      headers: { Authorization: 'Bearer owner', 'Content-Type': 'application/json' },
-      body: JSON.stringify({ structuredQuery: { from: [{ allDescendants: true }] } }),
-    },
-  );
-  return (await reply.json()).flatMap(({ document }) => document ?? []);
 }
 
 function holding(records, text) {
@@ -79,7 +66,7 @@ test('after a deletion, the whole database holds neither the name, the e-mail no
   const user = await aBusyMember(await anOwner(), secret);
   await deleteAccountOf(user);
 
-  const left = await scan();
+  const left = await scan(db.projectId);
   expect([...holding(left, secret), ...holding(left, user.email)]).toEqual([]);
   expect(holding(left, user.userId)).toContain('invoices');
   expect(holding(left, user.userId)).not.toContain('invitations');
@@ -90,7 +77,7 @@ test('after a deletion, the whole database holds neither the name, the e-mail no
 test('a deletion leaves the company’s books and figures unchanged', async () => {
   const user = await aBusyMember(await anOwner(), newId());
   const readBooks = async () =>
-    (await scan(`/companies/${user.companyId}`)).filter(({ name }) =>
+    (await scan(db.projectId, { under: `/companies/${user.companyId}` })).filter(({ name }) =>
       /\/(audit|invoices|ledger|receipts|reports)\//.test(name),
     );
   const before = await readBooks();
