@@ -2,14 +2,13 @@ import { deletionRequestSource } from '../api/settings';
 import type { Device } from '../device/Device';
 import { OUTBOXES } from '../store/outboxStore';
 import { clearAllCaches, createCache } from './cache';
-import type { Upload } from './outbox/documentsSenders';
-import type { OutboxItem } from './outbox/items';
+import { discardFileOf, type OutboxItem } from './outbox/items';
 import { keysUnder, readStored } from './stored';
 
 async function discard({ storage, files }: Device, key: string): Promise<void> {
-  const item = await readStored<OutboxItem<Upload>>(storage, key);
-  if (item?.kind === 'upload') {
-    await files.discard(item.payload.file);
+  const item = await readStored<OutboxItem>(storage, key);
+  if (item) {
+    await discardFileOf(item, files);
   }
   await storage.removeItem(key);
 }

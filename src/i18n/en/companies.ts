@@ -9,6 +9,15 @@ export const companies: Translation<typeof romanian> = {
   addFirst: 'Add your first company',
   addFirstHint: 'Start with its fiscal code, and we fill in what the register knows.',
   open: 'Open',
+  stranded: {
+    message_one:
+      'A message, draft or document was not sent, because you no longer have access to its company. If you get it back, you can try again.',
+    message_other:
+      '{{count}} messages, drafts or documents were not sent, because you no longer have access to their company. If you get it back, you can try again.',
+    discard: 'Delete from this phone',
+    question: 'Delete what was not sent?',
+    warning: 'The app has no other copy.',
+  },
   newCompany: 'New company',
   save: 'Add the company',
   fiscalCode: 'Fiscal code',

@@ -7,6 +7,17 @@ export const companies = {
   addFirst: 'Adaugă prima ta firmă',
   addFirstHint: 'Începi cu codul fiscal, iar noi completăm ce găsim în registru.',
   open: 'Deschisă',
+  stranded: {
+    message_one:
+      'Un mesaj, o ciornă sau un document nu s-a trimis, pentru că nu mai ai acces la firmă. Dacă primești din nou acces, poți reîncerca.',
+    message_few:
+      '{{count}} mesaje, ciorne sau documente nu s-au trimis, pentru că nu mai ai acces la firmă. Dacă primești din nou acces, poți reîncerca.',
+    message_other:
+      '{{count}} de mesaje, ciorne sau documente nu s-au trimis, pentru că nu mai ai acces la firmă. Dacă primești din nou acces, poți reîncerca.',
+    discard: 'Șterge de pe telefon',
+    question: 'Ștergi ce nu s-a trimis?',
+    warning: 'Aplicația nu are altă copie.',
+  },
   newCompany: 'Firmă nouă',
   save: 'Adaugă firma',
   fiscalCode: 'Cod fiscal',

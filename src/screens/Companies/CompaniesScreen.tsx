@@ -17,6 +17,7 @@ import type { ScreenProps } from '../../navigation/types';
 import { UserButtons } from '../../navigation/UserButtons';
 import { ActivityList } from './ActivityList';
 import { ClientList } from './ClientList';
+import { StrandedWork } from './StrandedWork';
 
 type View = 'companies' | 'toDo' | 'activity';
 
@@ -51,6 +52,7 @@ export function CompaniesScreen({ navigation }: ScreenProps<'Companies'>): React
 
   return (
     <Screen title={t('companies.title')} scroll={false} actions={<UserButtons />}>
+      <StrandedWork companies={companies} />
       {companies.items.length === 0 ? (
         <PagedList
           list={companies}

@@ -1,3 +1,4 @@
+import type { Files } from '../../device/Device';
 import type { Instant } from '../../domain/dates/days';
 import type { Problem } from '../../domain/errors/AppError';
 import { documentsSenders } from './documentsSenders';
@@ -27,4 +28,11 @@ export interface OutboxItem<Payload = unknown> {
 
 export function send(item: OutboxItem, delivery: Delivery): Promise<void> {
   return (senders[item.kind] as Sender<unknown>)(item.payload, delivery);
+}
+
+/** An upload keeps a copy of its file on the phone, which has to go with it. */
+export async function discardFileOf({ kind, payload }: OutboxItem, files: Files): Promise<void> {
+  if (kind === 'upload') {
+    await files.discard((payload as PayloadOf<'upload'>).file);
+  }
 }
