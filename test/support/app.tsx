@@ -62,6 +62,10 @@ export function see(text) {
   return findTop(text, () => screen.queryAllByText(text));
 }
 
+export function seeNoMore(text) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
 export async function press(name) {
   const findAll = () =>
     [...screen.queryAllByText(name), ...screen.queryAllByLabelText(name)].filter(isPressable);
@@ -86,4 +90,9 @@ export async function choose(label, value) {
 export async function pickDate(label, day) {
   await press(label);
   fireEvent(await screen.findByTestId('date-picker'), 'pick', day);
+}
+
+/** All that the phone's storage holds, as one text. */
+export function savedOn({ stored }) {
+  return [...stored.values()].join();
 }

@@ -1,13 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { fill, openAppAs, press } from './app';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { fill, openAppAs, press, seeNoMore } from './app';
 import { aCuttableNetwork } from './network';
 
 export async function openFeed() {
   fireEvent.press(await screen.findByRole('tab', { name: /^Flux/ }));
-}
-
-export function seeNoMore(text) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 export async function writePost(text) {

@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { field, fill, openAppAs, press, see } from '../../support/app';
+import { waitFor } from '@testing-library/react-native';
+import { field, fill, openAppAs, press, see, seeNoMore } from '../../support/app';
 import { aDocument, namesFound } from '../../support/documents';
 import { anOwner } from '../../support/people';
 
@@ -29,7 +29,7 @@ test('a renamed document is shared under its new name', async () => {
   await press('Redenumește');
   await fill({ 'Numele documentului': 'Contract Arnica' });
   await press('Salvează');
-  await waitFor(() => expect(screen.queryByText('Salvează')).toBeNull());
+  await seeNoMore('Salvează');
   await see('Contract Arnica');
   await press('Mai multe acțiuni');
   await press('Distribuie');

@@ -2,15 +2,10 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { postsOf } from '../../../functions/src/feed/records';
 import { postsSource } from '../../../src/api/feed';
 import { watchList } from '../../../src/api/watch';
-import { closeApp, fill, openAppAs, press, see } from '../../support/app';
+import { closeApp, fill, openAppAs, press, see, seeNoMore } from '../../support/app';
 import { aClientOf } from '../../support/clients';
 import { commentAs, mention, postAs, storedPosts } from '../../support/feed';
-import {
-  openAppOnCuttableNetwork,
-  openFeed,
-  seeNoMore,
-  writePost,
-} from '../../support/feedScreens';
+import { openAppOnCuttableNetwork, openFeed, writePost } from '../../support/feedScreens';
 import { anInvoice } from '../../support/invoices';
 import { aMemberOf, anAccountantAndClient, anOwner } from '../../support/people';
 

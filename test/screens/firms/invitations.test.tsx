@@ -1,5 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { field, fill, press, see } from '../../support/app';
+import { field, fill, press, see, seeNoMore } from '../../support/app';
 import { aCodeFrom, hasAccess } from '../../support/firms';
 import {
   aColleagueOf,
@@ -10,8 +9,6 @@ import {
   anOwner,
 } from '../../support/people';
 import { openSettingsAs } from '../../support/settings';
-
-const isGone = text => waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 
 async function typeCodeAs(user, code) {
   await openSettingsAs(user);
@@ -32,7 +29,7 @@ test('an admin sends a code through the share sheet, then finds and revokes it',
   await press('Închide');
   await press(`Revocă invitația ${ending}`);
   await press('Revocă');
-  await isGone('Invitații în așteptare');
+  await seeNoMore('Invitații în așteptare');
 });
 
 test('an invited client sees who invites, agrees and lands in the company', async () => {
@@ -75,7 +72,7 @@ test.each([
   await press(removal);
   await see(/Vlad Ene pierde imediat accesul/);
   await press(removal);
-  await isGone('Vlad Ene');
+  await seeNoMore('Vlad Ene');
   expect(await hasAccess(person)).toBe(false);
 });
 

@@ -8,6 +8,7 @@ import {
   openAppAs,
   pickDate,
   press,
+  savedOn,
   see,
   startApp,
 } from '../../support/app';
@@ -107,7 +108,5 @@ test('the list and the grid show offline, from a cache that holds no CNP and no 
   await press('Pontaj');
 
   expect(await see(/^0 din \d zi/)).toBeOnTheScreen();
-  expect([...app.device.stored.values()].join()).not.toMatch(
-    new RegExp(`${andrei.nationalId}|\\b460000\\b`),
-  );
+  expect(savedOn(app.device)).not.toMatch(new RegExp(`${andrei.nationalId}|\\b460000\\b`));
 });

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { invoicesOf } from '../../../functions/src/invoices/records';
 import { Amount } from '../../../src/components/display/Amount';
 import { NO_ADDRESS } from '../../../src/domain/parties/address';
-import { choose, field, fill, openAppAs, pickDate, press, see } from '../../support/app';
+import { choose, field, fill, openAppAs, pickDate, press, see, seeNoMore } from '../../support/app';
 import { aCustomer } from '../../support/customers';
 import { aLine } from '../../support/invoiceRecords';
 import { anInvoice, aProforma, reread } from '../../support/invoices';
@@ -115,7 +115,7 @@ test('the filter narrows the list by amount', async () => {
   await fill({ 'Total minim': '238,01' });
   await press('Aplică');
 
-  await waitFor(() => expect(screen.queryByText('Aplică')).toBeNull());
+  await seeNoMore('Aplică');
   await see(/^GOR 0002 · \d/);
   expect(screen.queryByText(/^GOR 0001 · \d/)).toBeNull();
 });

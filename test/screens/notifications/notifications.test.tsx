@@ -1,9 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { inventedFiscalCode } from '../../../dev/demo/invented';
 import { sendReminders } from '../../../functions/src/notifications/reminders';
-import { openAppAs, press, see } from '../../support/app';
+import { openAppAs, press, see, seeNoMore } from '../../support/app';
 import { mention, postAs, storedNotifications } from '../../support/feed';
-import { seeNoMore } from '../../support/feedScreens';
 import { aProforma } from '../../support/invoices';
 import { anAccountantAndClient, anOwner, companyDetails } from '../../support/people';
 

@@ -2,16 +2,11 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { companyCollection } from '../../../functions/src/core/firestore';
 import { signIn, signOut } from '../../../src/api/account';
 import { writeFeedChange } from '../../../src/api/feedChanges';
-import { closeApp, fill, press, see, startApp } from '../../support/app';
+import { closeApp, fill, press, see, seeNoMore, startApp } from '../../support/app';
 import { aClientOf } from '../../support/clients';
 import { storedPosts } from '../../support/feed';
-import {
-  openAppOnCuttableNetwork,
-  openFeed,
-  seeNoMore,
-  writePost,
-} from '../../support/feedScreens';
-import { anAccountantAndClient, anOwner } from '../../support/people';
+import { openAppOnCuttableNetwork, openFeed, writePost } from '../../support/feedScreens';
+import { aMemberOf, anAccountantAndClient, anOwner } from '../../support/people';
 
 const keysUnder = (prefix, { stored }) => [...stored.keys()].filter(key => key.startsWith(prefix));
 const outboxEmpties = device => waitFor(() => expect(keysUnder('outbox/', device)).toEqual([]));
@@ -101,4 +96,18 @@ test('the next user neither sees nor sends a post in flight, which waits for its
   await signIn(firebase, client);
   await outboxEmpties(device);
   expect(await storedPosts(client)).toMatchObject([{ text: 'Al Anei', authorId: client.userId }]);
+});
+
+test('a post for a company that was lost meanwhile is pointed out, and can be deleted', async () => {
+  const owner = await anOwner();
+  const member = await aMemberOf(owner);
+  const phone = await aPhoneWithWaitingPosts(member, 'Prea târziu');
+  await owner.call('firms', 'removeMember', { userId: member.userId });
+
+  phone.goOnline();
+  await see(/nu s-a trimis, pentru că nu mai ai acces/);
+  await press('Șterge de pe telefon');
+  await press('Șterge');
+  await outboxEmpties(phone.device);
+  expect(await storedPosts(owner)).toEqual([]);
 });

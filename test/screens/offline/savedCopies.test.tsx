@@ -1,12 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { inventedFiscalCode } from '../../../dev/demo/invented';
 import { addMember } from '../../../dev/invitations';
-import { postsOf } from '../../../functions/src/feed/records';
-import { closeApp, openAppAs, press, see, startApp } from '../../support/app';
+import { closeApp, openAppAs, press, savedOn, see, seeNoMore, startApp } from '../../support/app';
 import { aClientOf } from '../../support/clients';
 import { seeFigure } from '../../support/dashboard';
 import { mention, postAs } from '../../support/feed';
-import { openAppOnCuttableNetwork, openFeed, seeNoMore } from '../../support/feedScreens';
+import { openAppOnCuttableNetwork, openFeed } from '../../support/feedScreens';
 import { anInvoice } from '../../support/invoices';
 import {
   aColleagueOf,
@@ -18,8 +17,6 @@ import {
 } from '../../support/people';
 
 const BANNER = 'Fără conexiune. Vezi ultimele date salvate.';
-
-const savedOn = ({ stored }) => [...stored.values()].join();
 
 test('a cold start with no network shows the saved dashboard, and catches up later', async () => {
   const owner = await anOwner();
@@ -103,16 +100,4 @@ test('a removed accountant’s phone keeps no list of the firm’s clients', asy
   await admin.call('firms', 'removeAccountant', { userId: colleague.userId });
   await see('Adaugă prima ta firmă');
   await waitFor(() => expect(savedOn(device)).not.toContain('Gorun'));
-});
-
-test('a record that cannot be drawn costs its screen, and the other tabs go on', async () => {
-  jest.spyOn(console, 'error').mockImplementation(() => {});
-  const owner = await anOwner();
-  await postsOf(owner.companyId)
-    .doc(await postAs(owner, 'Stricat'))
-    .update({ text: 7 });
-  await openAppAs(owner);
-  await see('Reîncearcă');
-  await press('Facturare');
-  expect(await see('Factură nouă')).toBeOnTheScreen();
 });

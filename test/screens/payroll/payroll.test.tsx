@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { openAppAs, fill, pickDate, press, see } from '../../support/app';
+import { fill, openAppAs, pickDate, press, savedOn, see } from '../../support/app';
 import { aBookEvent, figuresOf } from '../../support/books';
 import { aClosedMonth, anEmployee } from '../../support/hr';
 import { aClosedRun, anOpenRun, storedRun } from '../../support/payroll';
@@ -21,9 +21,12 @@ async function openMarchPayroll(user) {
   return app;
 }
 
-async function savedOn({ storage }) {
-  const keys = await storage.getAllKeys();
-  return (await Promise.all(keys.map(key => storage.getItem(key)))).join();
+async function openPaymentsOfAClosedRun() {
+  const owner = await anEmployer();
+  await aClosedRun(owner, month);
+  const { device } = await openMarchPayroll(owner);
+  await press('Plăți și documente');
+  return { owner, device };
 }
 
 test('one tap on closed attendance calculates the payroll, and closing it books the cost', async () => {
@@ -87,17 +90,16 @@ test('corrected legal values recalculate the run', async () => {
   expect(await storedRun(owner, month)).toMatchObject({ lawConfirmedBy: owner.userId });
 });
 
-test('a closed run’s wages are paid from the bank, and its sheet is printed for the archive', async () => {
-  const owner = await anEmployer();
-  await aClosedRun(owner, month);
-  const { device } = await openMarchPayroll(owner);
-  await press('Plăți și documente');
-
+test('a closed run’s wages are paid from the bank', async () => {
+  const { owner } = await openPaymentsOfAClosedRun();
   await press('Înregistrează plata salariilor');
   await press('Înregistrează');
   await see(/^Plătit pe/);
   expect(await figuresOf(owner)).toMatchObject({ bank: -4680_00, payable: 3500_00 });
+});
 
+test('a closed run’s sheet is printed for the archive', async () => {
+  const { device } = await openPaymentsOfAClosedRun();
   await press('Stat de plată (PDF)');
   await see('Stat de plată martie 2026');
   await waitFor(() => expect(device.printToPdf).toHaveBeenCalledTimes(1));

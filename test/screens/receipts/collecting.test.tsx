@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { fill, openAppAs, press, see } from '../../support/app';
+import { screen } from '@testing-library/react-native';
+import { fill, openAppAs, press, see, seeNoMore } from '../../support/app';
 import { figuresOf } from '../../support/books';
 import { seeFigure } from '../../support/dashboard';
 import { aLine } from '../../support/invoiceRecords';
@@ -81,5 +81,5 @@ test('the report ages what is unpaid, and leads to the overdue invoices alone', 
 
   await press('Vezi restantele');
   await see(/^GOR 0001 · .* întârziere/);
-  await waitFor(() => expect(screen.queryByText(/^GOR 0002/)).toBeNull());
+  await seeNoMore(/^GOR 0002/);
 });

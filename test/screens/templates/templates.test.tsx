@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { db } from '../../../functions/src/core/firestore';
 import { newId } from '../../../src/domain/identifiers/ids';
-import { fill, openAppAs, press, see } from '../../support/app';
+import { fill, openAppAs, press, savedOn, see } from '../../support/app';
 import { anEmployee } from '../../support/hr';
 import { anEntrepreneur, anOwner } from '../../support/people';
 import { aTemplate } from '../../support/templates';
@@ -37,7 +37,7 @@ test('a certificate takes three taps, and leaves no CNP in the phone’s storage
   expect(printed(device)).toEqual([
     expect.stringContaining(`<b>Barbu Andrei</b>, CNP ${nationalId}`),
   ]);
-  expect([...device.stored.values()].join()).not.toContain(nationalId);
+  expect(savedOn(device)).not.toContain(nationalId);
 });
 
 test('a placeholder that the app cannot fill is highlighted, and holds the paper back', async () => {
