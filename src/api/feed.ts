@@ -6,7 +6,7 @@ import type { Firebase } from './firebase';
 import type { ListSource, RecordSource } from './sources';
 import { type StopWatching, type Watcher, watchList } from './watch';
 
-const MOST_UNREAD = 25;
+const MAX_UNREAD = 25;
 
 export function postsSource(companyId: string, kind: Post['kind'] | null = null): ListSource<Post> {
   return {
@@ -53,7 +53,7 @@ export function watchUnread(
     ],
     orderBy: [['lastAt', 'desc']],
   };
-  return watchList(firebase, unread, MOST_UNREAD, watcher);
+  return watchList(firebase, unread, MAX_UNREAD, watcher);
 }
 
 export function markFeedRead({ db }: Firebase, { userId, companyId, readThrough }: Reading): void {

@@ -6,14 +6,14 @@ import { readList } from './read';
 import type { ListSource } from './sources';
 
 /** Enough for the bell to say 99+. */
-const MOST_COUNTED = 100;
+const MAX_COUNTED = 100;
 
 export function notificationsSource(userId: string): ListSource<Notification> {
   return { path: `users/${userId}/notifications`, orderBy: [['createdAt', 'desc']], saved: true };
 }
 
 export function unreadNotificationsSource(userId: string): ListSource<Notification> {
-  return { ...notificationsSource(userId), where: [['read', '==', false]], pageSize: MOST_COUNTED };
+  return { ...notificationsSource(userId), where: [['read', '==', false]], pageSize: MAX_COUNTED };
 }
 
 function writeRead({ db }: Firebase, userId: string, notifications: Notification[]): Promise<void> {
@@ -29,9 +29,9 @@ export function markRead(firebase: Firebase, userId: string, notification: Notif
 }
 
 export async function markAllRead(firebase: Firebase, userId: string): Promise<void> {
-  const unread = await readList(firebase, unreadNotificationsSource(userId), MOST_COUNTED);
+  const unread = await readList(firebase, unreadNotificationsSource(userId), MAX_COUNTED);
   await writeRead(firebase, userId, unread);
-  if (unread.length === MOST_COUNTED) {
+  if (unread.length === MAX_COUNTED) {
     await markAllRead(firebase, userId);
   }
 }

@@ -3,7 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { radii, spacing, TIGHT_FONT_SCALE, useAppTheme } from '../../theme';
 import { Text } from './Text';
 
-const LARGEST_SHOWN = 99;
+const MAX_SHOWN = 99;
 
 interface CounterProps {
   count?: number | string;
@@ -35,7 +35,7 @@ export function Counter({ count, style }: CounterProps): ReactElement | null {
         maxFontSizeMultiplier={TIGHT_FONT_SCALE}
         style={{ color: palette.onCounter }}
       >
-        {Number(count) > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
+        {Number(count) > MAX_SHOWN ? `${MAX_SHOWN}+` : count}
       </Text>
     </View>
   );

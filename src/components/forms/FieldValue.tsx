@@ -6,7 +6,7 @@ import { Text } from '../display/Text';
 import { FIELD_HEIGHT, FIELD_PADDING } from './FieldOutline';
 
 /** A date or a code shrinks to fit, since it must be read whole. A long name is cut instead. */
-const LONGEST_FITTED = 10;
+const MAX_FITTED_LENGTH = 10;
 
 interface FieldValueProps {
   text?: string | null;
@@ -23,7 +23,7 @@ export function FieldValue({ text, placeholder, icon, muted }: FieldValueProps):
         <Text
           muted={muted || !text}
           numberOfLines={1}
-          adjustsFontSizeToFit={!!text && text.length <= LONGEST_FITTED}
+          adjustsFontSizeToFit={!!text && text.length <= MAX_FITTED_LENGTH}
         >
           {text || placeholder}
         </Text>

@@ -7,7 +7,7 @@ import { matchesSearch } from '../../domain/text/searchKeys';
 import { useDebounced } from '../../hooks/useDebounced';
 import { useLiveList } from '../../hooks/useLiveList';
 
-const MOST_SUGGESTIONS = 3;
+const MAX_SUGGESTIONS = 3;
 
 interface SupplierSuggestionsProps {
   typed: string;
@@ -27,7 +27,7 @@ export function SupplierSuggestions({
       purchase => purchase === items.find(other => other.supplierName === purchase.supplierName),
     )
     .filter(({ supplierName }) => matchesSearch(typed, supplierName))
-    .slice(0, MOST_SUGGESTIONS);
+    .slice(0, MAX_SUGGESTIONS);
   if (suggestions.length === 0) {
     return null;
   }

@@ -10,7 +10,7 @@ import { AppError } from '../../domain/errors/AppError';
 import { NO_FILTER } from '../../domain/invoices/filter';
 import { useTask } from '../../hooks/useTask';
 import { useToday } from '../../hooks/useToday';
-import { MOST_REMINDED, reminderText } from './reminderText';
+import { MAX_REMINDED, reminderText } from './reminderText';
 
 export function ReminderButton({ customer }: { customer: Customer }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function ReminderButton({ customer }: { customer: Customer }): ReactEleme
       customerId: customer.id,
       status: 'open',
     });
-    const invoices = await readList(firebase, unpaid, MOST_REMINDED + 1);
+    const invoices = await readList(firebase, unpaid, MAX_REMINDED + 1);
     if (invoices.length === 0) {
       throw new AppError('customers.nothingUnpaid');
     }

@@ -8,7 +8,7 @@ import { isOverdue } from '../../domain/invoices/state';
 import { formatLei, sumOf } from '../../domain/money/bani';
 import { dotted } from '../../domain/text/dotted';
 
-export const MOST_REMINDED = 100;
+export const MAX_REMINDED = 100;
 
 interface Reminder {
   company: Company;
@@ -29,7 +29,7 @@ function invoiceLine(t: TFunction, invoice: Invoice, today: Day): string {
 
 export function reminderText(t: TFunction, reminder: Reminder): string {
   const { company, customerName, invoices, today } = reminder;
-  const listed = invoices.slice(0, MOST_REMINDED).reverse();
+  const listed = invoices.slice(0, MAX_REMINDED).reverse();
   const amount = formatLei(sumOf(listed, invoice => invoice.balance));
   const accounts = company.bankAccounts.map(({ iban, bank }) => dotted(formatIban(iban), bank));
   const paragraphs = [

@@ -11,14 +11,14 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { GistRow } from './GistRow';
 
-const MOST_SHOWN = 8;
+const MAX_SHOWN = 8;
 
 /** The dashboard's live view of the feed. Its listener is the feed's own first page. */
 export function ActivityStrip(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
-  const posts = useLiveList(postsSource(useCompany().id)).items.slice(0, MOST_SHOWN);
+  const posts = useLiveList(postsSource(useCompany().id)).items.slice(0, MAX_SHOWN);
   const { nameOf } = usePeople(peopleIn(posts));
   if (posts.length === 0) {
     return null;

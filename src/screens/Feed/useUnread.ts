@@ -11,7 +11,7 @@ import { useIsInFront } from '../../hooks/useIsInFront';
 import { type Subscription, useLive } from '../../hooks/useLive';
 import { useLiveRecord } from '../../hooks/useLiveRecord';
 
-const LARGEST_BADGE = 9;
+const MAX_BADGE = 9;
 
 /** Null until it is known. */
 function useReadThrough(): Instant | null {
@@ -41,7 +41,7 @@ function useUnreadAfter(readThrough: Instant | null): Post[] {
 
 export function useUnreadBadge(): number | string {
   const count = useUnreadAfter(useReadThrough()).length;
-  return count > LARGEST_BADGE ? `${LARGEST_BADGE}+` : count;
+  return count > MAX_BADGE ? `${MAX_BADGE}+` : count;
 }
 
 /** Marks the feed read while it is in view. Returns what is new, until the user changes tab. */

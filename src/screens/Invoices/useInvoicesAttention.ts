@@ -16,10 +16,10 @@ import type { AttentionItem } from '../Reports/AttentionItem';
 import { QUICK_FILTERS } from './list/QuickFilters';
 
 /** More than this many of a kind become one row, which leads to their list. */
-const MOST_ROWS = 2;
+const MAX_ROWS = 2;
 
 function useFirstFew(filter: InvoiceFilter): Invoice[] {
-  return useLiveList({ ...invoicesSource(useCompany().id, filter), pageSize: MOST_ROWS + 1 }).items;
+  return useLiveList({ ...invoicesSource(useCompany().id, filter), pageSize: MAX_ROWS + 1 }).items;
 }
 
 function useOverdueRows(): AttentionItem[] {
@@ -30,7 +30,7 @@ function useOverdueRows(): AttentionItem[] {
   const { count, amount } = allOverdue(useCollectionTotals().value ?? {}, today);
   const look = { icon: 'clock-alert-outline', tone: 'negative' } as const;
 
-  if (count > MOST_ROWS) {
+  if (count > MAX_ROWS) {
     return [
       {
         ...look,
@@ -57,7 +57,7 @@ function useProformaRows(): AttentionItem[] {
   const proformas = useFirstFew(QUICK_FILTERS.proformas);
   const look = { icon: 'file-replace-outline', tone: 'special' } as const;
 
-  if (proformas.length > MOST_ROWS) {
+  if (proformas.length > MAX_ROWS) {
     return [
       {
         ...look,

@@ -8,7 +8,7 @@ import { partyFrom, type RegisterAnswer, type RegisterEntry } from '../../domain
 import { useCall } from '../../hooks/useCall';
 
 /** No code issued so far is longer. A shorter one may be only the start of what is being typed. */
-const LONGEST_CODE = 8;
+const MAX_CODE_LENGTH = 8;
 
 const FILLED_FIELDS = ['name', 'regNumber', 'address', 'vatPayer'] as const;
 
@@ -63,7 +63,7 @@ export function usePrefill(): Prefill {
 
   const onCodeChange = useEffectEvent(() => {
     clearErrors('fiscalCode');
-    if (code.length >= LONGEST_CODE || code === givenCode) {
+    if (code.length >= MAX_CODE_LENGTH || code === givenCode) {
       lookUpIfUnnamed();
     }
   });

@@ -1,5 +1,5 @@
 import { createI18n } from '../../../src/i18n/createI18n';
-import { MOST_REMINDED, reminderText } from '../../../src/screens/Customers/reminderText';
+import { MAX_REMINDED, reminderText } from '../../../src/screens/Customers/reminderText';
 
 const LATE = {
   fullNumber: 'GOR 0001',
@@ -40,5 +40,5 @@ RO49 AAAA 1B31 0075 9384 0000 · Banca`,
 });
 
 test('a reminder says so when it cannot list every invoice', () => {
-  expect(reminderOf(Array(MOST_REMINDED + 1).fill(LATE))).toContain('facturi mai vechi');
+  expect(reminderOf(Array(MAX_REMINDED + 1).fill(LATE))).toContain('facturi mai vechi');
 });
