@@ -10,6 +10,9 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { HeaderButton } from './HeaderButton';
 import { Row } from './Row';
 
+/** In characters: what fits beside two buttons on a small phone. */
+const LONGEST_LARGE_TITLE = 20;
+
 interface HeaderBandProps {
   title: string;
   subtitle?: string;
@@ -40,8 +43,8 @@ export function HeaderBand({
           <Row gap="xs">
             <Text
               role="heading"
-              variant="title"
-              numberOfLines={1}
+              variant={title.length > LONGEST_LARGE_TITLE ? 'heading' : 'title'}
+              numberOfLines={2}
               style={[styles.title, { color: palette.onBand }]}
             >
               {title}

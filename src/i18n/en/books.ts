@@ -61,7 +61,7 @@ export const books: Translation<typeof romanian> = {
     later: 'Later',
     left: 'Left to pay',
     leftToGetBack: 'Left to get back',
-    rest: '{{amount}} left',
+    rest: '{{amount}}\u00a0left',
     bookAgain: 'Correct and record again',
     repeat: 'Copy into a new purchase',
     reverse: 'Reverse the purchase',

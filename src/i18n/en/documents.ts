@@ -79,7 +79,7 @@ export const documents: Translation<typeof romanian> = {
     unsure: 'We are not sure. It may be: {{type}}, under {{category}}. Check before you confirm.',
     onlyCategory: 'We recognised a document that goes under {{category}}.',
     none: 'We did not recognise the document. Choose its category and type.',
-    confirmAndBook: 'Confirm and book the purchase',
+    confirmAndBook: 'Confirm and record the purchase',
     onlyConfirm: 'Only confirm',
   },
   figures: {
@@ -107,8 +107,8 @@ export const documents: Translation<typeof romanian> = {
     archiveHint: 'The Archived filter will find it',
     inArchive: 'The document is in the archive.',
     restore: 'Restore from the archive',
-    book: 'Book the purchase',
-    seePurchase: 'See the booked purchase',
+    book: 'Record the purchase',
+    seePurchase: 'See the recorded purchase',
   },
   viewer: {
     open: 'Open the document',

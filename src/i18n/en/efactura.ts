@@ -13,7 +13,7 @@ export const efactura: Translation<typeof romanian> = {
     passed: 'Deadline passed',
   },
   attention: {
-    count_one: '1 invoice to submit to e-Factura',
+    count_one: 'One invoice to submit to e-Factura',
     count_other: '{{count}} invoices to submit to e-Factura',
     atLeast: 'At least {{counted}}',
   },
@@ -44,7 +44,7 @@ export const efactura: Translation<typeof romanian> = {
     outcomes: {
       added: 'Added. Open it to confirm the purchase.',
       duplicate: 'Duplicate: it was imported before.',
-      booked: 'The purchase was already booked. The file is kept.',
+      booked: 'The purchase was already recorded. The file is kept.',
     },
   },
   view: {

@@ -4,6 +4,7 @@ import type { Translation } from '../Translation';
 
 export const exports: Translation<typeof romanian> = {
   title: 'Export',
+  about: 'A month’s journals and SAGA files',
   share: 'Share or save',
   month: {
     title: 'A month, for the accountant',

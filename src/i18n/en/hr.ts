@@ -27,7 +27,7 @@ export const hr: Translation<typeof romanian> = {
   pick: 'Choose the employee',
   nobodyToPick: 'The company has no employees yet. Add them under HR.',
   startsOn: 'starts on {{date}}',
-  until: 'until {{date}}',
+  until: 'until\u00a0{{date}}',
   days_one: '{{count}} day',
   days_other: '{{count}} days',
   workingDays_one: '{{count}} working day',

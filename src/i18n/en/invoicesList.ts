@@ -27,7 +27,7 @@ export const invoicesList: Translation<typeof romanian> = {
   noCustomer: 'No customer',
   noNumber: 'No number',
   dueOn: 'due {{day}}',
-  left: '{{amount}} left',
+  left: '{{amount}}\u00a0left',
   late_one: 'a day late',
   late_other: '{{count}} days late',
   toCollect_one: 'To collect from one invoice',

@@ -29,6 +29,8 @@ export const reports: Translation<typeof romanian> = {
     invoiceHint: 'Income and receivables show here at once.',
     opening: 'Enter the opening balances',
     openingHint: 'Money in the bank and in cash, and stock.',
+    accountant: 'Work with your accountant',
+    accountantHint: 'Enter their invitation code.',
   },
   period: 'Period',
   periods: { month: 'Month', quarter: 'Quarter', year: 'Year' },

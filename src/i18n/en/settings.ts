@@ -15,7 +15,7 @@ export const settings: Translation<typeof romanian> = {
     CompanySettings: { title: 'Company details', hint: 'Address, bank accounts and series' },
     Members: { title: 'Members and access', hint: 'Who works in the company, and invitations' },
     BooksLock: {
-      title: 'Lock on past months',
+      title: 'Locking the books',
       hint: 'Stops entries in months already filed',
     },
     Export: { title: 'Export', hint: 'A month’s journals, SAGA files or all records' },

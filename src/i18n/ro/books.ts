@@ -58,7 +58,7 @@ export const books = {
     later: 'Mai târziu',
     left: 'Rest de plată',
     leftToGetBack: 'Rest de primit',
-    rest: 'rest {{amount}}',
+    rest: 'rest\u00a0{{amount}}',
     bookAgain: 'Corectează și înregistrează din nou',
     repeat: 'Copiază într-o achiziție nouă',
     reverse: 'Anulează achiziția',

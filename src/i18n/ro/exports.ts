@@ -2,6 +2,7 @@ import type { ExportsError } from '../../domain/exports/errors';
 
 export const exports = {
   title: 'Export',
+  about: 'Jurnalele lunii și fișiere SAGA',
   share: 'Distribuie sau salvează',
   month: {
     title: 'Luna, pentru contabil',

@@ -25,7 +25,7 @@ export const hr = {
   pick: 'Alege angajatul',
   nobodyToPick: 'Firma nu are încă angajați. Îi adaugi din Personal.',
   startsOn: 'începe pe {{date}}',
-  until: 'până pe {{date}}',
+  until: 'până\u00a0pe\u00a0{{date}}',
   days_one: '{{count}} zi',
   days_few: '{{count}} zile',
   days_other: '{{count}} de zile',

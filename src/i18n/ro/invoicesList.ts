@@ -23,7 +23,7 @@ export const invoicesList = {
   noCustomer: 'Fără client',
   noNumber: 'Fără număr',
   dueOn: 'scadentă pe {{day}}',
-  left: 'rest {{amount}}',
+  left: 'rest\u00a0{{amount}}',
   late_one: 'întârziere o zi',
   late_few: 'întârziere {{count}} zile',
   late_other: 'întârziere {{count}} de zile',

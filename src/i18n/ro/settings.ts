@@ -12,7 +12,7 @@ export const settings = {
     CompanySettings: { title: 'Datele firmei', hint: 'Adresă, conturi bancare și serii' },
     Members: { title: 'Membri și acces', hint: 'Cine lucrează în firmă și invitațiile trimise' },
     BooksLock: {
-      title: 'Blocarea lunilor declarate',
+      title: 'Blocarea evidenței',
       hint: 'Oprește înregistrările în lunile trecute',
     },
     Export: { title: 'Export', hint: 'Jurnalele lunii, fișiere SAGA sau toate datele' },

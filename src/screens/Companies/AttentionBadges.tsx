@@ -19,7 +19,7 @@ export function AttentionBadges({ attention }: { attention: Attention }): ReactE
         <Badge tone="negative" label={t('feed.clients.overdue', { count: overdueInvoices })} />
       )}
       {documentsToConfirm > 0 && (
-        <Badge tone="info" label={t('feed.clients.toConfirm', { count: documentsToConfirm })} />
+        <Badge tone="warning" label={t('feed.clients.toConfirm', { count: documentsToConfirm })} />
       )}
       {!!month && <Badge tone="warning" label={t('feed.clients.attendanceOpen', { month })} />}
     </Row>

@@ -21,7 +21,7 @@ export function GistRow({ post, nameOf, origin, lines = 2 }: GistRowProps): Reac
         <Text variant="label" numberOfLines={lines}>
           {title}
         </Text>
-        <Text variant="detail" numberOfLines={lines}>
+        <Text variant={'text' in post ? 'detail' : 'caption'} numberOfLines={lines}>
           {detail}
         </Text>
         <Text variant="caption" muted>

@@ -11,6 +11,7 @@ import {
   useLeaveGuard,
   useToast,
 } from '../../components';
+import { useCompany } from '../../context/CompanyContext';
 import { typedOpeningSchema } from '../../domain/invoices/opening';
 import { useCall } from '../../hooks/useCall';
 import { useOpenDays } from '../../hooks/useOpenDays';
@@ -22,6 +23,7 @@ const BLANK = { customerId: '', series: '', number: '', issueDate: '', dueDate: 
 
 export function OpeningInvoiceScreen({ navigation }: ScreenProps<'OpeningInvoice'>): ReactElement {
   const { t } = useTranslation();
+  const company = useCompany();
   const toast = useToast();
   const openDays = useOpenDays();
   const add = useCall('invoices', 'addOpening');
@@ -37,6 +39,7 @@ export function OpeningInvoiceScreen({ navigation }: ScreenProps<'OpeningInvoice
   return (
     <Screen
       title={t('invoices.kinds.opening')}
+      subtitle={company.name}
       footer={<Button label={t('common.save')} busy={add.busy} onPress={submit} />}
     >
       <Text variant="detail" muted>

@@ -9,6 +9,7 @@ const LINKS = [
   { screen: 'BookEvents', icon: 'swap-horizontal', words: 'books.events' },
   { screen: 'Statements', icon: 'bank-outline', words: 'statements' },
   { screen: 'Reports', icon: 'chart-line', words: 'reports' },
+  { screen: 'Export', icon: 'folder-zip-outline', words: 'exports' },
 ] as const;
 
 export function BooksLinks(): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, DateField, Screen, useLeaveGuard, useToast } from '../../../components';
+import { useCompany } from '../../../context/CompanyContext';
 import { yearOf } from '../../../domain/dates/years';
 import type { EmployeeWithFile } from '../../../domain/hr/employee';
 import { useCall } from '../../../hooks/useCall';
@@ -28,6 +29,7 @@ function editedPartOf<Values extends object>(
 
 export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactElement {
   const { t } = useTranslation();
+  const company = useCompany();
   const navigation = useAppNavigation();
   const toast = useToast();
   const today = useToday();
@@ -62,7 +64,7 @@ export function EmployeeForm({ stored }: { stored?: EmployeeWithFile }): ReactEl
   return (
     <Screen
       title={t(stored ? 'hr.employee.edit' : 'hr.employee.new')}
-      subtitle={stored?.employee.name}
+      subtitle={stored?.employee.name ?? company.name}
       footer={
         <>
           {stored && hasEdits(dirtyFields.terms) && (
