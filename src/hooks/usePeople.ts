@@ -9,6 +9,8 @@ import { useFetched } from './useFetched';
 export interface People {
   /** Those who can open the company. */
   people: Person[];
+  /** The first names are on their way. A list that shows names waits for them. */
+  loading: boolean;
   /** A deleted account is shown as anonymised. */
   nameOf(userId: string): string;
 }
@@ -22,7 +24,12 @@ export function usePeople(shownIds: string[] = []): People {
   const { memberUserIds, firmId } = useCompany();
   const profile = useProfile();
   const refreshOn = [memberUserIds, firmId, profile.displayName];
-  const { value: people } = useFetched('companies', 'people', {}, { saved: true, refreshOn });
+  const { value: people, status } = useFetched(
+    'companies',
+    'people',
+    {},
+    { saved: true, refreshOn },
+  );
   const present = new Map(
     [...(people ?? []), profile].map(({ id, displayName }) => [id, displayName]),
   );
@@ -34,6 +41,7 @@ export function usePeople(shownIds: string[] = []): People {
 
   return {
     people: people ?? [],
+    loading: status === 'loading',
     nameOf: userId => present.get(userId) ?? (absent ? nameAmong(t, absent)(userId) : '…'),
   };
 }
