@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Problem, problemOf } from '../domain/errors/AppError';
 import type { Mark } from '../domain/hr/attendance';
-import { MOST_MARKS, type Revisions } from '../domain/hr/calls';
+import { MAX_MARKS, type Revisions } from '../domain/hr/calls';
 
 const PAUSE_MS = 800;
 
@@ -49,7 +49,7 @@ export function createMarksStore({ save, onRefused }: Server): MarksStore {
     async function sendWaiting(): Promise<boolean> {
       try {
         while (waiting().length > 0) {
-          await send(waiting().slice(0, MOST_MARKS));
+          await send(waiting().slice(0, MAX_MARKS));
         }
         return true;
       } catch (error) {

@@ -3,12 +3,12 @@ import type { Suggestion } from '../../../src/domain/documents/suggestion/types'
 import type { Arrival } from '../../../src/domain/efactura/calls';
 import {
   formatIn,
-  LEI,
   paperOf,
   type ReceivedInvoice,
   type ReceivedSummary,
   refuseUnlessAddressedTo,
 } from '../../../src/domain/efactura/received';
+import { LEI } from '../../../src/domain/money/bani';
 import { dotted } from '../../../src/domain/text/dotted';
 import { findBookedPaper, savePurchase } from '../books/purchases';
 import type { Handler } from '../core/context';

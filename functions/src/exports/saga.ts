@@ -1,13 +1,12 @@
 import { formatDay } from '../../../src/domain/dates/format';
 import { lastDayOf, type Month } from '../../../src/domain/dates/months';
-import { LEI } from '../../../src/domain/efactura/received';
 import {
   isEnteredByHand,
   type JournalLine,
   type JournalRow,
   type MoneyRow,
 } from '../../../src/domain/exports/journal';
-import { baniToLei } from '../../../src/domain/money/bani';
+import { baniToLei, LEI } from '../../../src/domain/money/bani';
 import { townOf } from '../../../src/domain/parties/address';
 import { type Party, printedCodeOf } from '../../../src/domain/parties/party';
 import { writeXml, type XmlTree } from '../files/writeXml';

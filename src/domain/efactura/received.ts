@@ -8,11 +8,9 @@ import { message, readWith } from '../errors/validation';
 import { type FiscalCode, isValidFiscalCode } from '../identifiers/fiscalCode';
 import { totalOf } from '../invoices/totals';
 import { VAT_RATES } from '../invoices/vat';
-import { type Bani, formatAmount, formatLei, roundToBani, sumOf } from '../money/bani';
+import { type Bani, formatAmount, formatLei, LEI, roundToBani, sumOf } from '../money/bani';
 import { type Decimal, parseDecimal } from '../money/decimals';
 import { dotted } from '../text/dotted';
-
-export const LEI = 'RON';
 
 export interface NamedParty {
   name: string;

@@ -1,8 +1,8 @@
 import { type PaperWithRates, soleRateOf } from '../books/rates';
-import { LEI, type ReceivedSummary } from '../efactura/received';
+import type { ReceivedSummary } from '../efactura/received';
 import { totalOf } from '../invoices/totals';
 import type { ZeroVatReason } from '../invoices/vat';
-import type { Bani } from '../money/bani';
+import { type Bani, LEI } from '../money/bani';
 
 /** The journal's columns that an amount goes under: a rate, or why it has no single one. */
 export type VatHeading = number | ZeroVatReason | 'none' | 'mixed';

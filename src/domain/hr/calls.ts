@@ -10,7 +10,7 @@ import type { HrReport } from './report';
 import { employeeEditSchema, markSchema, newEmployeeSchema, sortKeySchema } from './schemas';
 import type { Timesheet } from './timesheet';
 
-export const MOST_MARKS = 200;
+export const MAX_MARKS = 200;
 
 /** The revision that each employee's sheet has reached, by employee id. */
 export type Revisions = Record<string, number>;
@@ -38,7 +38,7 @@ export const hrCalls = {
   markDays: {
     access: 'member',
     input: monthChange
-      .extend({ marks: z.array(markSchema).min(1).max(MOST_MARKS) })
+      .extend({ marks: z.array(markSchema).min(1).max(MAX_MARKS) })
       .refine(
         ({ month, marks }) =>
           marks.every(({ from, to }) => monthOf(from) === month && monthOf(to) === month),

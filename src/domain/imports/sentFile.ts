@@ -4,9 +4,9 @@ import { message } from '../errors/validation';
 import { requiredText } from '../text/schemas';
 
 /** As base64 it is a third larger, which is well within the 32 MB that a call can carry. */
-export const MOST_FILE_MEGABYTES = 10;
+export const MAX_FILE_MEGABYTES = 10;
 
-const MAX_BASE64_LENGTH = Math.ceil((MOST_FILE_MEGABYTES * MEGABYTE) / 3) * 4;
+const MAX_BASE64_LENGTH = Math.ceil((MAX_FILE_MEGABYTES * MEGABYTE) / 3) * 4;
 
 /** A file that travels inside a call, for the server to read. */
 export const sentFileSchema = z.object({
@@ -14,7 +14,7 @@ export const sentFileSchema = z.object({
   base64: z
     .string()
     .min(1, message('imports.emptyFile'))
-    .max(MAX_BASE64_LENGTH, message('imports.fileTooLarge', { max: MOST_FILE_MEGABYTES })),
+    .max(MAX_BASE64_LENGTH, message('imports.fileTooLarge', { max: MAX_FILE_MEGABYTES })),
 });
 
 export type SentFile = z.infer<typeof sentFileSchema>;

@@ -5,6 +5,9 @@ import { type Decimal, decimalAsTyped, formatDecimal, parseDecimal } from './dec
 /** Money, as a whole number of hundredths of a leu. */
 export type Bani = number;
 
+/** The books' currency, as ISO 4217 codes it. */
+export const LEI = 'RON';
+
 /** One amount stays under ten billion lei, so that sums of them stay exact. */
 export const MAX_BANI: Bani = 999_999_999_999;
 

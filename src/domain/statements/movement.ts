@@ -1,8 +1,6 @@
 import type { Day } from '../dates/days';
 import type { Bani } from '../money/bani';
 
-export const BOOKS_CURRENCY = 'RON';
-
 export type StatementFormat = 'table' | 'mt940' | 'camt';
 
 /** One row of a bank's file. */

@@ -1,9 +1,9 @@
 import { byDate, type Day, type Instant } from '../dates/days';
 import { formatDay } from '../dates/format';
-import { type Bani, sumOf } from '../money/bani';
+import { type Bani, LEI, sumOf } from '../money/bani';
 import type { RecordRef } from '../records/RecordRef';
 import type { Match } from './match';
-import { type Balance, BOOKS_CURRENCY, type NewMovement, type StatementFormat } from './movement';
+import type { Balance, NewMovement, StatementFormat } from './movement';
 
 export const MAX_STATEMENT_ROWS = 10_000;
 
@@ -96,7 +96,7 @@ export function periodOf({ from, to }: Pick<BankStatement, 'from' | 'to'>): stri
 
 /** Adds up the last balance of each account in lei. */
 export function closingOf(closings: Balance[]): BankStatement['closing'] {
-  const inLei = closings.filter(({ currency }) => currency === BOOKS_CURRENCY).sort(byDate);
+  const inLei = closings.filter(({ currency }) => currency === LEI).sort(byDate);
   const lastByAccount = new Map(inLei.map(balance => [balance.account, balance.amount]));
   const amount = sumOf([...lastByAccount.values()], last => last);
   return inLei.length === 0 ? null : { date: inLei[inLei.length - 1].date, amount };

@@ -5,8 +5,9 @@ import { FloatingButton, ListCard, PagedList } from '../../components';
 import { useCompany } from '../../context/CompanyContext';
 import { formatShortDay } from '../../domain/dates/format';
 import type { CompanyDocument } from '../../domain/documents/document';
-import { formatIn, LEI } from '../../domain/efactura/received';
-import { MOST_FILE_MEGABYTES } from '../../domain/imports/sentFile';
+import { formatIn } from '../../domain/efactura/received';
+import { MAX_FILE_MEGABYTES } from '../../domain/imports/sentFile';
+import { LEI } from '../../domain/money/bani';
 import { dotted } from '../../domain/text/dotted';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLiveList } from '../../hooks/useLiveList';
@@ -29,7 +30,7 @@ export function ReceivedList(): ReactElement {
         empty={{
           icon: 'file-xml-box',
           title: t('efactura.in.emptyTitle'),
-          message: t('efactura.in.empty', { megabytes: MOST_FILE_MEGABYTES }),
+          message: t('efactura.in.empty', { megabytes: MAX_FILE_MEGABYTES }),
           action: add,
         }}
       />

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, Section, Text } from '../../components';
 import { type ListName, MAX_LIST_ROWS } from '../../domain/imports/list';
-import { MOST_FILE_MEGABYTES } from '../../domain/imports/sentFile';
+import { MAX_FILE_MEGABYTES } from '../../domain/imports/sentFile';
 
 const COLUMN_GROUPS = ['needed', 'optional'] as const;
 
@@ -22,7 +22,7 @@ export function Instructions({ list }: { list: ListName }): ReactElement {
         </Section>
       ))}
       <Text variant="caption" muted>
-        {t('imports.limits', { rows: MAX_LIST_ROWS, megabytes: MOST_FILE_MEGABYTES })}
+        {t('imports.limits', { rows: MAX_LIST_ROWS, megabytes: MAX_FILE_MEGABYTES })}
       </Text>
     </>
   );

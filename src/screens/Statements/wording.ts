@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { formatMonth } from '../../domain/dates/format';
-import { formatAmount, formatLei } from '../../domain/money/bani';
+import { formatAmount, formatLei, LEI } from '../../domain/money/bani';
 import { type Match, partsOf } from '../../domain/statements/match';
-import { BOOKS_CURRENCY, type Movement } from '../../domain/statements/movement';
+import type { Movement } from '../../domain/statements/movement';
 import { dotted } from '../../domain/text/dotted';
 import type { Language } from '../../domain/text/language';
 
 export function formatMoney({ amount, currency }: Movement): string {
-  return currency === BOOKS_CURRENCY ? formatLei(amount) : `${formatAmount(amount)} ${currency}`;
+  return currency === LEI ? formatLei(amount) : `${formatAmount(amount)} ${currency}`;
 }
 
 export function nameOfMatch(t: TFunction, match: Match): string {

@@ -48,11 +48,16 @@ test('adding an archived customer again points to the archive', async () => {
   await expect(aCustomer(owner, { fiscalCode })).rejects.toThrow('customers.alreadyArchived');
 });
 
-test('two private persons may share a name, but a repeated request adds one', async () => {
-  await aCustomer(owner, { ...PRIVATE_PERSON, requestId: 'first' });
-  await aCustomer(owner, { ...PRIVATE_PERSON, requestId: 'first' });
-  await aCustomer(owner, { ...PRIVATE_PERSON, requestId: 'second' });
+test('two private persons may share a name', async () => {
+  await aCustomer(owner, PRIVATE_PERSON);
+  await aCustomer(owner, PRIVATE_PERSON);
   expect(await namesIn(customersSource(owner.companyId, false))).toEqual(['Ion Rusu', 'Ion Rusu']);
+});
+
+test('a repeated request adds one private person', async () => {
+  await aCustomer(owner, { ...PRIVATE_PERSON, requestId: 'same' });
+  await aCustomer(owner, { ...PRIVATE_PERSON, requestId: 'same' });
+  expect(await namesIn(customersSource(owner.companyId, false))).toEqual(['Ion Rusu']);
 });
 
 test('a VAT payer with no fiscal code is refused', async () => {

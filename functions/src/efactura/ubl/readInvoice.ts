@@ -1,12 +1,11 @@
 import type { Element } from '@xmldom/xmldom';
-import {
-  LEI,
-  type RateTotal,
-  type ReceivedInvoice,
-  type ReceivedLine,
-  type ReceivedSummary,
+import type {
+  RateTotal,
+  ReceivedInvoice,
+  ReceivedLine,
+  ReceivedSummary,
 } from '../../../../src/domain/efactura/received';
-import type { Bani } from '../../../../src/domain/money/bani';
+import { type Bani, LEI } from '../../../../src/domain/money/bani';
 import { elementsAt, textAt, textsAt } from '../../files/xml';
 import { namespaceOf } from './namespaces';
 import { readParty } from './readParty';

@@ -1,9 +1,8 @@
 import Big from 'big.js';
-import { LEI } from '../../../../src/domain/efactura/received';
 import type { Invoice } from '../../../../src/domain/invoices/invoice';
 import type { InvoiceLine } from '../../../../src/domain/invoices/lines';
 import { type VatGroup, vatGroupsOf } from '../../../../src/domain/invoices/totals';
-import { type Bani, baniToLei, leiToBani } from '../../../../src/domain/money/bani';
+import { type Bani, baniToLei, LEI, leiToBani } from '../../../../src/domain/money/bani';
 import { writeXml, type XmlTree } from '../../files/writeXml';
 import { namespaceOf } from './namespaces';
 import { buyerOf, sellerOf } from './writeParties';

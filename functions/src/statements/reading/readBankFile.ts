@@ -1,6 +1,6 @@
 import { MEGABYTE } from '../../../../src/domain/documents/files';
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { MOST_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
+import { MAX_FILE_MEGABYTES } from '../../../../src/domain/imports/sentFile';
 import type { BankFile } from '../../../../src/domain/statements/movement';
 import { MAX_STATEMENT_ROWS } from '../../../../src/domain/statements/statement';
 import { textOf } from '../../files/bytes';
@@ -18,8 +18,8 @@ async function readAnyFormat(bytes: Buffer): Promise<BankFile> {
 
 /** Banks name their files anyhow, so the content decides the format. */
 export async function readBankFile(bytes: Buffer): Promise<BankFile> {
-  if (bytes.length > MOST_FILE_MEGABYTES * MEGABYTE) {
-    throw new AppError('imports.fileTooLarge', { max: MOST_FILE_MEGABYTES });
+  if (bytes.length > MAX_FILE_MEGABYTES * MEGABYTE) {
+    throw new AppError('imports.fileTooLarge', { max: MAX_FILE_MEGABYTES });
   }
   const file = await readAnyFormat(bytes);
   if (file.movements.length > MAX_STATEMENT_ROWS) {

@@ -1,5 +1,6 @@
 import { AppError } from '../../../../src/domain/errors/AppError';
-import { BOOKS_CURRENCY, type Movement } from '../../../../src/domain/statements/movement';
+import { LEI } from '../../../../src/domain/money/bani';
+import type { Movement } from '../../../../src/domain/statements/movement';
 import { isBlank } from '../../files/table/amounts';
 import { cellError } from '../../files/table/cellError';
 import { looksLikeDay } from '../../files/table/days';
@@ -18,7 +19,7 @@ const STATED_CURRENCY = [
 const ACCOUNT_LABEL = /^(num[aă]r cont|nr\.? cont|cod iban|cont iban|iban|cont)\b/i;
 
 function currencyNamed(code: string): string {
-  return code.toUpperCase().replace('LEI', BOOKS_CURRENCY);
+  return code.toUpperCase().replace('LEI', LEI);
 }
 
 export function ownCurrencyOf({ cells: { currency }, line }: Entry): string | null {
@@ -37,7 +38,7 @@ export function ownCurrencyOf({ cells: { currency }, line }: Entry): string | nu
 export function accountOf({ above, headings }: BankTable): Pick<Movement, 'account' | 'currency'> {
   const title = `|${[...above.flat(), ...Object.values(headings)].join('|')}|`;
   const code = STATED_CURRENCY.map(pattern => pattern.exec(title)?.[1]).find(Boolean);
-  return { account: ibanIn(title), currency: currencyNamed(code ?? BOOKS_CURRENCY) };
+  return { account: ibanIn(title), currency: currencyNamed(code ?? LEI) };
 }
 
 /** The rows under a second title would pass for the first account's, and in its currency. */

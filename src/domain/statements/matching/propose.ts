@@ -1,8 +1,8 @@
 import type { WageMonth } from '../../books/wages';
 import type { Day } from '../../dates/days';
 import { isLocked } from '../../ledger/lock';
+import { LEI } from '../../money/bani';
 import { movesTheBooks, type Proposal } from '../match';
-import { BOOKS_CURRENCY } from '../movement';
 import type { BankRow, RowState } from '../statement';
 import { cluesOf, type Rule } from './clues';
 import { entryRules } from './entryRules';
@@ -49,7 +49,7 @@ function rulesOf(books: OpenBooks, recorded: ReturnType<typeof entryRules>): Rul
 
 function stateOf(row: BankRow, proposal: Proposal | null, books: OpenBooks): RowState {
   const needsPosting = !proposal || movesTheBooks(proposal.match);
-  if (row.currency !== BOOKS_CURRENCY) {
+  if (row.currency !== LEI) {
     return 'foreign';
   }
   if (needsPosting && isLocked(books, row.date)) {
@@ -65,7 +65,7 @@ export function withProposals(rows: BankRow[], books: OpenBooks): BankRow[] {
   const proposals: (Proposal | null)[] = rows.map(() => null);
   for (const rule of rulesOf(books, recorded)) {
     clues.forEach((row, at) => {
-      proposals[at] ??= row.currency === BOOKS_CURRENCY ? rule(row) : null;
+      proposals[at] ??= row.currency === LEI ? rule(row) : null;
     });
   }
 

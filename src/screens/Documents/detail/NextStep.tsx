@@ -8,7 +8,8 @@ import {
   type Filing,
   isPurchasePaper,
 } from '../../../domain/documents/document';
-import { LEI, purchaseOf } from '../../../domain/efactura/received';
+import { purchaseOf } from '../../../domain/efactura/received';
+import { LEI } from '../../../domain/money/bani';
 import { useCall } from '../../../hooks/useCall';
 import { useLiveList } from '../../../hooks/useLiveList';
 import { useStoredFile } from '../../../hooks/useStoredFile';
