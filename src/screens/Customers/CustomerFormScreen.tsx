@@ -30,6 +30,7 @@ export function CustomerFormScreen({ route }: ScreenProps<'CustomerForm'>): Reac
 function Editor({ known }: { known: Partial<Customer> }): ReactElement {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const company = useCompany();
   const create = useCall('customers', 'create');
   const update = useCall('customers', 'update');
   const form = useSchemaForm(customerFormSchema, customerAsTyped(known));
@@ -43,6 +44,7 @@ function Editor({ known }: { known: Partial<Customer> }): ReactElement {
   return (
     <Screen
       title={t(known.id ? 'customers.edit' : 'customers.add')}
+      subtitle={company.name}
       footer={
         <Button label={t('customers.save')} busy={create.busy || update.busy} onPress={submit} />
       }

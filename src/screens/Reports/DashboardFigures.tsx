@@ -61,7 +61,7 @@ export function DashboardFigures({ totals, period }: FiguresProps): ReactElement
             </Text>
             <Icon name="chevron-right" size={22} />
           </Row>
-          <Amount value={profit} size="hero" tone={toneOf('profit', profit)} />
+          <Amount value={profit} size="hero" fitTo={12} tone={toneOf('profit', profit)} />
         </Touchable>
         <Divider />
         <Row>
