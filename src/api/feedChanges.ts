@@ -27,27 +27,43 @@ async function write(
   post: DocumentReference,
   authorId: string,
   change: FeedChange,
-): Promise<unknown> {
+): Promise<void> {
   const target = change.commentId ? doc(post, 'comments', change.commentId) : post;
   const exists = (await tx.get(target)).exists();
-  if (change.type === 'post') {
-    return exists || tx.set(target, newMessage(authorId, change.text, change.attachmentId));
+  switch (change.type) {
+    case 'post':
+      if (!exists) {
+        tx.set(target, newMessage(authorId, change.text, change.attachmentId));
+      }
+      break;
+    case 'comment':
+      if (!(await tx.get(post)).exists()) {
+        throw new AppError('feed.deleted');
+      }
+      if (!exists) {
+        tx.set(target, newText(authorId, change.text));
+      }
+      break;
+    case 'edit':
+      if (!exists) {
+        throw new AppError('feed.deleted');
+      }
+      tx.update(target, { text: change.text, editedAt: serverTimestamp() });
+      break;
+    case 'remove':
+      if (exists) {
+        tx.delete(target);
+      }
+      break;
+    case 'react': {
+      const reaction = doc(post, 'reactions', authorId);
+      if (exists && change.kind) {
+        tx.set(reaction, { authorId, kind: change.kind });
+      } else if (exists) {
+        tx.delete(reaction);
+      }
+    }
   }
-  if (change.type === 'remove') {
-    return exists && tx.delete(target);
-  }
-  if (change.type === 'react') {
-    const { kind } = change;
-    const reaction = doc(post, 'reactions', authorId);
-    return exists && (kind ? tx.set(reaction, { authorId, kind }) : tx.delete(reaction));
-  }
-  if (change.type === 'edit' && exists) {
-    return tx.update(target, { text: change.text, editedAt: serverTimestamp() });
-  }
-  if (change.type === 'comment' && (await tx.get(post)).exists()) {
-    return exists || tx.set(target, newText(authorId, change.text));
-  }
-  throw new AppError('feed.deleted');
 }
 
 /** It looks before it writes, so a repeat after a lost reply finds its work done. */

@@ -50,7 +50,7 @@ export function customerDaySource(
   };
 }
 
-export type PaymentRequest = Payment & Pick<Receipt, 'requestId' | 'authorId'>;
+type PaymentRequest = Payment & Pick<Receipt, 'requestId' | 'authorId'>;
 
 /** Writes a payment into the invoice's first empty slot, unless an earlier try already did. */
 export async function recordPayment(

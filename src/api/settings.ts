@@ -10,7 +10,7 @@ import type { Firebase } from './firebase';
 import type { ListSource, RecordSource } from './sources';
 import { transact } from './transact';
 
-export type ProfileChange = Partial<Pick<Profile, 'displayName' | 'language'>>;
+type ProfileChange = Partial<Pick<Profile, 'displayName' | 'language'>>;
 
 export function auditSource(companyId: string): ListSource<AuditLine> {
   return { path: companyPath(companyId, 'audit'), orderBy: [['at', 'desc']], saved: true };

@@ -4,11 +4,11 @@ import { recordPayment } from '../../api/receipts';
 import { useCompany } from '../../context/CompanyContext';
 import { useProfile } from '../../context/ProfileContext';
 import { useServices } from '../../context/ServicesContext';
-import { AppError } from '../../domain/errors/AppError';
 import { newId } from '../../domain/identifiers/ids';
 import type { Invoice } from '../../domain/invoices/invoice';
 import { refuseIfLocked } from '../../domain/ledger/lock';
 import type { Payment } from '../../domain/receipts/receipt';
+import { refuseIfOffline } from '../../store/sessionStore';
 
 export type Direction = 'payment' | 'refund';
 
@@ -23,9 +23,7 @@ export function useSavePayment(
   const [requestId] = useState(() => newId());
 
   return async payment => {
-    if (!session.getState().online) {
-      throw new AppError('common.offline');
-    }
+    refuseIfOffline(session);
     refuseIfLocked(company, payment.date);
     return kind === 'payment'
       ? recordPayment(firebase, company.id, invoice, { ...payment, requestId, authorId })

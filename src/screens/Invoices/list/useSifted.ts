@@ -3,7 +3,7 @@ import type { LiveList } from '../../../hooks/liveState';
 
 const SCREENFUL = 8;
 const MAX_READ_UNASKED = 100;
-const LEAST_SHARE_KEPT = 1 / 4;
+const MIN_SHARE_KEPT = 1 / 4;
 
 export interface SiftedList<T> extends LiveList<T> {
   /** Too few of the records read were kept. Only `loadMore` reads on. */
@@ -14,7 +14,7 @@ export interface SiftedList<T> extends LiveList<T> {
 export function useSifted<T>(fetched: LiveList<T>, kept: T[]): SiftedList<T> {
   const read = fetched.items.length;
   const isPaused =
-    fetched.hasMore && read >= MAX_READ_UNASKED && kept.length < read * LEAST_SHARE_KEPT;
+    fetched.hasMore && read >= MAX_READ_UNASKED && kept.length < read * MIN_SHARE_KEPT;
   const hasMore = fetched.hasMore && !isPaused;
   const needsMore = hasMore && kept.length < SCREENFUL;
 
