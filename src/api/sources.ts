@@ -10,6 +10,7 @@ import {
   where,
   type WhereFilterOp,
 } from 'firebase/firestore';
+import type { PostingKind } from '../domain/ledger/posting';
 import { searchTermsOf } from '../domain/text/searchKeys';
 import type { Firebase } from './firebase';
 
@@ -33,12 +34,13 @@ export interface ListSource<T> extends RecordSource<T> {
   anyOf?: Condition[];
   orderBy?: [field: string, direction: 'asc' | 'desc'][];
   pageSize?: number;
-  /** Records whose `kind` is one of these stay out of the phone's copy. */
-  unsavedKinds?: readonly unknown[];
+  /** Postings of these kinds stay out of the phone's copy. A function would not survive JSON. */
+  unsavedKinds?: readonly PostingKind[];
 }
 
 export function maySave<T>({ unsavedKinds = [] }: ListSource<T>, record: T): boolean {
-  return !unsavedKinds.includes((record as { kind?: unknown }).kind);
+  const { kind } = record as { kind: PostingKind };
+  return !unsavedKinds.includes(kind);
 }
 
 /** Matches records' `searchKeys`. It needs no composite index as long as nothing is ordered. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar, HeaderButton } from '../components';
 import { useProfile } from '../context/ProfileContext';
-import { useUnreadNotificationCount } from '../screens/Notifications/useNotifications';
+import { useUnreadNotificationCount } from '../screens/Notifications/useUnreadNotificationCount';
 import { useAppNavigation } from './useAppNavigation';
 
 /** A header's bell and avatar. */

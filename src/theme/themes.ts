@@ -2,7 +2,7 @@ import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/n
 import { DefaultTheme as PaperTheme, type MD3Theme, useTheme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   palette: Palette;
   navigation: NavigationTheme;
 }

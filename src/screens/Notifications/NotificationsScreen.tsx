@@ -10,7 +10,8 @@ import { useOpenCompany } from '../../hooks/useOpenCompany';
 import { useTask } from '../../hooks/useTask';
 import { useOpenRecord } from '../../navigation/useOpenRecord';
 import { NotificationCard } from './NotificationCard';
-import { useNotifications, useUnreadNotificationCount } from './useNotifications';
+import { useNotifications } from './useNotifications';
+import { useUnreadNotificationCount } from './useUnreadNotificationCount';
 
 export function NotificationsScreen(): ReactElement {
   const { t } = useTranslation();

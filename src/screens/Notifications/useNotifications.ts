@@ -1,4 +1,4 @@
-import { notificationsSource, unreadNotificationsSource } from '../../api/notifications';
+import { notificationsSource } from '../../api/notifications';
 import { useProfile } from '../../context/ProfileContext';
 import {
   type Description,
@@ -10,10 +10,6 @@ import { useAcrossCompanies } from '../../hooks/useAcrossCompanies';
 import { useLiveList } from '../../hooks/useLiveList';
 
 export type DescribedNotification = Notification & Description;
-
-export function useUnreadNotificationCount(): number {
-  return useLiveList(unreadNotificationsSource(useProfile().id)).items.length;
-}
 
 /** The user's live notifications, each shown once the server has said what it is about. */
 export function useNotifications(): LiveList<DescribedNotification> {
