@@ -56,12 +56,14 @@ async function readInvoices(companyId: string): Promise<OpenPaper[]> {
 async function readEntries(companyId: string, rows: Movement[], today: Day): Promise<OpenEntry[]> {
   const from = addDays(rows[0].date, -MAX_DAYS_OFF);
   const to = addDays(rows[rows.length - 1].date, MAX_DAYS_OFF);
-  const [entries, reversals, claims] = await Promise.all([
+  const reversals = bankEntriesOf(companyId).where('isReversal', '==', true);
+  const [entries, reversedLater, claims] = await Promise.all([
     readBetween(bankEntriesOf(companyId), from, to),
-    readBetween(bankEntriesOf(companyId).where('isReversal', '==', true), from, today),
+    to < today ? readBetween(reversals, addDays(to, 1), today) : [],
     readBetween(claimsOf(companyId), from, to),
   ]);
-  return openEntriesOf(entries, reversals, claims);
+  const reversedMeanwhile = entries.filter(({ isReversal }) => isReversal);
+  return openEntriesOf(entries, [...reversedMeanwhile, ...reversedLater], claims);
 }
 
 function readWageMonths(change: Change, rows: Movement[]): Promise<WageMonth[]> {
