@@ -42,6 +42,7 @@ export function usePeople(shownIds: string[] = []): People {
   return {
     people: people ?? [],
     loading: status === 'loading',
-    nameOf: userId => present.get(userId) ?? (absent ? nameAmong(t, absent)(userId) : '…'),
+    nameOf: userId =>
+      present.get(userId) ?? (absent ? nameAmong(t, absent)(userId) : t('shell.someUser')),
   };
 }

@@ -10,8 +10,8 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { HeaderButton } from './HeaderButton';
 import { Row } from './Row';
 
-/** In characters: what fits beside two buttons on a small phone. */
-const LONGEST_LARGE_TITLE = 20;
+/** The characters that fit on a small phone. A longer title is set smaller. */
+const MAX_LARGE_TITLE = { alone: 28, besideActions: 20 };
 
 interface HeaderBandProps {
   title: string;
@@ -35,6 +35,7 @@ export function HeaderBand({
   const { t } = useTranslation();
   const { palette } = useAppTheme();
   const insets = useSafeAreaInsets();
+  const room = actions ? MAX_LARGE_TITLE.besideActions : MAX_LARGE_TITLE.alone;
   return (
     <View style={{ backgroundColor: palette.band, paddingTop: insets.top }}>
       <View style={[styles.bar, onBack && styles.barWithBack]}>
@@ -43,7 +44,7 @@ export function HeaderBand({
           <Row gap="xs">
             <Text
               role="heading"
-              variant={title.length > LONGEST_LARGE_TITLE ? 'heading' : 'title'}
+              variant={title.length > room ? 'heading' : 'title'}
               numberOfLines={2}
               style={[styles.title, { color: palette.onBand }]}
             >

@@ -29,7 +29,7 @@ export const invoicesForm: Translation<typeof romanian> = {
   completeAddress: 'Complete the address',
   firstNumber:
     'The first invoice will be {{number}}. Before you issue it, you can change the series and its first number, and add your IBAN and share capital.',
-  openSettings: 'Open company settings',
+  openSettings: 'Open the company details',
   hasMistakes: 'Some fields are empty or need correcting.',
   issue: {
     fiscal: 'Issue invoice',

@@ -9,6 +9,7 @@ export const shell: Translation<typeof romanian> = {
   hr: 'HR',
   templates: 'Templates',
   switchCompany: 'Switch company',
+  someUser: 'User',
   vatPayer: 'VAT payer',
   notVatPayer: 'not a VAT payer',
 };

@@ -124,7 +124,7 @@ export const templates: Translation<typeof romanian> = {
   groups,
   placeholders,
   audit: {
-    archive: 'Issued document no.',
+    archive: 'Issued the document',
   },
 };
 

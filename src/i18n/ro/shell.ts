@@ -6,6 +6,7 @@ export const shell = {
   hr: 'Personal',
   templates: 'Șabloane',
   switchCompany: 'Schimbă firma',
+  someUser: 'Utilizator',
   vatPayer: 'plătitor de TVA',
   notVatPayer: 'neplătitor de TVA',
 };

@@ -123,7 +123,7 @@ export const templates = {
   groups,
   placeholders,
   audit: {
-    archive: 'A emis documentul nr.',
+    archive: 'A emis documentul',
   },
 };
 

@@ -12,6 +12,7 @@ import {
 import { useCompany } from '../../context/CompanyContext';
 import { postsAfter } from '../../domain/feed/changes';
 import { peopleIn, type Post } from '../../domain/feed/post';
+import { heldWhile } from '../../hooks/heldWhile';
 import { useLiveList } from '../../hooks/useLiveList';
 import { usePeople } from '../../hooks/usePeople';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -56,12 +57,12 @@ export function FeedScreen(): ReactElement {
       </Toolbar>
       <PagedList
         key={`${kind}-${listKey}`}
-        list={{ ...posts, items }}
+        list={heldWhile(people.loading, { ...posts, items })}
         header={
           <>
             <RefusedChanges people={people} />
             {news
-              .filter(post => post.commentCount > 0)
+              .filter(post => post.commentCount > 0 && !people.loading)
               .map(post => (
                 <NewComment key={post.id} post={post} people={people} onPress={() => open(post)} />
               ))}

@@ -54,7 +54,10 @@ export function PostScreen({ route, navigation }: ScreenProps<'Post'>): ReactEle
         onContentSizeChange={showOwnComment}
       >
         <Column gap="md" padding="lg">
-          <Loaded live={live} missing={deleted}>
+          <Loaded
+            live={people.loading ? { ...live, value: null, status: 'loading' } : live}
+            missing={deleted}
+          >
             {post => (
               <>
                 <PostCard post={post} people={people} onMenu={setChosen} />

@@ -42,7 +42,7 @@ export function Gallery({ create, besideSearch, onPick }: GalleryProps): ReactEl
           value={shelf}
           onChange={setShelf}
         />
-        <Row weights={[1, 0]}>
+        <Row weights={[1, 0]} align="center">
           <SearchBox value={search} onChange={setSearch} placeholder={t('templates.search')} />
           {besideSearch}
         </Row>
