@@ -31,7 +31,7 @@ export const companies: Translation<typeof romanian> = {
   sector: 'Sector',
   street: 'Street and number',
   settings: {
-    title: 'Company settings',
+    title: 'Company details',
     subtitle: 'Invoices already issued stay as they are',
     invoicing: 'Invoicing',
     shareCapital: 'Share capital',

@@ -19,8 +19,8 @@ export function ActivityStrip(): ReactElement | null {
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
   const posts = useLiveList(postsSource(useCompany().id)).items.slice(0, MAX_SHOWN);
-  const { nameOf } = usePeople(peopleIn(posts));
-  if (posts.length === 0) {
+  const { nameOf, loading } = usePeople(peopleIn(posts));
+  if (loading || posts.length === 0) {
     return null;
   }
   const seeFeed = (): void => navigation.navigate('Tabs', { screen: 'Feed' });
@@ -38,5 +38,5 @@ export function ActivityStrip(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  card: { width: 272 },
+  card: { width: 292 },
 });

@@ -18,7 +18,7 @@ export function RunList(): ReactElement {
   const navigation = useAppNavigation();
   const runs = useLiveList(runsSource(useCompany().id));
   const lastMonth = useLastMonth();
-  const isDue = runs.status === 'ready' && runs.items.every(({ month }) => month !== lastMonth);
+  const isDue = runs.status === 'ready' && runs.items.every(({ month }) => month < lastMonth);
   return (
     <PagedList
       list={runs}
