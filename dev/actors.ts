@@ -1,6 +1,7 @@
 import { getAuth } from 'firebase-admin/auth';
 import type { Caller } from '../functions/src/core/context';
 import { serve } from '../functions/src/core/serve';
+import { isTransient } from '../functions/src/core/transient';
 import type { Credentials } from '../src/domain/account/registration';
 import type { Action, Area, Details, Output, Request } from '../src/domain/calls/types';
 import { dayInBucharest } from '../src/domain/dates/bucharest';
@@ -42,7 +43,10 @@ export function actor(user: Caller & Credentials, companyId: string, now: () => 
     now,
     call<A extends Area, N extends Action<A>>(area: A, action: N, details: Details<A, N>) {
       const input = { companyId, requestId: newId(), ...details };
-      return serve(area, { action, input }, caller, now()) as Promise<Output<A, N>>;
+      const send = (): Promise<unknown> => serve(area, { action, input }, caller, now());
+      // A busy emulator lets transactions lapse, and a phone would then send the request again.
+      const reply = send().catch(error => (isTransient(error) ? send() : Promise.reject(error)));
+      return reply as Promise<Output<A, N>>;
     },
     in: otherId => actor(user, otherId, now),
     at,
