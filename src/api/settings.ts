@@ -7,6 +7,7 @@ import { confirmPassword, profileSource } from './account';
 import { companyPath } from './companies';
 import { rethrowAsAppError } from './errors';
 import type { Firebase } from './firebase';
+import { readRecord } from './read';
 import type { ListSource, RecordSource } from './sources';
 import { transact } from './transact';
 
@@ -46,12 +47,12 @@ export async function requestDeletion(
   password: string,
 ): Promise<void> {
   await confirmPassword(firebase, password);
-  const request = doc(firebase.db, deletionRequestSource(userId).path);
-  await transact(firebase.db, async tx => {
-    if (!(await tx.get(request)).exists()) {
-      tx.set(request, { userId, createdAt: serverTimestamp(), status: 'pending', startedAt: null });
-    }
-  });
+  const source = deletionRequestSource(userId);
+  if (await readRecord(firebase, source)) {
+    return;
+  }
+  const request = { userId, createdAt: serverTimestamp(), status: 'pending', startedAt: null };
+  await transact(firebase.db, async tx => tx.set(doc(firebase.db, source.path), request));
 }
 
 export async function withdrawDeletion({ db }: Firebase, userId: string): Promise<void> {
