@@ -1,6 +1,6 @@
 import { filterXSS } from 'xss';
 import { recordsOf } from '../../functions/src/core/firestore';
-import { employeesOf } from '../../functions/src/hr/collections';
+import { employeesOf } from '../../functions/src/hr/records';
 import { addDays } from '../../src/domain/dates/days';
 import { addWorkingDays } from '../../src/domain/dates/workingDays';
 import { isEmployedOn } from '../../src/domain/hr/employee';

@@ -1,6 +1,6 @@
 import { PDFiumLibrary } from '@hyzyla/pdfium';
 import { recordsOf } from '../../functions/src/core/firestore';
-import { generatedDocumentsOf } from '../../functions/src/templates/collections';
+import { generatedDocumentsOf } from '../../functions/src/templates/records';
 import { mediaEndpoint } from '../../src/api/firebase';
 import { aPageOf, fill, shown, tap } from '../support/browser';
 import { aClientOf } from '../support/clients';

@@ -1,5 +1,5 @@
 import { db } from '../../functions/src/core/firestore';
-import { employeesOf, personnelFilesOf } from '../../functions/src/hr/collections';
+import { employeesOf, personnelFilesOf } from '../../functions/src/hr/records';
 import { employeeMonthPages, readEmployee } from '../../functions/src/hr/staff';
 import { monthOf } from '../../src/domain/dates/months';
 import { NO_EDIT } from '../../src/domain/hr/schemas';

@@ -13,7 +13,7 @@ import type { Handler } from '../core/context';
 import { type Change, once, type Outcome } from '../core/once';
 import { announce } from '../feed/announce';
 import { refuseUnderClosedRun } from '../payroll/records';
-import { attendanceMonthsOf } from './collections';
+import { attendanceMonthsOf } from './records';
 import { refuseClosed, rewriteMonth, rewriteSheets } from './sheets';
 import { hasStaffIn, isMonthClosed } from './staff';
 

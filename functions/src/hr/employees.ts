@@ -13,7 +13,7 @@ import { withoutChange } from '../../../src/domain/hr/terms';
 import type { Handler } from '../core/context';
 import { found, recordsOf } from '../core/firestore';
 import { type Change, once, type Outcome } from '../core/once';
-import { employeesOf, personnelFilesOf, sheetsOf } from './collections';
+import { employeesOf, personnelFilesOf, sheetsOf } from './records';
 import { isMonthClosed, readEmployee } from './staff';
 
 function about({ id, name }: Employee): Outcome<never> {

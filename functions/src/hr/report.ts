@@ -6,7 +6,7 @@ import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
 import { closedRunsAmong } from '../payroll/records';
-import { employedDuring } from './collections';
+import { employedDuring } from './records';
 import { withFiles } from './staff';
 
 export const report: Handler<'hr', 'report'> = async (

@@ -9,7 +9,7 @@ import { standingOn } from '../../../src/domain/hr/status';
 import type { CompanyContext } from '../core/context';
 import { db, found } from '../core/firestore';
 import { pagesOf } from '../core/pages';
-import { employedDuring, employeesOf, sheetOf } from './collections';
+import { employedDuring, employeesOf, sheetOf } from './records';
 import { isMonthClosed } from './staff';
 
 interface Rewrite {

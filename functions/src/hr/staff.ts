@@ -12,7 +12,7 @@ import {
   employeesOf,
   personnelFilesOf,
   sheetOf,
-} from './collections';
+} from './records';
 
 export type EmployeeMonth = EmployeeWithFile & Attendance;
 

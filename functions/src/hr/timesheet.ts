@@ -2,7 +2,7 @@ import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { TIMESHEET_SIZE, timesheetRowOf } from '../../../src/domain/hr/timesheet';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
-import { employedDuring } from './collections';
+import { employedDuring } from './records';
 import { isMonthClosed, withAttendance } from './staff';
 
 export const timesheet: Handler<'hr', 'timesheet'> = async ({ companyId, month, after }) => {

@@ -11,7 +11,7 @@ import { amountReader, type AmountReader } from '../files/table/amounts';
 import { cellError } from '../files/table/cellError';
 import { dayReader, type DayReader } from '../files/table/days';
 import type { TableRow } from '../files/table/readTable';
-import { employeesOf, personnelFilesOf } from '../hr/collections';
+import { employeesOf, personnelFilesOf } from '../hr/records';
 import { storeEmployee } from '../hr/employees';
 import { answerIn, codeIn, fullNameIn, textIn } from './cells';
 import type { List } from './List';

@@ -13,7 +13,7 @@ import { type Obstacle, obstacleTo, type PayrollRun } from '../../../src/domain/
 import { companyCollection } from '../core/firestore';
 import type { Outcome } from '../core/once';
 import { recordsNamed } from '../core/readAll';
-import { attendanceMonthsOf } from '../hr/collections';
+import { attendanceMonthsOf } from '../hr/records';
 
 export function runsOf(companyId: string): CollectionReference<PayrollRun> {
   return companyCollection(companyId, 'payrollRuns');

@@ -6,7 +6,7 @@ import { tallied } from '../../../src/domain/payroll/run';
 import type { Handler } from '../core/context';
 import { found } from '../core/firestore';
 import { once } from '../core/once';
-import { employeesOf } from '../hr/collections';
+import { employeesOf } from '../hr/records';
 import { withAttendance } from '../hr/staff';
 import { withHistory } from './drafts';
 import { aboutRun, payslipDocumentOf, readOpenRun, runsOf } from './records';

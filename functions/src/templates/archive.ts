@@ -7,14 +7,14 @@ import type { Handler } from '../core/context';
 import { found } from '../core/firestore';
 import { type Change, once } from '../core/once';
 import { findFile, keepFile } from '../documents/media/files';
-import { employeesOf } from '../hr/collections';
+import { employeesOf } from '../hr/records';
 import {
   type Counter,
   counterOf,
   generatedDataOf,
   generatedDocumentsOf,
   representativeOf,
-} from './collections';
+} from './records';
 
 function entryAfter(counter: Counter | undefined, today: Day): RegisterEntry {
   return { number: (counter?.lastNumber ?? 0) + 1, date: today };

@@ -3,10 +3,10 @@ import { absenceFacts, employeeFacts } from '../../../src/domain/templates/emplo
 import { incomeFacts, monthsOf } from '../../../src/domain/templates/incomeFacts';
 import type { Handler } from '../core/context';
 import { recordsOf } from '../core/firestore';
-import { sheetsOf } from '../hr/collections';
+import { sheetsOf } from '../hr/records';
 import { readEmployee } from '../hr/staff';
 import { incomeOf } from '../payroll/income';
-import { representativeOf } from './collections';
+import { representativeOf } from './records';
 
 export const facts: Handler<'templates', 'facts'> = async (
   { companyId, employeeId, incomePeriod, withAbsences },

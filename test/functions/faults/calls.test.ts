@@ -1,18 +1,14 @@
 import { inspect } from 'node:util';
 import { db } from '../../../functions/src/core/firestore';
 import { serve } from '../../../functions/src/core/serve';
-import { calls } from '../../../src/domain/calls/list';
 import { parseOrRefuse } from '../../../src/domain/errors/validation';
+import { ALL_CALLS } from '../../support/calls';
 import { resultOrRefusal, ROUNDS } from '../../support/damage';
 import { aFullCompany } from '../../support/fullCompany';
 import { moveToOwnProject, recordsIn, writeTimesIn } from '../../support/ownProject';
 import { spoiled, validRequests } from './anyRequest';
 
 const projectId = moveToOwnProject();
-
-const EVERY_CALL = Object.entries(calls).flatMap(([area, group]) =>
-  Object.entries(group).map(([action, { input }]) => [area, action, input]),
-);
 
 let accountant;
 let known;
@@ -72,7 +68,7 @@ test('a spoiled envelope or company id gets a clear answer', async () => {
   expect(await faultsAmong(spoiled(request), send)).toEqual([]);
 });
 
-describe.each(EVERY_CALL)('%s.%s', (area, action, schema) => {
+describe.each(ALL_CALLS)('$name', ({ area, action, input: schema }) => {
   const requests = count =>
     validRequests(schema, known, count).map(request => ({
       ...request,

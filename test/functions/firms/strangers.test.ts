@@ -1,7 +1,7 @@
 import { companies } from '../../../functions/src/core/firestore';
 import { companyPath, companySource } from '../../../src/api/companies';
 import { readList, readRecord } from '../../../src/api/read';
-import { calls } from '../../../src/domain/calls/list';
+import { ALL_CALLS } from '../../support/calls';
 import { aClientOf } from '../../support/clients';
 import { outcomeOf } from '../../support/firms';
 import { anInvoice, pay } from '../../support/invoices';
@@ -13,14 +13,6 @@ import {
   anOwner,
 } from '../../support/people';
 
-const ALL_CALLS = Object.entries(calls).flatMap(([area, group]) =>
-  Object.entries(group).map(([action, definition]) => ({
-    ...definition,
-    area,
-    action,
-    name: `${area}.${action}`,
-  })),
-);
 const callsFor = (...levels) => ALL_CALLS.filter(({ access }) => levels.includes(access));
 
 let client;

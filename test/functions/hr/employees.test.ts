@@ -1,4 +1,4 @@
-import { employeesOf } from '../../../functions/src/hr/collections';
+import { employeesOf } from '../../../functions/src/hr/records';
 import { refreshStatuses } from '../../../functions/src/hr/refreshStatuses';
 import { employeesSource } from '../../../src/api/hr';
 import { readList } from '../../../src/api/read';

@@ -2,7 +2,7 @@ import { inventedFiscalCode } from '../../../dev/demo/invented';
 import { inventedCnp } from '../../../dev/demo/inventedCnp';
 import { recordsOf } from '../../../functions/src/core/firestore';
 import { customersOf } from '../../../functions/src/customers/records';
-import { employeesOf } from '../../../functions/src/hr/collections';
+import { employeesOf } from '../../../functions/src/hr/records';
 import { sent, textFile, workbook } from '../../support/bankFiles';
 import { aCustomer } from '../../support/customers';
 import { storedEmployee } from '../../support/hr';

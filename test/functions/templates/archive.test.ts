@@ -4,7 +4,7 @@ import { looseCopies } from '../../../functions/src/documents/media/files';
 import {
   generatedDataOf,
   generatedDocumentsOf,
-} from '../../../functions/src/templates/collections';
+} from '../../../functions/src/templates/records';
 import { readList } from '../../../src/api/read';
 import { archiveSource } from '../../../src/api/templates';
 import { WHOLE_ARCHIVE } from '../../../src/domain/templates/archive';
