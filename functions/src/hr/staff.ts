@@ -3,6 +3,7 @@ import type { Month } from '../../../src/domain/dates/months';
 import { spanOfMonths } from '../../../src/domain/dates/spans';
 import { type Attendance, attendanceOf, isOnTheRoll } from '../../../src/domain/hr/attendance';
 import type { Employee, EmployeeWithFile } from '../../../src/domain/hr/employee';
+import { chunksOf } from '../../../src/domain/lists/groups';
 import { found, recordsOf } from '../core/firestore';
 import { pagesOf } from '../core/pages';
 import { readAll } from '../core/readAll';
@@ -13,6 +14,10 @@ import {
   personnelFilesOf,
   sheetOf,
 } from './records';
+
+// The list's records are small, so one query brings enough for many pages of files and sheets.
+const ROSTER_PAGE = 3000;
+const STAFF_PAGE = 300;
 
 export type EmployeeMonth = EmployeeWithFile & Attendance;
 
@@ -80,7 +85,9 @@ export async function* employeeMonthPages(
   companyId: string,
   month: Month,
 ): AsyncGenerator<EmployeeMonth[]> {
-  for await (const page of pagesOf(employedDuring(companyId, spanOfMonths(month)))) {
-    yield withAttendance(companyId, month, recordsOf(page));
+  for await (const page of pagesOf(employedDuring(companyId, spanOfMonths(month)), ROSTER_PAGE)) {
+    for (const employees of chunksOf(recordsOf(page), STAFF_PAGE)) {
+      yield withAttendance(companyId, month, employees);
+    }
   }
 }
