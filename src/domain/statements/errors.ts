@@ -4,6 +4,7 @@ export type StatementsError =
   | 'cutShort'
   | 'doesNotFit'
   | 'entryTaken'
+  | 'feeUnclear'
   | 'foreignCurrency'
   | 'hasDoneRows'
   | 'noAmount'

@@ -111,6 +111,8 @@ export const statementsErrors: Record<StatementsError, string> = {
     'The MT940 statement is incomplete: it lacks its opening or closing balance. Download it again.',
   doesNotFit: 'This choice does not fit the row’s amount or direction.',
   entryTaken: 'That entry is already tied to another bank row.',
+  feeUnclear:
+    'It is unclear whether the debit on line {{line}} includes its fee. Export the statement with its balance column, or as MT940.',
   foreignCurrency: 'This row is in {{currency}} and is not booked: the books are in lei.',
   hasDoneRows: 'A statement with confirmed rows cannot be deleted.',
   noAmount: 'The payment on line {{line}} has no amount.',

@@ -116,6 +116,8 @@ export const statementsErrors: Record<StatementsError, string> = {
     'Extrasul MT940 este incomplet: îi lipsește soldul inițial sau cel final. Descarcă-l din nou.',
   doesNotFit: 'Alegerea nu corespunde cu suma sau cu sensul operațiunii.',
   entryTaken: 'Înregistrarea este deja legată de altă operațiune bancară.',
+  feeUnclear:
+    'Nu reiese dacă debitul de pe rândul {{line}} include comisionul. Exportă extrasul cu coloana de sold sau ca MT940.',
   foreignCurrency:
     'Operațiunea este în {{currency}} și nu se înregistrează: evidența se ține în lei.',
   hasDoneRows: 'Un extras cu operațiuni confirmate nu poate fi șters.',

@@ -184,6 +184,31 @@ test('a Revolut file counts completed rows, with their fees of either sign', asy
   expect(movements.map(({ amount }) => amount)).toEqual([-10_50, -10_50, -10_50]);
 });
 
+describe('a fee column beside debit and credit', () => {
+  const tableOf = rows =>
+    textFile('Data,Detalii,Debit,Credit,Comision,Sold', ...rows.map(row => `2026-03-02,${row}`));
+
+  test.each([
+    [
+      'is taken off with no balance',
+      ['A,100,,2,', 'B,,50,-1,', 'C,10,,0,'],
+      [-102_00, 49_00, -10_00],
+    ],
+    ['is taken off when the balance says so', ['A,,50,,550', 'B,100,,2,448'], [50_00, -102_00]],
+    ['counts once when the debit holds it', ['A,,50,,550', 'B,102,,2,448'], [50_00, -102_00]],
+    ['counts once with the newest row first', ['B,102,,2,448', 'A,,50,,550'], [-102_00, 50_00]],
+    ['is checked against the opening balance', ['Sold initial,,,,550', 'B,102,,2,448'], [-102_00]],
+    ['can be all of a debit', ['A,,50,,550', 'B,5,,5,545'], [50_00, -5_00]],
+    ['can be all that a row has', ['A,,,5,', ',,,3,'], [-5_00, -3_00]],
+  ])('%s', async (_, rows, amounts) => {
+    expect(await amountsIn(tableOf(rows))).toEqual(amounts);
+  });
+
+  test('is refused when it equals the debit and no balance explains it', async () => {
+    await expect(amountsIn(tableOf(['A,5,,5,']))).rejects.toThrow('feeUnclear');
+  });
+});
+
 test.each([
   [',Chirie,-100.00,RON', 'noDate'],
   ['ieri,Chirie,-100.00,RON', 'badDate'],

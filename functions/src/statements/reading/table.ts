@@ -14,6 +14,7 @@ import { tablesIn } from '../../files/table/readTable';
 import { accountOf, ownCurrencyOf, refuseSecondAccount } from './tableAccount';
 import { closingsOf, statedClosing } from './tableClosings';
 import { entriesOf, type Entry } from './tableEntries';
+import { type AmountOf, withFees } from './tableFees';
 import { BANK_LAYOUT, type BankTable } from './tableLayout';
 import { ibanIn, wording } from './text';
 
@@ -30,7 +31,7 @@ const MONEY_COLUMNS = [
 const DEBIT = /^(d|db|dr|debit)$/;
 const OUTGOING = /^(plat[ai]|iesir|cheltui|cumparar|retrager|comision|debitar|out\b|expense)/;
 
-function signedAmountReader(entries: Entry[], read: AmountReader): (entry: Entry) => Bani {
+function signedAmountReader(entries: Entry[], read: AmountReader): AmountOf {
   // Some banks put a minus on every debit. With the others, a minus takes a debit back.
   const debits = entries.map(({ cells, line }) => read(cells.debit, line));
   const hasMinus =
@@ -40,7 +41,7 @@ function signedAmountReader(entries: Entry[], read: AmountReader): (entry: Entry
     ({ cells, line }) => looksLikeAmount(cells.amount) && read(cells.amount, line) < 0,
   );
 
-  return ({ cells: { debit, credit, amount, amountWithFee, fee, side, kind }, line }) => {
+  return ({ cells: { debit, credit, amount, amountWithFee, side, kind }, line }) => {
     if (!isBlank(debit) || !isBlank(credit)) {
       return read(credit, line) + (hasMinus ? 1 : -1) * read(debit, line);
     }
@@ -50,7 +51,7 @@ function signedAmountReader(entries: Entry[], read: AmountReader): (entry: Entry
     const stated = read(amount, line);
     const word = fold(String(side || kind));
     const isDebit = DEBIT.test(word) || (!isSigned && OUTGOING.test(word));
-    return (isDebit ? -Math.abs(stated) : stated) - Math.abs(read(fee, line));
+    return isDebit ? -Math.abs(stated) : stated;
   };
 }
 
@@ -74,7 +75,7 @@ function readSheet(table: BankTable): Omit<BankFile, 'format'> {
     closing ?? '',
     ...entries.flatMap(({ cells }) => MONEY_COLUMNS.map(column => cells[column])),
   ]);
-  const amountOf = signedAmountReader(entries, readAmount);
+  const amountOf = withFees(signedAmountReader(entries, readAmount), table, entries, readAmount);
   // Only Raiffeisen has this column, and it writes the day first, between slashes.
   const trustsSlashes = 'payeeCode' in table.headings;
   const titleWords = table.above.flat().join(' ').split(' ');

@@ -23,15 +23,19 @@ function says(pattern: RegExp, cell: Cell): boolean {
   return cell !== '' && pattern.test(wordsOf(String(cell)).join(' '));
 }
 
+function isMoney(cell: Cell): boolean {
+  return looksLikeAmount(cell) && /[1-9]/.test(String(cell));
+}
+
 function isPayment({ cells, all, line }: BankLine): boolean {
-  const { date, startedOn, state, details, debit, credit, amount } = cells;
-  const sums = [debit, credit, amount];
+  const { date, startedOn, state, details, debit, credit, amount, fee } = cells;
+  const sums = [debit, credit, amount, isMoney(fee) ? fee : ''];
   if (says(NOT_BOOKED, state) || (date === '' && state === '' && startedOn !== '')) {
     return false;
   }
   if (!looksLikeDay(date)) {
     // Money with no readable date counts as a payment, so that it is refused rather than lost.
-    const hasMoney = sums.some(cell => looksLikeAmount(cell) && /[1-9]/.test(String(cell)));
+    const hasMoney = sums.some(isMoney);
     return hasMoney && (date !== '' || details !== '') && !all.some(cell => says(SUMMARY, cell));
   }
   if (says(DATED_SUMMARY, details)) {
@@ -55,8 +59,8 @@ function withoutUncompleted(lines: BankLine[]): BankLine[] {
 export function entriesOf(lines: BankLine[]): Entry[] {
   const entries: Entry[] = [];
   for (const line of withoutUncompleted(lines)) {
-    const { details, date, debit, credit, amount, balance } = line.cells;
-    if (details !== '' && [date, debit, credit, amount, balance].every(isBlank)) {
+    const { details, date, debit, credit, amount, fee, balance } = line.cells;
+    if (details !== '' && [date, debit, credit, amount, balance].every(isBlank) && !isMoney(fee)) {
       entries.at(-1)?.more.push(String(details));
     } else if (isPayment(line)) {
       refuseIfTooWide(line);

@@ -27,7 +27,7 @@ const headings = {
   credit: ['Credit', 'Sumă credit', 'Credit amount', 'Încasări', 'Intrări', 'Money in', 'Paid in'],
   amount: ['Sumă', 'Sumă tranzacție', 'Suma tranzacției', 'Valoare', 'Amount'],
   side: ['Debit/Credit', 'D/C', 'Sens'],
-  fee: ['Fee', 'Comision'],
+  fee: ['Fee', 'Fees', 'Comision', 'Comisioane'],
   amountWithFee: ['Total amount'],
   currency: ['Payment currency', 'Monedă', 'Valută', 'Currency'],
   balance: ['Sold contabil', 'Sold', 'Balanță', 'Sold după tranzacție', 'Balance'],
