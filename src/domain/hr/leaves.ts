@@ -1,6 +1,6 @@
 import type { Day } from '../dates/days';
 import { isWithin, type Span } from '../dates/spans';
-import { addWorkingDays } from '../dates/workingDays';
+import { addWorkingDays, isWorkingDay } from '../dates/workingDays';
 import type { Leave } from './employee';
 
 export function leaveOn(leaves: readonly Leave[], day: Day): Leave | null {
@@ -19,11 +19,16 @@ export function withoutSpan(leaves: readonly Leave[], span: Span): Leave[] {
   });
 }
 
+/** One that ends or starts on a day off stays apart: once joined, a cut would lose those days. */
 function continues(first: Leave, second: Leave): boolean {
-  return first.status === second.status && second.from <= addWorkingDays(first.to, 1);
+  return (
+    first.status === second.status &&
+    isWorkingDay(first.to) &&
+    second.from === addWorkingDays(first.to, 1)
+  );
 }
 
-/** It replaces what it overlaps, and joins a like leave when no working day lies between them. */
+/** It replaces what it overlaps, and joins a like leave on the working day before or after. */
 export function withLeave(leaves: readonly Leave[], added: Leave): Leave[] {
   const others = withoutSpan(leaves, added);
   const earlier = others.filter(({ to }) => to < added.from);

@@ -1,4 +1,5 @@
 import {
+  ATTENDANCE_CODES,
   attendanceOf,
   countOf,
   filled,
@@ -93,6 +94,18 @@ describe('marking', () => {
   ])('%s', (_, marks, leaves) => {
     expect(marked(...marks).employee.leaves).toEqual(leaves);
   });
+});
+
+test.each([
+  ['the Monday after an illness that ended on Sunday', 8, 3, 7],
+  ['the Monday after an illness that ended on Saturday', 8, 3, 6],
+  ['the Monday after an illness that ended on Friday', 8, 3, 5],
+  ['the Friday before an illness that began on Saturday', 5, 6, 10],
+  ['a Monday within an illness', 8, 3, 10],
+])('tapping %s through the codes leaves its dates as they were', (_, day, from, to) => {
+  const tap = sheet => withMark(sheet, mark(nextCode(march(day), sheet.cells[march(day)]), day));
+  const { employee } = [...ATTENDANCE_CODES, null].reduce(tap, marked(mark('ML', from, to)));
+  expect(employee.leaves).toEqual([leave('medical_leave', from, to)]);
 });
 
 test('a stored leave code goes once the employee no longer has that leave', () => {
