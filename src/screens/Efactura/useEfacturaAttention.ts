@@ -7,6 +7,7 @@ import { dotted } from '../../domain/text/dotted';
 import { useLiveList } from '../../hooks/useLiveList';
 import { useToday } from '../../hooks/useToday';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useOpenRecord } from '../../navigation/useOpenRecord';
 import type { AttentionItem } from '../Reports/AttentionItem';
 import { urgencyOf } from './wording';
 
@@ -14,6 +15,7 @@ import { urgencyOf } from './wording';
 export function useEfacturaAttention(): AttentionItem[] {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
+  const openRecord = useOpenRecord();
   const today = useToday();
   const { items, hasMore } = useLiveList(toSubmitSource(useCompany().id));
   if (items.length === 0) {
@@ -29,7 +31,10 @@ export function useEfacturaAttention(): AttentionItem[] {
       tone,
       title: hasMore ? t('efactura.attention.atLeast', { counted }) : counted,
       subtitle: dotted(label, formatDay(deadline)),
-      onPress: () => navigation.navigate('Efactura'),
+      onPress: () =>
+        items.length === 1
+          ? openRecord({ type: 'invoice', id: items[0].id })
+          : navigation.navigate('Efactura'),
     },
   ];
 }

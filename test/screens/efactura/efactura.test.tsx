@@ -23,7 +23,6 @@ test('the dashboard leads to an unsubmitted invoice, whose XML is shared and mar
   const { device } = await openAppAs(owner);
   await see(/^Încă 5 zile lucrătoare/);
   await press('O factură de transmis în e-Factura');
-  await press('GOR 0001');
   await press('Distribuie XML-ul');
   await waitFor(() => expect(device.shareFile).toHaveBeenCalled());
   const [[file]] = device.shareFile.mock.calls;
@@ -32,6 +31,16 @@ test('the dashboard leads to an unsubmitted invoice, whose XML is shared and mar
   await press('Marchează ca transmisă');
   await press('Da, marchează');
   await see('Transmisă în e-Factura');
+});
+
+test('with several unsubmitted invoices, the dashboard leads to their list', async () => {
+  const owner = await anOwner();
+  await anInvoice(owner);
+  await anInvoice(owner);
+  await openAppAs(owner);
+  await press('2 facturi de transmis în e-Factura');
+  await press('GOR 0002');
+  await see('Distribuie XML-ul');
 });
 
 test('several files each get their answer, and the new invoice can be read', async () => {
