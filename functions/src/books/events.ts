@@ -9,6 +9,8 @@ import { reversalOf } from '../../../src/domain/ledger/posting';
 import type { Handler } from '../core/context';
 import { companyCollection, found } from '../core/firestore';
 import { type Change, once, type Outcome } from '../core/once';
+import { findOverpayer } from '../customers/overpayments';
+import { statementLinesOf } from '../customers/statement';
 import { post } from '../ledger/post';
 import { datedId, newReversal, newTrail } from './trail';
 import { addWagesPaid, readWageMonth } from './wages';
@@ -26,11 +28,12 @@ async function readWagesOf(change: Change, { wageMonth }: EventDetails): Promise
   return wageMonth === null ? null : readWageMonth(change, wageMonth);
 }
 
-/** Only writes, so one change can book many. */
+/** Only writes, so one change can book many. An overpayment goes on its customer's statement. */
 export function bookEvent(
   change: Change,
   details: EventDetails,
   wages: WageMonth | null,
+  customerId?: string,
 ): BookEvent {
   const { tx, company } = change;
   if (details.vat !== 0 && !company.vatPayer) {
@@ -43,7 +46,7 @@ export function bookEvent(
     costDate: wages && wageCostDate(company, wages.id, details.date),
   };
   tx.create(eventsOf(company.id).doc(event.id), event);
-  post(change, ...eventPostings(event, wages));
+  post(change, ...eventPostings(event, wages, customerId));
   if (wages) {
     addWagesPaid(change, wages, event.amount);
   }
@@ -52,7 +55,8 @@ export function bookEvent(
 
 export const recordEvent: Handler<'books', 'recordEvent'> = (input, context) =>
   once(input, context, async change => {
-    const event = bookEvent(change, input.event, await readWagesOf(change, input.event));
+    const wages = await readWagesOf(change, input.event);
+    const event = bookEvent(change, input.event, wages, await findOverpayer(change, input.event));
     return { ...aboutEvent(event), reply: { id: event.id } };
   });
 
@@ -62,9 +66,10 @@ export const reverseEvent: Handler<'books', 'reverseEvent'> = (input, context) =
     const document = eventsOf(company.id).doc(input.eventId);
     const event = found(await tx.get(document));
     const wages = await readWagesOf(change, event);
+    const line = await tx.get(statementLinesOf(company.id).doc(event.id));
 
     const reversal = newReversal(change, event, input.reason);
-    const opposites = eventPostings(event, wages).map(posting =>
+    const opposites = eventPostings(event, wages, line.data()?.customerId).map(posting =>
       reversalOf(posting, correctionDay(company, posting.date, reversal.date)),
     );
     tx.update(document, { reversal });

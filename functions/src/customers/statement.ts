@@ -5,7 +5,7 @@ import { companyCollection } from '../core/firestore';
 import type { Change } from '../core/once';
 import { customersOf } from './records';
 
-function statementLinesOf(companyId: string): CollectionReference<StatementLine> {
+export function statementLinesOf(companyId: string): CollectionReference<StatementLine> {
   return companyCollection(companyId, 'statementLines');
 }
 

@@ -33,11 +33,11 @@ async function receivedFolder(companyId: string, documents: CompanyDocument[]): 
 
 export const exportMonth: Handler<'exports', 'month'> = async ({ month }, context) => {
   const { company } = context;
-  const { issued, collected, events, bought, paid } = await readMonth(month, company.id);
+  const { issued, collected, events, overpaid, bought, paid } = await readMonth(month, company.id);
   const rows = {
     sales: salesJournal(month, issued, events),
     purchases: purchaseJournal(month, bought),
-    receipts: moneyIn(month, collected, events),
+    receipts: moneyIn(month, collected, events, overpaid),
     payments: moneyOut(month, paid),
   };
   if (Object.values(rows).every(each => each.length === 0)) {

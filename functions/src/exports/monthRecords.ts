@@ -1,17 +1,19 @@
 import type { Query } from 'firebase-admin/firestore';
-import type { BookEvent } from '../../../src/domain/books/event';
+import { type BookEvent, isOverpayment } from '../../../src/domain/books/event';
 import type { Purchase } from '../../../src/domain/books/purchase';
 import type { Day } from '../../../src/domain/dates/days';
 import { firstDayOf, lastDayOf, type Month, monthOf } from '../../../src/domain/dates/months';
 import { AppError } from '../../../src/domain/errors/AppError';
 import type { Bought } from '../../../src/domain/exports/purchases';
-import type { Collected } from '../../../src/domain/exports/sales';
+import type { Collected, Overpaid } from '../../../src/domain/exports/sales';
 import type { Invoice } from '../../../src/domain/invoices/invoice';
 import { groupBy } from '../../../src/domain/lists/groups';
 import { eventsOf } from '../books/events';
 import { purchasesOf } from '../books/purchases';
 import { recordsOf } from '../core/firestore';
 import { recordsNamed } from '../core/readAll';
+import { customersOf } from '../customers/records';
+import { statementLinesOf } from '../customers/statement';
 import { documentsOf } from '../documents/records';
 import { invoicesOf } from '../invoices/records';
 import { ledgerOf } from '../ledger/post';
@@ -63,6 +65,19 @@ async function collectedIn(month: Month, companyId: string): Promise<Collected[]
   }));
 }
 
+/** Only its line on a statement tells whose an overpayment is. */
+async function overpaidAmong(events: BookEvent[], companyId: string): Promise<Overpaid[]> {
+  const overpayments = events.filter(({ kind }) => isOverpayment(kind));
+  const ids = overpayments.map(({ id }) => id);
+  const lines = await recordsNamed(statementLinesOf(companyId), ids);
+  const customerIds = new Map(lines.map(line => [line.id, line.customerId]));
+  const customers = await recordsNamed(customersOf(companyId), [...customerIds.values()]);
+  return overpayments.map(event => ({
+    event,
+    customer: customers.find(({ id }) => id === customerIds.get(event.id)),
+  }));
+}
+
 async function boughtIn(month: Month, companyId: string): Promise<Bought[]> {
   const purchases = await bookedOrReversedIn(month, purchasesOf(companyId));
   const documentIds = purchases.flatMap(purchase => purchase.documentId ?? []);
@@ -87,6 +102,7 @@ interface MonthRecords {
   issued: Invoice[];
   collected: Collected[];
   events: BookEvent[];
+  overpaid: Overpaid[];
   bought: Bought[];
   paid: Purchase[];
 }
@@ -99,5 +115,6 @@ export async function readMonth(month: Month, companyId: string): Promise<MonthR
     boughtIn(month, companyId),
     paidIn(month, companyId),
   ]);
-  return { issued, collected, events, bought, paid };
+  const overpaid = await overpaidAmong(events, companyId);
+  return { issued, collected, events, overpaid, bought, paid };
 }

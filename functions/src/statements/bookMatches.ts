@@ -1,4 +1,9 @@
-import { type EventDetails, type EventKind, eventSchema } from '../../../src/domain/books/event';
+import {
+  type EventDetails,
+  type EventKind,
+  eventSchema,
+  isOverpayment,
+} from '../../../src/domain/books/event';
 import { eventPostings } from '../../../src/domain/books/eventPostings';
 import { paymentPosting, type Purchase } from '../../../src/domain/books/purchase';
 import type { WageMonth } from '../../../src/domain/books/wages';
@@ -16,6 +21,7 @@ import { bookPayment } from '../books/payPurchase';
 import { readPurchase } from '../books/purchases';
 import { readWageMonth } from '../books/wages';
 import type { Change } from '../core/once';
+import { findOverpayer } from '../customers/overpayments';
 import { readSettlement } from '../receipts/records';
 import { recordBankPayment } from '../receipts/settle';
 import { claimOn, claimsOnPosting, moveClaims, readOpenEntry } from './claims';
@@ -92,16 +98,16 @@ function tieToEntry({ entries }: Booking, row: BankRow, { id, amount }: Part): C
 
 type BankEvent = Pick<EventDetails, 'kind' | 'date' | 'amount' | 'wageMonth' | 'note'>;
 
-function recordEvent(booking: Booking, bankEvent: BankEvent): Claim[] {
+function recordEvent(booking: Booking, bankEvent: BankEvent, customerId?: string): Claim[] {
   const details = parseOrRefuse(eventSchema, { ...bankEvent, account: 'bank' });
   const wages = details.wageMonth === null ? null : booking.wageMonths[details.wageMonth];
-  const event = bookEvent(booking, details, wages);
+  const event = bookEvent(booking, details, wages, customerId);
   return eventPostings(event, wages).flatMap(posting => claimsOnPosting(booking, posting));
 }
 
 /** Other rows' texts can name an employee or an owner, and the books name neither. */
 function noteOf(kind: EventKind, { text, partyName }: BankRow): string {
-  if (kind === 'overpaymentReceived' || kind === 'overpaymentReturned') {
+  if (isOverpayment(kind)) {
     return partyName;
   }
   return kind === 'feePaid' && partyName === '' ? text.slice(0, MAX_NOTE_LENGTH) : '';
@@ -122,14 +128,23 @@ function eventOf(row: MatchedRow): BankEvent | null {
   return { kind: 'overpaymentReceived', date, wageMonth: null, amount, note };
 }
 
+async function overpayerOf(booking: Booking, row: MatchedRow): Promise<string | undefined> {
+  const event = eventOf(row);
+  if (!event) {
+    return undefined;
+  }
+  const [paid] = partsOf(row.match);
+  return paid ? booking.settlements[paid.id].invoice.customerId : findOverpayer(booking, event);
+}
+
 const BOOK_PART = { invoices: collectInvoice, purchases: payPurchase, recorded: tieToEntry };
 
-function bookMatch(booking: Booking, row: MatchedRow): Claim[] {
+function bookMatch(booking: Booking, row: MatchedRow, overpayerId?: string): Claim[] {
   const { match } = row;
   const claims =
     'parts' in match ? match.parts.flatMap(part => BOOK_PART[match.kind](booking, row, part)) : [];
   const event = eventOf(row);
-  return event ? [...claims, ...recordEvent(booking, event)] : claims;
+  return event ? [...claims, ...recordEvent(booking, event, overpayerId)] : claims;
 }
 
 /** Reads, then writes. Returns the rows as done, for the caller to store in the same change. */
@@ -138,8 +153,9 @@ export async function bookMatches(change: Change, rows: MatchedRow[]): Promise<B
     change,
     rows.map(row => row.match),
   );
-  return rows.map(row => {
-    const claims = bookMatch(booking, row);
+  const overpayerIds = await Promise.all(rows.map(row => overpayerOf(booking, row)));
+  return rows.map((row, at) => {
+    const claims = bookMatch(booking, row, overpayerIds[at]);
     moveClaims(change, claims, 'take');
     return { ...row, state: 'done', claims };
   });

@@ -70,6 +70,12 @@ export function isEventKind(kind: string): kind is EventKind {
   return kind in EVENT_SHAPES;
 }
 
+export const OVERPAYMENT_KINDS: EventKind[] = ['overpaymentReceived', 'overpaymentReturned'];
+
+export function isOverpayment(kind: EventKind): boolean {
+  return OVERPAYMENT_KINDS.includes(kind);
+}
+
 export function hasVat(kind: EventKind, vatPayer: boolean): boolean {
   return vatPayer && EVENT_SHAPES[kind].extras.includes('vat');
 }

@@ -37,7 +37,11 @@ function movementsOf({ kind, amount, account, vat, byCard }: EventDetails): Move
 }
 
 /** `wages` is the record of the event's wage month, if it has one. */
-export function eventPostings(event: BookEvent, wages: WageMonth | null): Posting[] {
+export function eventPostings(
+  event: BookEvent,
+  wages: WageMonth | null,
+  customerId?: string,
+): Posting[] {
   const { id, kind, date, amount, costDate } = event;
   const posting: Posting = {
     id,
@@ -45,6 +49,7 @@ export function eventPostings(event: BookEvent, wages: WageMonth | null): Postin
     date,
     source: { type: 'bookEvent', id },
     label: event.note,
+    customerId,
     movements: movementsOf(event),
   };
   if (costDate === null || wages?.payrollCost !== null) {

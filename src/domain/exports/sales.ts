@@ -123,12 +123,35 @@ function takingsRows(month: Month, event: BookEvent): MoneyRow[] {
   });
 }
 
-/** What customers paid in the month, for invoices and at the till. */
-export function moneyIn(month: Month, collected: Collected[], events: BookEvent[]): MoneyRow[] {
+/** An overpayment or its return, with its customer if the books know them. */
+export interface Overpaid {
+  event: BookEvent;
+  customer?: Party;
+}
+
+function overpaymentRows(month: Month, { event, customer }: Overpaid): MoneyRow[] {
+  const partner = customer ?? { ...WALK_IN_CUSTOMERS, name: event.note || WALK_IN_CUSTOMERS.name };
+  return appearancesIn(month, event).map(({ date, signed }) => ({
+    date,
+    number: `AV${event.date.replace(/-/g, '')}`,
+    amount: signed(event.kind === 'overpaymentReturned' ? -event.amount : event.amount),
+    account: event.account === 'cash' ? 'cash' : 'bank',
+    paper: { id: '', number: '', partner },
+  }));
+}
+
+/** What customers paid in the month: for invoices, beyond them and at the till. */
+export function moneyIn(
+  month: Month,
+  collected: Collected[],
+  events: BookEvent[],
+  overpaid: Overpaid[],
+): MoneyRow[] {
   const takings = events
     .filter(event => event.kind === 'tillSales')
     .flatMap(event => takingsRows(month, event));
-  return [...collected.flatMap(receiptRows), ...takings]
+  const surpluses = overpaid.flatMap(each => overpaymentRows(month, each));
+  return [...collected.flatMap(receiptRows), ...surpluses, ...takings]
     .filter(row => row.amount !== 0)
     .sort(byDate);
 }

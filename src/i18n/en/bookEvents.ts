@@ -52,7 +52,7 @@ export const eventKinds = {
   },
   overpaymentReturned: {
     name: 'Overpayment returned',
-    hint: 'Giving a customer back what they paid beyond their invoices. Profit does not change.',
+    hint: 'Giving a customer back what they paid beyond their invoices. With their name as the note, it goes on their statement.',
   },
   openingBalance: {
     name: 'Opening balance',

@@ -52,7 +52,7 @@ export const eventKinds = {
   },
   overpaymentReturned: {
     name: 'Sumă în plus restituită',
-    hint: 'Dai înapoi unui client ce a plătit peste facturi. Nu schimbă profitul.',
+    hint: 'Dai înapoi unui client ce a plătit peste facturi. Cu numele lui la explicație, apare în fișa lui.',
   },
   openingBalance: {
     name: 'Sold inițial',

@@ -1,10 +1,7 @@
 import { uploadPaper } from '../../../dev/templates';
 import { auditOf } from '../../../functions/src/core/once';
 import { looseCopies } from '../../../functions/src/documents/media/files';
-import {
-  generatedDataOf,
-  generatedDocumentsOf,
-} from '../../../functions/src/templates/records';
+import { generatedDataOf, generatedDocumentsOf } from '../../../functions/src/templates/records';
 import { readList } from '../../../src/api/read';
 import { archiveSource } from '../../../src/api/templates';
 import { WHOLE_ARCHIVE } from '../../../src/domain/templates/archive';
