@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
+    columnGap: spacing.xs / 2,
     overflow: 'hidden',
     height: FIELD_HEIGHT,
     paddingLeft: FIELD_PADDING,
